@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { defineConfig } from 'vitest/config';
+
+const hasSharedData = existsSync(join(import.meta.dirname, '../shared/data'));
+
+export default defineConfig({
+  // node_modules may be shared between checkouts.
+  cacheDir: '.cache/vite',
+  test: {
+    include: ['test/**/*.test.ts'],
+    exclude: hasSharedData ? [] : ['**/*.data.test.ts'],
+    environment: 'node',
+    globalSetup: 'test/support/global-setup.ts',
+    env: { HERITAGE_OFFLINE: '1' },
+    testTimeout: 90_000,
+    hookTimeout: 120_000,
+    maxWorkers: 2,
+  },
+});
