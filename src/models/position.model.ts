@@ -1,0 +1,4 @@
+export interface Position {
+  readonly lat: number;
+  readonly lng: number;
+}

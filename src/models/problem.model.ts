@@ -1,0 +1,18 @@
+import { COMMON_PROBLEMS } from './problems/common.problems';
+
+/** Every stable error code, with the HTTP status that carries it. */
+export const PROBLEM_STATUS = {
+  ...COMMON_PROBLEMS,
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUS;
+
+/** RFC 9457. Some codes add members of their own, such as `candidates`. */
+export interface ProblemDetails {
+  readonly type: string;
+  readonly title: string;
+  readonly status: number;
+  readonly code: ProblemCode;
+  readonly detail: string;
+  readonly [extension: string]: unknown;
+}

@@ -1,0 +1,12 @@
+import accounts from './010-accounts';
+import places from './020-places';
+import activity from './030-activity';
+import programme from './040-programme';
+
+/** SQL scripts, run in the order of their names. A released one is never edited. */
+export const MIGRATIONS: Readonly<Record<string, string>> = {
+  '010-accounts': accounts,
+  '020-places': places,
+  '030-activity': activity,
+  '040-programme': programme,
+};

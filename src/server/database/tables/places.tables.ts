@@ -1,0 +1,77 @@
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { SectionCredits } from '../../../models/content.model';
+import type { Credit } from '../../../models/credit.model';
+import type { Locale } from '../../../models/locale.model';
+import type { PhotoState } from '../../../models/photo.model';
+import type {
+  PlaceCategory,
+  PlaceFacts,
+  PlaceKind,
+  PlaceStatus,
+  WheelchairAccess,
+} from '../../../models/place.model';
+import type { Instant, JsonObject } from './columns';
+
+export interface PlaceTables {
+  places: {
+    id: Generated<string>;
+    name: string;
+    nameEn: string | null;
+    otherNames: Generated<string[]>;
+    category: PlaceCategory;
+    kind: PlaceKind;
+    lat: number;
+    lng: number;
+    description: Generated<string>;
+    address: Generated<string>;
+    commune: Generated<string>;
+    region: Generated<string>;
+    countryCode: Generated<string>;
+    facts: JsonObject<PlaceFacts>;
+    openingHours: Generated<string>;
+    wheelchair: WheelchairAccess | null;
+    website: string | null;
+    territoryId: string | null;
+    status: PlaceStatus;
+    hiddenReason: string | null;
+    discovererId: string | null;
+    coverPhotoId: string | null;
+    parentId: string | null;
+    checkCount: GeneratedAlways<number>;
+    prominence: Generated<number>;
+    searchText: string;
+    editedFields: Generated<string[]>;
+    listedAt: Instant | null;
+    onMap: GeneratedAlways<boolean>;
+    createdAt: Instant;
+  };
+  placeReferences: { scheme: string; reference: string; placeId: string };
+  placeRedirects: { oldId: string; placeId: string };
+  placeContents: {
+    placeId: string;
+    locale: Locale;
+    history: Generated<string>;
+    use: Generated<string>;
+    meaning: Generated<string>;
+    credits: JsonObject<SectionCredits>;
+    authorId: string | null;
+    certified: Generated<boolean>;
+    authorityName: string | null;
+    updatedAt: Instant;
+  };
+  photos: {
+    id: Generated<string>;
+    placeId: string | null;
+    ownerId: string | null;
+    state: Generated<PhotoState>;
+    storagePath: string;
+    width: number;
+    height: number;
+    bytes: Generated<number>;
+    credit: Credit | null;
+    illustration: Generated<boolean>;
+    takenAt: Instant;
+    offeredAt: Instant | null;
+    createdAt: Instant;
+  };
+}

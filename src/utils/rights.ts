@@ -1,0 +1,15 @@
+import type { Place } from '../models/place.model';
+import type { User } from '../models/user.model';
+
+type Actor = Pick<User, 'role' | 'territoryIds'>;
+type Located = Pick<Place, 'territoryId'>;
+
+/** Only a professional certifies, and only at home. */
+export function canCertify({ role, territoryIds }: Actor, { territoryId }: Located): boolean {
+  return role === 'professional' && territoryId !== null && territoryIds.includes(territoryId);
+}
+
+/** Admins look after every place, professionals after those of their territories. */
+export function canManage(actor: Actor, place: Located): boolean {
+  return actor.role === 'admin' || canCertify(actor, place);
+}
