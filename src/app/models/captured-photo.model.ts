@@ -1,0 +1,25 @@
+import type { PhotoPosition } from './position.model';
+
+export type PhotoSource = 'camera' | 'gallery';
+
+/** An upright JPEG of at most 2,048 px, with no metadata left in it. */
+export interface CapturedPhoto {
+  readonly blob: Blob;
+  readonly width: number;
+  readonly height: number;
+  readonly takenAt: string;
+  readonly source: PhotoSource;
+  /** Where the original file said it was taken. */
+  readonly position?: PhotoPosition;
+}
+
+export type CaptureFailure = 'camera_denied' | 'gallery_denied' | 'no_camera' | 'unreadable';
+
+export class CaptureError extends Error {
+  constructor(
+    readonly reason: CaptureFailure,
+    options?: ErrorOptions,
+  ) {
+    super(`The photo could not be taken: ${reason}`, options);
+  }
+}
