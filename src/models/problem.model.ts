@@ -1,8 +1,12 @@
 import { COMMON_PROBLEMS } from './problems/common.problems';
+import { DISCOVERY_PROBLEMS } from './problems/discovery.problems';
+import { PHOTO_PROBLEMS } from './problems/photo.problems';
 
 /** Every stable error code, with the HTTP status that carries it. */
 export const PROBLEM_STATUS = {
   ...COMMON_PROBLEMS,
+  ...DISCOVERY_PROBLEMS,
+  ...PHOTO_PROBLEMS,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

@@ -1,4 +1,4 @@
-import type { PhotoSize } from '../models/photo-limits.model';
+import type { PhotoSize } from '../models/photo.model';
 
 /** A photo's address, relative to the API's origin. */
 export function photoUrl(id: string, size: PhotoSize = 'full'): string {

@@ -6,7 +6,7 @@ import {
   CameraSource,
   MediaTypeSelection,
 } from '@capacitor/camera';
-import { PHOTO_EDGES, PHOTO_QUALITY } from '../../models/photo-limits.model';
+import { PHOTO_EDGES, PHOTO_QUALITY } from '../../models/photo.model';
 import {
   CaptureError,
   type CapturedPhoto,

@@ -1,4 +1,4 @@
-import { PHOTO_EDGES, PHOTO_QUALITY } from '../../models/photo-limits.model';
+import { PHOTO_EDGES, PHOTO_QUALITY } from '../../models/photo.model';
 import { IMAGE_SIGNATURE_BYTES, sniffImageFormat } from '../../utils/image-format';
 import { CaptureError, type CapturedPhoto, type PhotoSource } from '../models/captured-photo.model';
 import { positionFromTags } from './photo-position';

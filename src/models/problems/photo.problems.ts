@@ -1,0 +1,8 @@
+export const PHOTO_PROBLEMS = {
+  photo_empty: 400,
+  photo_damaged: 400,
+  photo_too_many_pixels: 413,
+  photo_format: 415,
+  photo_not_found: 404,
+  photo_hidden: 409,
+} as const;
