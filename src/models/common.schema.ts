@@ -47,3 +47,6 @@ export function pageSchema<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodReadonly<z.ZodArray<Item>>; next: z.ZodOptional<z.ZodString> }> {
   return z.object({ items: z.array(item).readonly(), next: z.string().optional() });
 }
+
+/** The query of a list whose cursor is a whole number: a row's sequence, or an offset. */
+export const cursorQuerySchema = z.object({ cursor: numeric(z.int().min(0)).optional() });

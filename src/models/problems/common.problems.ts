@@ -6,6 +6,7 @@ export const COMMON_PROBLEMS = {
   account_suspended: 403,
   not_found: 404,
   place_not_found: 404,
+  invalid_transition: 409,
   too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

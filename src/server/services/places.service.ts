@@ -1,0 +1,25 @@
+import type { Db } from '../database/connection';
+import { findPlace, type PlaceRow } from '../database/places.queries';
+import { Problem } from '../utils/problem';
+
+interface Lookup {
+  /** Holds the place until the transaction ends. */
+  readonly lock?: boolean;
+  /** For staff, who can see and restore what they hid. */
+  readonly includeHidden?: boolean;
+}
+
+/** The place that an id leads to. After a merge, its own id differs from the one asked for. */
+export async function requirePlace(
+  db: Db,
+  id: string,
+  { lock, includeHidden }: Lookup = {},
+): Promise<PlaceRow> {
+  // A lock that waited for a merge finds no row; the second look follows the new redirect.
+  const place =
+    (await findPlace(db, id, { lock })) ?? (lock ? await findPlace(db, id, { lock }) : undefined);
+  if (!place || (place.status === 'hidden' && !includeHidden)) {
+    throw new Problem('place_not_found', `There is no place ${id}.`);
+  }
+  return place;
+}

@@ -1,0 +1,45 @@
+import { PAID_COMMENTS_PER_DAY, POINTS } from '../../models/points.model';
+import { statusAfter } from '../../utils/status';
+import type { Db } from '../database/connection';
+import {
+  countEntriesSince,
+  deleteEntry,
+  findThresholds,
+  insertEntry,
+  lockStanding,
+  updateStanding,
+  type PointKey,
+} from '../database/points.queries';
+
+/** Pays for an action, in that action's transaction. Returns what was paid: 0 for a repeat. */
+export async function awardPoints(
+  tx: Db,
+  { userId, reason, placeId }: PointKey,
+  at: Date,
+): Promise<number> {
+  const standing = await lockStanding(tx, userId);
+  if (!standing) return 0;
+  if (reason === 'comment') {
+    const paidToday = await countEntriesSince(tx, userId, reason, startOfUtcDay(at));
+    if (paidToday >= PAID_COMMENTS_PER_DAY) return 0;
+  }
+  const earned = POINTS[reason];
+  if (!(await insertEntry(tx, { userId, reason, placeId, points: earned, at }))) return 0;
+  const points = standing.points + earned;
+  const status = statusAfter(standing.status, points, await findThresholds(tx));
+  await updateStanding(tx, userId, { points, status });
+  return earned;
+}
+
+/** Takes back what an action earned; the status stays. Returns what was taken. */
+export async function revokePoints(tx: Db, { userId, reason, placeId }: PointKey): Promise<number> {
+  const standing = await lockStanding(tx, userId);
+  const lost = await deleteEntry(tx, { userId, reason, placeId });
+  if (standing && lost)
+    await updateStanding(tx, userId, { ...standing, points: standing.points - lost });
+  return lost;
+}
+
+function startOfUtcDay(instant: Date): Date {
+  return new Date(new Date(instant).setUTCHours(0, 0, 0, 0));
+}
