@@ -1,0 +1,67 @@
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  inject,
+  input,
+} from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import { close } from 'ionicons/icons';
+
+/** The frame of a sheet's content: a heading that names the dialog, and a Close button. */
+@Component({
+  selector: 'hd-sheet',
+  imports: [IonIcon, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <div class="top">
+      <h2 class="hd-heading">{{ heading() }}</h2>
+      <button
+        type="button"
+        class="hd-icon-button"
+        [attr.aria-label]="'common.close' | translate"
+        (click)="dismiss()"
+      >
+        <ion-icon [icon]="closeIcon" aria-hidden="true" />
+      </button>
+    </div>
+    <ng-content />
+  `,
+  styles: `
+    :host {
+      display: block;
+      max-height: calc(100dvh - var(--hd-safe-top) - 24px);
+      overflow-y: auto;
+      padding: 12px 20px calc(20px + var(--hd-safe-bottom));
+    }
+    .top {
+      display: flex;
+      align-items: flex-start;
+      gap: 8px;
+      margin: 0 -12px 8px 0;
+    }
+    h2 {
+      flex: 1;
+      min-width: 0;
+      padding-top: 11px;
+    }
+  `,
+})
+export class SheetComponent {
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+
+  readonly heading = input.required<string>();
+  protected readonly closeIcon = close;
+
+  constructor() {
+    afterRenderEffect(() => {
+      this.host.closest('ion-modal')?.setAttribute('aria-label', this.heading());
+    });
+  }
+
+  protected dismiss(): void {
+    void this.host.closest('ion-modal')?.dismiss();
+  }
+}

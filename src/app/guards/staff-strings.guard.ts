@@ -1,0 +1,16 @@
+import { inject } from '@angular/core';
+import type { CanActivateFn } from '@angular/router';
+import { LanguageService } from '../services/language.service';
+import { ToastService } from '../services/toast.service';
+
+/** Holds a staff page back until its strings, which visitors never download, have arrived. */
+export const staffStringsGuard: CanActivateFn = async () => {
+  const toasts = inject(ToastService);
+  try {
+    await inject(LanguageService).loadStaffStrings();
+    return true;
+  } catch {
+    toasts.show('state.offline.message');
+    return false;
+  }
+};

@@ -1,0 +1,11 @@
+import { inject } from '@angular/core';
+import type { CanDeactivateFn } from '@angular/router';
+import { DISCARD_CHANGES } from '../models/question.model';
+import { SheetService } from '../services/sheet.service';
+
+export interface HoldsUnsavedChanges {
+  hasUnsavedChanges(): boolean;
+}
+
+export const unsavedGuard: CanDeactivateFn<HoldsUnsavedChanges | null> = (page) =>
+  !page?.hasUnsavedChanges() || inject(SheetService).confirm(DISCARD_CHANGES);

@@ -1,0 +1,33 @@
+import { mergeDeep, type TranslationObject } from '@ngx-translate/core';
+import common from './common.json';
+import places from './places.json';
+import profile from './profile.json';
+import session from './session.json';
+import offline from './offline.json';
+import explore from './explore.json';
+import collection from './collection.json';
+import campaigns from './campaigns.json';
+import identify from './identify.json';
+import contribute from './contribute.json';
+import moderation from './moderation.json';
+import about from './about.json';
+
+const areas = [
+  common,
+  places,
+  profile,
+  session,
+  offline,
+  explore,
+  collection,
+  campaigns,
+  identify,
+  contribute,
+  moderation,
+  about,
+];
+
+export const strings = areas.reduce<TranslationObject>(
+  (all, area) => mergeDeep(all, area) as TranslationObject,
+  {},
+);

@@ -1,0 +1,54 @@
+import { inject, Injectable, Injector, type Type } from '@angular/core';
+import type { ModalController } from '@ionic/angular/modal-controller';
+import type { Question } from '../models/question.model';
+
+interface SheetOptions {
+  /** `sheet` is as tall as its content; `tall` suits a map or a list; `screen` covers everything. */
+  readonly size?: 'sheet' | 'tall' | 'screen';
+  /** Names the dialog when its content has no `hd-sheet` heading. */
+  readonly label?: string;
+  /** Asked before the sheet closes without a result, so that typed text is not lost. */
+  readonly canDismiss?: () => Promise<boolean>;
+}
+
+/** Opens a component over the page: a bottom sheet on phones, a dialog on wide screens. */
+@Injectable({ providedIn: 'root' })
+export class SheetService {
+  private readonly injector = inject(Injector);
+
+  /** Resolves with what the content passed to `close`, or `undefined` when it was dismissed. */
+  async open<Result = void>(
+    component: Type<unknown>,
+    inputs: Record<string, unknown> = {},
+    { size = 'sheet', label, canDismiss }: SheetOptions = {},
+  ): Promise<Result | undefined> {
+    const modal = await (
+      await this.modals()
+    ).create({
+      component,
+      componentProps: inputs,
+      cssClass: ['hd-modal', size],
+      mode: 'md',
+      htmlAttributes: { 'aria-label': label ?? document.title },
+      canDismiss: canDismiss ? async (result) => result !== undefined || canDismiss() : true,
+    });
+    const dismissed = modal.onDidDismiss<Result>();
+    await modal.present();
+    return (await dismissed).data ?? undefined;
+  }
+
+  /** Closes the topmost sheet. */
+  async close(result?: unknown): Promise<void> {
+    await (await (await this.modals()).getTop())?.dismiss(result);
+  }
+
+  async confirm(question: Question): Promise<boolean> {
+    const { ConfirmComponent } = await import('../components/confirm/confirm.component');
+    return (await this.open<boolean>(ConfirmComponent, { question })) === true;
+  }
+
+  private async modals(): Promise<ModalController> {
+    const { ModalController } = await import('@ionic/angular/modal-controller');
+    return this.injector.get(ModalController);
+  }
+}

@@ -1,0 +1,76 @@
+import type { Provider } from '@angular/core';
+import {
+  provideTranslateCompiler,
+  provideTranslateLoader,
+  provideTranslateService,
+  TranslateDefaultParser,
+  type InterpolatableTranslation,
+  type InterpolatableTranslationObject,
+  type TranslateCompiler,
+  type TranslateLoader,
+  type TranslationObject,
+} from '@ngx-translate/core';
+import { defer, type Observable } from 'rxjs';
+import { typeset } from '../utils/typography';
+
+/** Each language is one chunk, named by its content, so it is fetched once and then cached for good. */
+class BundledLoader implements TranslateLoader {
+  getTranslation(language: string): Observable<TranslationObject> {
+    return defer(
+      async () => (await (language === 'fr' ? import('../i18n/fr') : import('../i18n/en'))).strings,
+    );
+  }
+}
+
+/** Sets each string in its language's typography, and turns `{one, other}` into a choice by `count`. */
+export class StringCompiler implements TranslateCompiler {
+  private readonly parser = new TranslateDefaultParser();
+
+  compile(text: string, language: string): InterpolatableTranslation {
+    if (!/\{\{\s?count\s?\}\}/.test(text)) return typeset(text, language);
+    return this.compilePlural({ other: text }, language);
+  }
+
+  compileTranslations(
+    strings: TranslationObject,
+    language: string,
+  ): InterpolatableTranslationObject {
+    return Object.fromEntries(
+      Object.entries(strings).map(([key, value]) => {
+        if (typeof value === 'string') return [key, this.compile(value, language)];
+        const group = value as TranslationObject;
+        return 'one' in group && 'other' in group
+          ? [key, this.compilePlural(group as PluralForms, language)]
+          : [key, this.compileTranslations(group, language)];
+      }),
+    );
+  }
+
+  private compilePlural(forms: PluralForms, language: string): InterpolatableTranslation {
+    return (params = {}) => {
+      const count: unknown = params['count'];
+      if (typeof count !== 'number') return this.fill(forms.other, params, language);
+      const form =
+        (count === 0 ? forms.zero : undefined) ??
+        forms[new Intl.PluralRules(language).select(count)];
+      return this.fill(
+        form ?? forms.other,
+        { ...params, count: count.toLocaleString(language) },
+        language,
+      );
+    };
+  }
+
+  private fill(text: string, params: object, language: string): string {
+    return this.parser.interpolate(typeset(text, language), params) ?? text;
+  }
+}
+
+type PluralForms = Partial<Record<Intl.LDMLPluralRule, string>> & { other: string };
+
+export function provideTranslations(): Provider[] {
+  return provideTranslateService({
+    loader: provideTranslateLoader(() => new BundledLoader()),
+    compiler: provideTranslateCompiler(() => new StringCompiler()),
+  });
+}
