@@ -37,7 +37,6 @@
   list-style: none;
 }
 .hd-list > * {
-  display: block;
   border-bottom: 1px solid var(--hd-line);
 }
 .hd-list > :last-child {

@@ -1,0 +1,72 @@
+import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
+import { NgTemplateOutlet } from '@angular/common';
+import { RouterLink } from '@angular/router';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { PlaceLink } from '../../../models/place-detail.model';
+import type { Place } from '../../../models/place.model';
+import { DistancePipe } from '../../pipes/distance.pipe';
+import { PlaceNamePipe } from '../../pipes/place-name.pipe';
+import { LanguageService } from '../../services/language.service';
+import { PlaceStatusComponent } from '../place-status/place-status.component';
+import { PlaceThumbComponent } from '../place-thumb/place-thumb.component';
+
+/** A place in a list. Children go under its name; one marked `hdEnd` goes above its distance. */
+@Component({
+  selector: 'hd-place-row',
+  imports: [
+    DistancePipe,
+    NgTemplateOutlet,
+    PlaceNamePipe,
+    PlaceStatusComponent,
+    PlaceThumbComponent,
+    RouterLink,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './place-row.component.html',
+  styles: `
+    :host {
+      display: block;
+    }
+    .hd-row {
+      gap: 14px;
+    }
+    .hd-eyebrow {
+      overflow: hidden;
+      text-overflow: ellipsis;
+      white-space: nowrap;
+    }
+    .grow > .hd-name {
+      display: -webkit-box;
+      margin-top: 3px;
+      overflow: hidden;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 3;
+    }
+    .grow > .more {
+      margin-top: 2px;
+    }
+    .more:empty,
+    .end:empty {
+      display: none;
+    }
+    .end {
+      display: grid;
+      flex: none;
+      justify-items: end;
+      gap: 2px;
+      color: var(--hd-ink-soft);
+      font-size: 0.875rem;
+      font-variant-numeric: tabular-nums;
+    }
+  `,
+})
+export class PlaceRowComponent {
+  readonly place = input.required<PlaceLink & Partial<Pick<Place, 'commune' | 'status'>>>();
+  readonly distanceM = input<number | null | undefined>();
+  /** When false the row is a button that emits `chosen`, instead of a link to the place. */
+  readonly link = input(true);
+  readonly chosen = output();
+
+  protected readonly locale = inject(LanguageService).locale;
+}

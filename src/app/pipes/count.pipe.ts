@@ -1,0 +1,10 @@
+import { Pipe, type PipeTransform } from '@angular/core';
+import type { Locale } from '../../models/locale.model';
+import { formatCount } from '../utils/format';
+
+@Pipe({ name: 'count' })
+export class CountPipe implements PipeTransform {
+  transform(count: number, locale: Locale): string {
+    return formatCount(count, locale);
+  }
+}

@@ -1,0 +1,10 @@
+import { Pipe, type PipeTransform } from '@angular/core';
+import type { Locale } from '../../models/locale.model';
+import { formatCountry } from '../utils/format';
+
+@Pipe({ name: 'country' })
+export class CountryPipe implements PipeTransform {
+  transform(countryCode: string, locale: Locale): string {
+    return formatCountry(countryCode, locale);
+  }
+}

@@ -1,0 +1,10 @@
+import { Pipe, type PipeTransform } from '@angular/core';
+import type { Locale } from '../../models/locale.model';
+import { formatDistance } from '../utils/format';
+
+@Pipe({ name: 'distance' })
+export class DistancePipe implements PipeTransform {
+  transform(meters: number, locale: Locale): string {
+    return formatDistance(meters, locale);
+  }
+}

@@ -1,0 +1,10 @@
+import { Pipe, type PipeTransform } from '@angular/core';
+import type { Locale } from '../../models/locale.model';
+import { type NamedPlace, placeName } from '../../utils/place-name';
+
+@Pipe({ name: 'placeName' })
+export class PlaceNamePipe implements PipeTransform {
+  transform(place: NamedPlace, locale: Locale): string {
+    return placeName(place, locale);
+  }
+}
