@@ -2,6 +2,8 @@ import accounts from './010-accounts';
 import places from './020-places';
 import activity from './030-activity';
 import programme from './040-programme';
+import map from './210-map';
+import search from './220-search';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -9,4 +11,6 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '020-places': places,
   '030-activity': activity,
   '040-programme': programme,
+  '210-map': map,
+  '220-search': search,
 };

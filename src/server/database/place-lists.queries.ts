@@ -1,0 +1,113 @@
+import type { Bounds, Circle } from '../../models/map.model';
+import type { NearbyPlace, PlaceCategory } from '../../models/place.model';
+import type { Position } from '../../models/position.model';
+import type { Db } from './connection';
+import { jsonArray, jsonRead } from './prepared';
+
+export const COVER_PHOTO_URL = `'/api/photos/' || cover_photo_id as "coverPhotoUrl"`;
+
+/** The fields of `Place`, under the names they have in JSON. */
+export const PLACE_FIELDS = /* sql */ `
+  id, name, name_en as "nameEn", category, kind, lat, lng, address, commune, region,
+  country_code as "countryCode", territory_id as "territoryId", status,
+  discoverer_id as "discovererId", ${COVER_PHOTO_URL}, check_count as "checkCount",
+  to_char(created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt"`;
+
+interface ListFilter {
+  readonly limit: number;
+  readonly categories?: readonly PlaceCategory[];
+  /** This member's own places are listed even while they are in review. */
+  readonly viewerId?: string;
+}
+
+export interface NearbyFilter extends Circle, ListFilter {
+  /** Also everybody's places that are still in review. Hidden places are never listed. */
+  readonly includeUnlisted?: boolean;
+  /** Also the objects that stand in a building, which share its point. */
+  readonly includeParts?: boolean;
+}
+
+export interface SearchFilter extends ListFilter {
+  readonly words: readonly string[];
+  readonly near?: Position;
+}
+
+function listRead(query: string): ReturnType<typeof jsonRead> {
+  return jsonRead(`select '{"items":' || ${jsonArray(query)} || '}' as json`);
+}
+
+// The index orders by distance on a sphere, up to 0.6 % off the ellipsoid's: hence the margins.
+const nearby = listRead(/* sql */ `
+  select ${PLACE_FIELDS}, round(distance * 100) / 100 as "distanceM"
+  from (
+    select * from places
+    where geography_at(lat, lng) && _st_expand(geography_at($1, $2), $3::float8 * 1.01)
+      and status <> 'hidden'
+      and (listed_at is not null or $7 or discoverer_id = $6)
+      and (parent_id is null or $8)
+      and ($5::text[] is null or category = any ($5))
+    order by geography_at(lat, lng) <-> geography_at($1, $2)
+    fetch first ($4::integer + 2 + $4 / 25) rows with ties
+  ) closest, st_distance(geography_at(lat, lng), geography_at($1, $2)) distance
+  where distance <= $3
+  order by distance, parent_id is not null, name collate "C", id
+  limit $4`);
+
+/** `{items}` as JSON text, nearest first. Places on one point keep one order. */
+export function nearbyPlacesJson(db: Db, filter: NearbyFilter): Promise<string> {
+  return nearby(db, [
+    filter.center.lat,
+    filter.center.lng,
+    filter.radiusM,
+    filter.limit,
+    filter.categories,
+    filter.viewerId,
+    filter.includeUnlisted ?? false,
+    filter.includeParts ?? false,
+  ]);
+}
+
+export async function findNearbyPlaces(db: Db, filter: NearbyFilter): Promise<NearbyPlace[]> {
+  return (JSON.parse(await nearbyPlacesJson(db, filter)) as { items: NearbyPlace[] }).items;
+}
+
+const search = listRead(/* sql */ `
+  select place.*
+  from unnest(search_places($1, $2, $3, geography_at($4, $5), $6)) with ordinality best (place_id, rank),
+    lateral (select ${PLACE_FIELDS} from places where id = place_id offset 0) place
+  order by rank`);
+
+export function searchPlacesJson(db: Db, filter: SearchFilter): Promise<string> {
+  const { words, categories, viewerId, near, limit } = filter;
+  return search(db, [words, categories, viewerId, near?.lat, near?.lng, limit]);
+}
+
+const highlights = listRead(/* sql */ `
+  select ${PLACE_FIELDS} from places
+  where on_map and prominence > 0
+    and lat between $1 and $3
+    and case when $2::float8 <= $4::float8 then lng between $2 and $4 else lng >= $2 or lng <= $4 end
+    and ($5::text[] is null or category = any ($5))
+  order by prominence desc, id
+  limit $6`);
+
+export function highlightsJson(db: Db, box: Bounds, filter: ListFilter): Promise<string> {
+  return highlights(db, [
+    box.south,
+    box.west,
+    box.north,
+    box.east,
+    filter.categories,
+    filter.limit,
+  ]);
+}
+
+const inReview = listRead(/* sql */ `
+  select ${PLACE_FIELDS} from places
+  where discoverer_id = $1 and listed_at is null and status <> 'hidden'
+  order by created_at desc, id
+  limit $2`);
+
+export function placesInReviewJson(db: Db, discovererId: string, limit: number): Promise<string> {
+  return inReview(db, [discovererId, limit]);
+}
