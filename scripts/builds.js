@@ -1,0 +1,50 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { withLock } from '../bin/launcher/lock.js';
+import { ROOT, runQuietly, say } from '../bin/launcher/processes.js';
+
+const SHARED_INPUTS = ['src/models', 'src/utils', 'package-lock.json', 'tsconfig.json'];
+
+const TARGETS = {
+  server: {
+    inputs: ['src/server', 'assets', 'package.json', 'scripts/build-server.js'],
+    steps: [['scripts/build-server.js']],
+  },
+  app: {
+    inputs: ['src/app', 'public', 'angular.json', 'ngsw-config.json', 'tsconfig.app.json'],
+    steps: [['node_modules/@angular/cli/bin/ng.js', 'build'], ['scripts/compress-app.js']],
+  },
+};
+
+/** Builds `dist/server` or `dist/app`, unless it was built from the very same sources. */
+export async function ensureBuilt(target) {
+  const { inputs, steps } = TARGETS[target];
+  const stamp = join(ROOT, 'dist', target, '.sources');
+  const sources = hashOf([...inputs, ...SHARED_INPUTS]);
+  const isFresh = () => existsSync(stamp) && readFileSync(stamp, 'utf8') === sources;
+  if (isFresh()) return;
+  await withLock(join(ROOT, `.cache/build-${target}.lock`), async () => {
+    if (isFresh()) return;
+    say(`building the ${target}`);
+    const env = { ...process.env, NG_CLI_ANALYTICS: 'false' };
+    for (const step of steps) await runQuietly(process.execPath, step, { env });
+    writeFileSync(stamp, sources);
+  });
+}
+
+export function filesUnder(path) {
+  if (!existsSync(path)) return [];
+  if (statSync(path).isFile()) return [path];
+  return readdirSync(path, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+}
+
+function hashOf(inputs) {
+  const hash = createHash('sha1');
+  for (const file of inputs.flatMap((input) => filesUnder(join(ROOT, input))).sort()) {
+    hash.update(relative(ROOT, file)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
