@@ -7,6 +7,7 @@ export const COMMON_PROBLEMS = {
   not_found: 404,
   place_not_found: 404,
   invalid_transition: 409,
+  idempotency_key_reused: 422,
   too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

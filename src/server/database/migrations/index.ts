@@ -2,6 +2,7 @@ import accounts from './010-accounts';
 import places from './020-places';
 import activity from './030-activity';
 import programme from './040-programme';
+import requests from './100-requests';
 import map from './210-map';
 import search from './220-search';
 
@@ -11,6 +12,7 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '020-places': places,
   '030-activity': activity,
   '040-programme': programme,
+  '100-requests': requests,
   '210-map': map,
   '220-search': search,
 };

@@ -1,0 +1,93 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import cors from '@fastify/cors';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Route } from './routes/define-route';
+import { handleError } from './routes/http/handle-error';
+import { mountRoute } from './routes/http/mount-route';
+import { openApiOptions } from './routes/http/openapi';
+import { API_HEADERS, pageHeaders } from './routes/http/security-headers';
+import { serveApp } from './routes/http/serve-app';
+import { routes as allRoutes } from './routes/index';
+import type { Context } from './services/context';
+import { AddressThrottle } from './services/rate-limit.service';
+
+const CAPACITOR_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+const SLOW_REQUEST_MS = 500;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export async function buildApp(
+  ctx: Context,
+  routes: readonly Route[] = allRoutes,
+): Promise<FastifyInstance> {
+  const { settings } = ctx;
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    // Fastify's own lines hold the whole address, positions and searches included.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+  });
+  app.setErrorHandler(handleError);
+  acceptEmptyJson(app);
+
+  await app.register(cors, {
+    origin: [...CAPACITOR_ORIGINS, ...settings.corsOrigins],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after', 'content-disposition', 'idempotency-replayed'],
+    maxAge: 86_400,
+  });
+  await protectRequests(app, ctx);
+  logRequests(app);
+
+  await app.register(multipart);
+  await app.register(swagger, openApiOptions);
+  for (const route of routes) mountRoute(app, ctx, route);
+  app.get('/api/openapi.json', () => app.swagger());
+  await serveApp(app, settings.appDir);
+  return app;
+}
+
+/** Many clients label every request as JSON, also a PUT or DELETE with no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
+async function protectRequests(app: FastifyInstance, ctx: Context): Promise<void> {
+  const indexHtml = await readFile(join(ctx.settings.appDir, 'index.html'), 'utf8').catch(() => '');
+  const setPageHeaders = pageHeaders(ctx.settings, indexHtml);
+  const throttle = new AddressThrottle(ctx);
+  app.addHook('onRequest', (request, reply, done) => {
+    if (request.url.startsWith('/api/')) {
+      reply.headers(API_HEADERS);
+      done(throttle.count(request.ip));
+    } else {
+      setPageHeaders(request, reply, done);
+    }
+  });
+}
+
+/** One line a request, naming the route's pattern. Quick successful reads only at debug level. */
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
+    const { method, log } = request;
+    const routine = method === 'GET' && status < 400 && elapsedTime < SLOW_REQUEST_MS;
+    if (!routine || log.level === 'debug') {
+      const route = request.routeOptions.url;
+      const line = { reqId: request.id, method, route, status, ms: Math.round(elapsedTime) };
+      log[routine ? 'debug' : 'info'](line, 'request');
+    }
+    done();
+  });
+}

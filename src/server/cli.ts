@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import { Command, Option } from 'commander';
+import manifest from '../../package.json';
+import { ROLES, type Role } from '../models/user.model';
+import { isOutage } from './utils/failure-kind';
+import { Problem } from './utils/problem';
+import { UsageError } from './utils/usage-error';
+
+// Each command is imported when it runs, so that none pays for another's libraries.
+const program = new Command('heritage-discovery')
+  .description(manifest.description)
+  .version(manifest.version)
+  .showHelpAfterError();
+
+program
+  .command('demo')
+  .description('run the app and its API on this machine, with sample accounts')
+  .option('--empty', 'leave out the starter catalogue and the samples')
+  .action(async (options: { empty?: boolean }) =>
+    (await import('./commands/demo.command')).demo(options),
+  );
+
+program
+  .command('serve')
+  .description('run the production server')
+  .action(async () => (await import('./commands/serve.command')).serve());
+
+program
+  .command('token')
+  .description("print a demo account's ID token")
+  .argument('<name>', 'the account, created if need be')
+  .addOption(new Option('--role <role>', 'give the account this role').choices(ROLES))
+  .action(async (name: string, options: { role?: Role }) =>
+    (await import('./commands/token.command')).token(name, options),
+  );
+
+try {
+  if (existsSync('.env')) process.loadEnvFile();
+  await program.parseAsync();
+} catch (error) {
+  console.error(explain(error));
+  process.exitCode = 1;
+}
+
+function explain(error: unknown): unknown {
+  if (error instanceof UsageError || error instanceof Problem) return error.message;
+  return isOutage(error) ? `Storage is unavailable: ${String(error)}` : error;
+}

@@ -1,0 +1,59 @@
+import { destination } from 'pino';
+import { migrate } from '../database/migrate';
+import { openPrivateCluster } from '../database/private-cluster';
+import type { Context } from '../services/context';
+import { createContext, type OpenContext } from '../services/create-context';
+import { belongsTo, claimDataFolder } from '../services/data-folder';
+import { openCognitoStandIn } from '../services/demo/cognito-stand-in';
+import { readSettings, type Settings } from '../services/settings/settings';
+import { systemClock as clock } from '../utils/clock';
+import { createLogger } from '../utils/logger';
+
+type Mode = Parameters<typeof readSettings>[1];
+
+/** Reads the settings, reaches the database (starting a private one if need be) and migrates it. */
+export async function openContext(mode: Mode, { works = false } = {}): Promise<OpenContext> {
+  const settings = settingsFor(mode);
+  const { dataDir, databaseUrl } = settings;
+  if (mode === 'demo' || (mode === 'serve' && process.env['HERITAGE_DATA_DIR'])) {
+    await claimDataFolder(dataDir, mode);
+  }
+  // Standard output belongs to a command's result, except under `serve`.
+  const log = createLogger(settings.logLevel, destination(mode === 'serve' ? 1 : 2));
+  const standIn = mode === 'demo' ? await openCognitoStandIn(dataDir, clock) : undefined;
+  const cluster = databaseUrl ? undefined : await openPrivateCluster(dataDir);
+  const connection = cluster?.connection ?? { connectionString: databaseUrl };
+  const opened = createContext({ settings, connection, clock, log, standIn, works });
+  const close = (): Promise<void> => opened.close().finally(() => cluster?.release());
+  try {
+    await migrate(opened.ctx.db);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { ...opened, close };
+}
+
+/** Runs a command on `DATABASE_URL`, else on the data folder, and says which. */
+export async function withContext<Result>(run: (ctx: Context) => Promise<Result>): Promise<Result> {
+  const opened = await openContext('command');
+  try {
+    console.error(`Using ${describeStorage(opened.ctx.settings)}`);
+    return await run(opened.ctx);
+  } finally {
+    await opened.close();
+  }
+}
+
+function settingsFor(mode: Mode): Settings {
+  const env = { HERITAGE_LOG_LEVEL: mode === 'serve' ? 'info' : 'warn', ...process.env };
+  const settings = readSettings(env, mode);
+  const onDemoData = !settings.databaseUrl && belongsTo(settings.dataDir, 'demo');
+  return mode === 'command' && onDemoData ? readSettings(env, 'demo') : settings;
+}
+
+function describeStorage({ databaseUrl, dataDir }: Settings): string {
+  if (!databaseUrl) return `the data folder ${dataDir}`;
+  const url = URL.parse(databaseUrl);
+  return `the database of DATABASE_URL${url ? ` (${url.host}${url.pathname})` : ''}`;
+}

@@ -1,0 +1,36 @@
+import { canCertify, canManage } from '../../utils/rights';
+import type { Account } from '../models/account.model';
+import { requirePlace } from '../services/places.service';
+import { Problem } from '../utils/problem';
+import { accountHolder, refuseSuspended, type Guard } from './session.guards';
+
+/** A suspension withdraws a role's reads as well as its writes. */
+function withRole(roles: readonly Account['role'][], refusal: string): Guard<Account> {
+  return async (request) => {
+    const user = await accountHolder(request);
+    refuseSuspended(user);
+    if (!roles.includes(user.role)) throw new Problem('forbidden', refusal);
+    return user;
+  };
+}
+
+function atPlace(role: Guard<Account>, allows: typeof canManage): Guard<Account, { id: string }> {
+  return async (request) => {
+    const user = await role(request);
+    const place = await requirePlace(request.ctx.db, request.params.id, { includeHidden: true });
+    if (!allows(user, place)) {
+      throw new Problem('outside_territory', 'This place is outside your territories.');
+    }
+    return user;
+  };
+}
+
+export const admin = withRole(['admin'], 'Only an admin can do this.');
+export const professional = withRole(['professional'], 'Only a professional can do this.');
+export const staff = withRole(['professional', 'admin'], 'Only heritage staff can do this.');
+
+/** An admin, or a professional of the territory that holds the place `:id`. */
+export const placeStaff = atPlace(staff, canManage);
+
+/** A professional of the territory that holds the place `:id`. Admins do not certify. */
+export const placeProfessional = atPlace(professional, canCertify);

@@ -1,0 +1,100 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { PHOTO_MAX_BYTES } from '../../../models/photo.model';
+import { anyone } from '../../guards/session.guards';
+import { DEFAULT_WRITE_LIMIT } from '../../models/rate-limit.model';
+import type { Context } from '../../services/context';
+import { applyOnce, type StoredAnswer } from '../../services/idempotency.service';
+import { spendAllowance } from '../../services/rate-limit.service';
+import { Problem } from '../../utils/problem';
+import { compileSerializer } from '../../utils/serializer';
+import type { Route } from '../define-route';
+import { describeRoute } from './openapi';
+import { parseInput, readUpload } from './read-input';
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+const JSON_TYPE = 'application/json; charset=utf-8';
+const IDEMPOTENCY_KEY = /^[\x20-\x7e]{1,255}$/;
+
+export function mountRoute(app: FastifyInstance, ctx: Context, route: Route): void {
+  const writes = route.method !== 'GET';
+  const name = `${route.method} ${route.url}`;
+  const limit = route.limit ?? (writes ? DEFAULT_WRITE_LIMIT : undefined);
+  const sharedCaching = `public, max-age=0, s-maxage=${route.cacheSeconds}`;
+  let serialize: ((answer: unknown) => string) | undefined;
+
+  function encode(answer: unknown, reply: FastifyReply): unknown {
+    if (answer === undefined && reply.statusCode === 200) reply.code(204);
+    if (answer === undefined || isFile(answer)) return answer;
+    if (!reply.hasHeader('content-type')) reply.header('content-type', JSON_TYPE);
+    if (typeof answer === 'string') return answer;
+    // Compiled on first use: a hundred schemas would slow every start.
+    serialize ??= route.response ? compileSerializer(route.response) : JSON.stringify;
+    return serialize(answer);
+  }
+
+  async function handler(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
+    const params = parseInput(route.params, request.params, 'path');
+    const { authorization } = request.headers;
+    const user = await route.guard({ ctx, params, authorization, writes });
+    const query = parseInput(route.query, request.query, 'query');
+    const upload = route.upload
+      ? await readUpload(request, route.maxBytes ?? PHOTO_MAX_BYTES)
+      : undefined;
+    const file = upload?.file;
+    const body = parseInput(route.body, upload?.fields ?? request.body ?? {}, 'body');
+
+    const run = async (scope: Context): Promise<unknown> => {
+      if (limit && user?.role !== 'admin') {
+        await spendAllowance(scope, name, user?.id ?? request.ip, limit);
+      }
+      if (route.status) reply.code(route.status);
+      const input = { ctx: scope, user, params, query, body, file, request, reply };
+      return encode(await route.handle(input), reply);
+    };
+
+    if (writes && user && !route.repeatable) {
+      const write = { userId: user.id, target: targetOf(request), input: [query, body], file };
+      const answer = await applyOnce(ctx, { ...write, key: keyOf(request) }, async (scope) => {
+        const text = (await run(scope)) as string | undefined;
+        return { status: reply.statusCode, body: text ?? null };
+      });
+      return sendStored(reply, answer);
+    }
+
+    const payload = await run(ctx);
+    if (route.cacheSeconds !== undefined && !user) {
+      reply.header('cache-control', sharedCaching);
+      if (route.guard !== anyone) reply.header('vary', 'Origin, Authorization');
+    }
+    return payload ?? reply.send();
+  }
+
+  app.route({
+    method: route.method,
+    url: route.url,
+    bodyLimit: route.maxBytes ?? MAX_JSON_BYTES,
+    config: { swaggerTransform: () => ({ url: route.url, schema: describeRoute(route) }) },
+    handler,
+  });
+}
+
+function isFile(answer: unknown): boolean {
+  return Buffer.isBuffer(answer) || typeof (answer as { pipe?: unknown })?.pipe === 'function';
+}
+
+function targetOf({ method, url }: FastifyRequest): string {
+  return `${method} ${url.split('?', 1).join()}`;
+}
+
+function keyOf(request: FastifyRequest): string | undefined {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined || (typeof key === 'string' && IDEMPOTENCY_KEY.test(key))) return key;
+  throw new Problem('invalid_request', 'Idempotency-Key: expected 1 to 255 ASCII characters');
+}
+
+function sendStored(reply: FastifyReply, { status, body, replayed }: StoredAnswer): FastifyReply {
+  reply.code(status);
+  if (replayed) reply.header('idempotency-replayed', 'true');
+  return body === null ? reply.send() : reply.type(JSON_TYPE).send(body);
+}

@@ -1,0 +1,9 @@
+import type { Route } from './define-route';
+import { meRoutes } from './me.routes';
+import { serverInfoRoutes } from './server-info.routes';
+
+export const routes: readonly Route[] = [
+  // One line a file, in alphabetical order.
+  ...meRoutes,
+  ...serverInfoRoutes,
+];

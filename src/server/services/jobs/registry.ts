@@ -1,0 +1,5 @@
+import { forgetRequestsJob } from './forget-requests.job';
+import type { Job } from './job';
+
+/** Every job that a server works on. */
+export const jobs: readonly Job<unknown>[] = [forgetRequestsJob];
