@@ -1,18 +1,13 @@
 import type { Campaign } from './campaign.model';
 import type { PlaceContent } from './content.model';
 import type { PlaceEvent } from './event.model';
+import type { PlaceReference } from './imported-place.model';
 import type { PlacePhoto } from './photo.model';
 import type { Place, PlaceFacts, WheelchairAccess } from './place.model';
 import type { PublicUser } from './user.model';
 
 /** How much of each list one place's page carries. */
 export const PLACE_DETAIL_LIMITS = { photos: 40, events: 50, inside: 100, references: 10 } as const;
-
-/** What an outside catalogue calls the place. */
-export interface PlaceReference {
-  readonly scheme: string;
-  readonly reference: string;
-}
 
 /** Enough of a place to link to it. */
 export type PlaceLink = Pick<
