@@ -1,11 +1,17 @@
 import type { Route } from './define-route';
+import { discoveryRoutes } from './discovery.routes';
+import { identificationRoutes } from './identification.routes';
 import { meRoutes } from './me.routes';
+import { photoRoutes } from './photo.routes';
 import { placeDetailRoutes } from './place-detail.routes';
 import { serverInfoRoutes } from './server-info.routes';
 
 export const routes: readonly Route[] = [
   // One line a file, in alphabetical order.
+  ...discoveryRoutes,
+  ...identificationRoutes,
   ...meRoutes,
+  ...photoRoutes,
   ...placeDetailRoutes,
   ...serverInfoRoutes,
 ];

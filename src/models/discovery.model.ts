@@ -1,0 +1,27 @@
+import type { NearbyPlace } from './place.model';
+
+export interface Discovery {
+  readonly userId: string;
+  readonly placeId: string;
+  readonly photoId: string | null;
+  readonly at: string;
+}
+
+export interface RecordedDiscovery extends Discovery {
+  /** 0 when the member had already discovered the place. */
+  readonly pointsEarned: number;
+}
+
+export interface Candidate extends NearbyPlace {
+  /** How much the photo looks like the place; 0 without evidence. */
+  readonly score: number;
+}
+
+export interface Identification {
+  /** Nearest first. */
+  readonly items: readonly Candidate[];
+  readonly matchId: string | null;
+}
+
+/** The densest 300 m of Paris hold 160 listed monuments. */
+export const MAX_CANDIDATES = 200;

@@ -1,0 +1,19 @@
+import { identificationSchema, positionFieldsSchema } from '../../models/discovery.schema';
+import { PHOTO_MAX_BYTES } from '../../models/photo.model';
+import { anyone } from '../guards/session.guards';
+import { identifyPhoto } from '../services/identification.service';
+import { defineRoute } from './define-route';
+
+export const identificationRoutes = [
+  defineRoute({
+    method: 'POST',
+    url: '/api/identifications',
+    summary: 'The places within 300 m of where a photo was taken; nothing is stored',
+    guard: anyone,
+    upload: true,
+    maxBytes: PHOTO_MAX_BYTES,
+    body: positionFieldsSchema,
+    response: identificationSchema,
+    handle: ({ ctx, body, file }) => identifyPhoto(ctx, file, body),
+  }),
+];

@@ -1,0 +1,51 @@
+import type { RecordedDiscovery } from '../../models/discovery.model';
+import type { NewDiscovery } from '../../models/discovery.schema';
+import { IDENTIFY_RADIUS_METERS, MEMBERS_TO_IDENTIFY } from '../../models/place.model';
+import type { User } from '../../models/user.model';
+import { distanceMeters } from '../../utils/distance';
+import type { Db } from '../database/connection';
+import { countWitnesses, insertDiscovery } from '../database/discoveries.queries';
+import type { PlaceRow } from '../database/places.queries';
+import { inTransaction } from '../database/transaction';
+import { Problem } from '../utils/problem';
+import type { Needs } from './context';
+import { requireOwnPhoto } from './photo-access.service';
+import { promotePlace } from './place-status.service';
+import { requirePlace } from './places.service';
+import { awardPoints } from './points.service';
+
+/** PostGIS lists the candidates and GeographicLib checks the choice: they differ by nanometres. */
+const ROUNDING_METERS = 0.001;
+
+/** Records that a member stood by a place. Where exactly they stood is checked, then forgotten. */
+export function recordDiscovery(
+  { db, clock }: Needs<'db' | 'clock'>,
+  user: User,
+  { placeId, photoId, ...position }: NewDiscovery,
+): Promise<RecordedDiscovery> {
+  return inTransaction(db, async (tx) => {
+    const place = await requirePlace(tx, placeId, { lock: true });
+    await requireOwnPhoto(tx, user, photoId);
+    const distanceM = distanceMeters(position, place);
+    if (distanceM > IDENTIFY_RADIUS_METERS + ROUNDING_METERS) {
+      throw new Problem(
+        'too_far',
+        `The place is ${Math.ceil(distanceM)} m away; a discovery counts within ${IDENTIFY_RADIUS_METERS} m.`,
+      );
+    }
+    const at = clock.now();
+    const key = { userId: user.id, placeId: place.id };
+    const discovery = await insertDiscovery(tx, { ...key, photoId, at });
+    const pointsEarned = await awardPoints(tx, { ...key, reason: 'discovery' }, at);
+    await identifyIfWitnessed(tx, place, at);
+    return { ...discovery, pointsEarned };
+  });
+}
+
+/** Three members who choose an unverified place identify it. The caller holds its lock. */
+export async function identifyIfWitnessed(tx: Db, place: PlaceRow, at: Date): Promise<void> {
+  if (place.status !== 'unverified') return;
+  if ((await countWitnesses(tx, place, undefined)) >= MEMBERS_TO_IDENTIFY) {
+    await promotePlace(tx, place, 'identified', at);
+  }
+}

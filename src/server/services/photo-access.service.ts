@@ -1,0 +1,52 @@
+import type { PhotoSize } from '../../models/photo.model';
+import type { User } from '../../models/user.model';
+import { canManage } from '../../utils/rights';
+import type { Db } from '../database/connection';
+import { findPhoto, lockPhoto, type PhotoRow, type PlacedPhoto } from '../database/photos.queries';
+import { photoKey } from '../utils/photo-keys';
+import { Problem } from '../utils/problem';
+import type { Needs } from './context';
+
+export interface ViewablePhoto {
+  /** Whether anybody may see it, so that caches may keep it. */
+  readonly isPublic: boolean;
+  read(size: PhotoSize): Promise<Buffer>;
+}
+
+/** A photo that the viewer may not see is answered like one that does not exist. */
+export async function viewPhoto(
+  { db, media }: Needs<'db' | 'media'>,
+  viewer: User | undefined,
+  id: string,
+): Promise<ViewablePhoto> {
+  const photo = await findPhoto(db, id);
+  if (!photo) throw notFound(id);
+  const isPublic = photo.state === 'public' && (photo.placeStatus ?? 'hidden') !== 'hidden';
+  if (!isPublic && !(viewer && mayInspect(viewer, photo))) throw notFound(id);
+  return {
+    isPublic,
+    async read(size) {
+      const bytes = await media.get(photoKey(photo.storagePath, size));
+      if (!bytes) throw notFound(id);
+      return bytes;
+    },
+  };
+}
+
+/** Locks a photo that its owner is about to use, so that it cannot be erased meanwhile. */
+export async function requireOwnPhoto(tx: Db, user: User, id: string): Promise<PhotoRow> {
+  const photo = await lockPhoto(tx, id);
+  if (photo?.ownerId !== user.id) {
+    throw new Problem('photo_not_found', `You have no photo ${id}: upload it first.`);
+  }
+  return photo;
+}
+
+/** Staff see what was put before their place, and never a photo that its owner kept to themselves. */
+function mayInspect(viewer: User, photo: PlacedPhoto): boolean {
+  return viewer.id === photo.ownerId || (photo.placeId !== null && canManage(viewer, photo));
+}
+
+function notFound(id: string): Problem {
+  return new Problem('photo_not_found', `There is no photo ${id}.`);
+}
