@@ -8,7 +8,13 @@ const SHARED_INPUTS = ['src/models', 'src/utils', 'package-lock.json', 'tsconfig
 
 const TARGETS = {
   server: {
-    inputs: ['src/server', 'assets', 'package.json', 'scripts/build-server.js'],
+    inputs: [
+      'src/server',
+      'assets',
+      'package.json',
+      'capacitor.config.json',
+      'scripts/build-server.js',
+    ],
     steps: [['scripts/build-server.js']],
   },
   app: {

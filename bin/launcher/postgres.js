@@ -7,7 +7,7 @@ import {
   installFromDebian,
 } from './installers.js';
 import { versionsIn } from './launch.js';
-import { isRoot, outputOf, pathFolders } from './processes.js';
+import { findOnPath, isRoot, outputOf, pathFolders } from './processes.js';
 
 const OLDEST_VERSION = 15;
 const INSTALLED_VERSION = 18;
@@ -44,9 +44,16 @@ export async function ensurePostgres(dataDir) {
   process.env.HERITAGE_POSTGRES_BIN = folder;
 }
 
+/** `backup` and `restore` need only pg_dump and psql, and the newest reads every server. */
+export async function ensurePostgresClient() {
+  const cached = cachedPrograms(`postgres-${INSTALLED_VERSION}`);
+  if (cached) process.env.HERITAGE_POSTGRES_BIN = cached;
+  else if (!findOnPath('pg_dump')) await ensurePostgres();
+}
+
 function storedVersion(dataDir) {
-  const file = join(dataDir, 'postgres/PG_VERSION');
-  return existsSync(file) ? Number(readFileSync(file, 'utf8')) : undefined;
+  const file = dataDir && join(dataDir, 'postgres/PG_VERSION');
+  return file && existsSync(file) ? Number(readFileSync(file, 'utf8')) : undefined;
 }
 
 function usualFolders() {

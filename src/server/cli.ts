@@ -34,6 +34,21 @@ program
     (await import('./commands/token.command')).token(name, options),
   );
 
+program
+  .command('backup')
+  .description('save the database and the photos, also while servers run')
+  .argument('<folder>', 'a new or empty folder')
+  .action(async (folder: string) => (await import('./commands/backup.command')).backup(folder));
+
+program
+  .command('restore')
+  .description('load a backup into an empty database')
+  .argument('<folder>', 'what "backup" wrote')
+  .option('--replace', 'erase what the database holds')
+  .action(async (folder: string, options: { replace?: boolean }) =>
+    (await import('./commands/restore.command')).restore(folder, options),
+  );
+
 try {
   if (existsSync('.env')) process.loadEnvFile();
   await program.parseAsync();

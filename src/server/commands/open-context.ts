@@ -12,7 +12,10 @@ import { createLogger } from '../utils/logger';
 type Mode = Parameters<typeof readSettings>[1];
 
 /** Reads the settings, reaches the database (starting a private one if need be) and migrates it. */
-export async function openContext(mode: Mode, { works = false } = {}): Promise<OpenContext> {
+export async function openContext(
+  mode: Mode,
+  { works = false, migrates = true } = {},
+): Promise<OpenContext> {
   const settings = settingsFor(mode);
   const { dataDir, databaseUrl } = settings;
   if (mode === 'demo' || (mode === 'serve' && process.env['HERITAGE_DATA_DIR'])) {
@@ -23,10 +26,17 @@ export async function openContext(mode: Mode, { works = false } = {}): Promise<O
   const standIn = mode === 'demo' ? await openCognitoStandIn(dataDir, clock) : undefined;
   const cluster = databaseUrl ? undefined : await openPrivateCluster(dataDir);
   const connection = cluster?.connection ?? { connectionString: databaseUrl };
-  const opened = createContext({ settings, connection, clock, log, standIn, works });
+  const opened = createContext({
+    settings,
+    connection,
+    clock,
+    log,
+    standIn,
+    works: works && settings.role !== 'web',
+  });
   const close = (): Promise<void> => opened.close().finally(() => cluster?.release());
   try {
-    await migrate(opened.ctx.db);
+    if (migrates) await migrate(opened.ctx.db);
   } catch (error) {
     await close();
     throw error;
@@ -35,8 +45,11 @@ export async function openContext(mode: Mode, { works = false } = {}): Promise<O
 }
 
 /** Runs a command on `DATABASE_URL`, else on the data folder, and says which. */
-export async function withContext<Result>(run: (ctx: Context) => Promise<Result>): Promise<Result> {
-  const opened = await openContext('command');
+export async function withContext<Result>(
+  run: (ctx: Context) => Promise<Result>,
+  options?: { migrates?: boolean },
+): Promise<Result> {
+  const opened = await openContext('command', options);
   try {
     console.error(`Using ${describeStorage(opened.ctx.settings)}`);
     return await run(opened.ctx);

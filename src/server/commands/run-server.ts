@@ -1,6 +1,8 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
+import { closeGracefully, failWhenDraining } from '../routes/http/shutdown';
 import type { Context } from '../services/context';
 import { jobs } from '../services/jobs/registry';
 import { UsageError } from '../utils/usage-error';
@@ -19,25 +21,48 @@ export async function runServer(mode: 'demo' | 'serve', hooks: Hooks = {}): Prom
   });
   const opened = await openContext(mode, { works: true });
   const { ctx, queue } = opened;
+  const { role, host, port, monitoring, drainSeconds } = ctx.settings;
+  const draining = new AbortController();
   let app: FastifyInstance | undefined;
+  let monitor: FastifyInstance | undefined;
   try {
-    app = await buildApp(ctx);
-    await hooks.prepare?.(ctx, app);
-    await listen(app, mode === 'demo' ? 'localhost' : ctx.settings.host, ctx.settings.port);
-    await queue.work(ctx, jobs);
-    hooks.ready?.((app.server.address() as AddressInfo).port);
+    if (role !== 'worker') {
+      app = await buildApp(ctx);
+      if (drainSeconds > 0) failWhenDraining(app, '/api/health', draining.signal);
+      await hooks.prepare?.(ctx, app);
+    }
+    if (monitoring.port) {
+      monitor = (await import('../routes/http/monitoring')).buildMonitoring(ctx, app);
+      failWhenDraining(monitor, '/ready', draining.signal);
+    }
+    if (app) await listen(app, { host: mode === 'demo' ? 'localhost' : host, port }, 'PORT');
+    if (role !== 'web') await queue.work(ctx, jobs);
+    if (monitor) await listen(monitor, monitoring, 'HERITAGE_MONITORING_PORT');
+    if (app) hooks.ready?.((app.server.address() as AddressInfo).port);
+    ctx.log.info({ role }, 'ready');
+
     await stopped;
+    ctx.log.info('stopping');
+    draining.abort();
+    await sleep(drainSeconds * 1000);
   } finally {
-    await app?.close();
+    if (app) await closeGracefully(app);
+    if (monitor) await closeGracefully(monitor);
     await opened.close();
   }
 }
 
-async function listen(app: FastifyInstance, host: string, port: number): Promise<void> {
+async function listen(
+  app: FastifyInstance,
+  { host, port }: { host: string; port?: number },
+  setting: string,
+): Promise<void> {
   try {
     await app.listen({ host, port });
   } catch (cause) {
     if ((cause as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw cause;
-    throw new UsageError(`Port ${port} is in use. Stop what holds it, or set PORT.`, { cause });
+    throw new UsageError(`Port ${port} is in use. Stop what holds it, or set ${setting}.`, {
+      cause,
+    });
   }
 }

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createDb, createPool } from '../database/connection';
@@ -6,7 +5,7 @@ import type { Clock } from '../utils/clock';
 import type { Context } from './context';
 import { STAND_IN_POOL, type CognitoStandIn } from './demo/cognito-stand-in';
 import { JobQueue } from './jobs/job-queue';
-import { folderMediaStore } from './media/folder-media-store';
+import { openMediaStore } from './media/open-media-store';
 import type { Settings } from './settings/settings';
 import { Problem } from '../utils/problem';
 import { tokenVerifier, type VerifyToken } from './token-verifier';
@@ -34,7 +33,7 @@ export function createContext(parts: ContextParts): OpenContext {
   );
   const db = createDb(pool);
   const queue = new JobQueue({ connection, db, log, works });
-  const media = folderMediaStore(join(settings.dataDir, 'media'));
+  const media = openMediaStore(settings);
   const verifyToken = verifierFor(parts);
   return {
     ctx: { db, pool, clock, settings, log, jobs: queue, media, verifyToken, standIn },

@@ -3,15 +3,28 @@ import { UsageError } from '../../utils/usage-error';
 import { cognitoSettings } from './cognito.settings';
 import { httpSettings } from './http.settings';
 import { operatorSettings } from './operator.settings';
+import { phoneSettings } from './phone.settings';
+import { processSettings } from './process.settings';
+import { s3Settings } from './s3.settings';
 import { storageSettings } from './storage.settings';
 import { tileSettings } from './tile.settings';
 
 /** Each piece reads the variables of one subject; their results are merged. */
-const PIECES = [cognitoSettings, httpSettings, operatorSettings, storageSettings, tileSettings];
+const PIECES = [
+  cognitoSettings,
+  httpSettings,
+  operatorSettings,
+  phoneSettings,
+  processSettings,
+  s3Settings,
+  storageSettings,
+  tileSettings,
+];
 
 /** What `serve` cannot do without. Where a line names several, any one will do. */
 const REQUIRED_TO_SERVE = [
-  ['HERITAGE_DATA_DIR'],
+  ['DATABASE_URL', 'HERITAGE_DATA_DIR'],
+  ['S3_BUCKET', 'HERITAGE_DATA_DIR'],
   ['HERITAGE_PUBLIC_URL'],
   ['COGNITO_USER_POOL_ID'],
   ['COGNITO_CLIENT_ID'],
@@ -21,7 +34,7 @@ const REQUIRED_TO_SERVE = [
 ];
 
 /** The demo must never touch an operator's real data or user pool. */
-const IGNORED_BY_DEMO = /^(?:DATABASE_URL$|COGNITO_|(?:HERITAGE_)?S3_)/;
+const IGNORED_BY_DEMO = /^(?:DATABASE_URL$|HERITAGE_ROLE$|COGNITO_|S3_)/;
 
 type Merged<Union> = (Union extends unknown ? (piece: Union) => void : never) extends (
   all: infer All,
