@@ -16,6 +16,7 @@ import { provideIonicAngular } from '@ionic/angular/provide';
 import { routes } from './app.routes';
 import { LanguageService } from './services/language.service';
 import { PageTitleService } from './services/page-title.service';
+import { provideSession } from './services/session.providers';
 import { provideTranslations } from './services/translations';
 
 export const appConfig: ApplicationConfig = {
@@ -31,6 +32,7 @@ export const appConfig: ApplicationConfig = {
       focusManagerPriority: ['heading', 'content'],
     }),
     provideTranslations(),
+    provideSession(),
     // Not awaited, so that the strings and the first page download side by side.
     provideAppInitializer(() => void inject(LanguageService).restore()),
   ],

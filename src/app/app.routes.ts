@@ -26,6 +26,12 @@ export const routes: Routes = [
   // Campaign pages
 
   // Account
+  {
+    path: 'auth',
+    title: 'signIn.title',
+    loadComponent: () =>
+      import('./pages/auth-callback/auth-callback.page').then((m) => m.AuthCallbackPage),
+  },
 
   // Offline
 

@@ -1,0 +1,65 @@
+import { Injectable, effect, inject, untracked } from '@angular/core';
+import { Router } from '@angular/router';
+import { App } from '@capacitor/app';
+import { throttleTime } from 'rxjs';
+import type { QueuedAction } from '../models/queued-action.model';
+import { scopeOf } from '../utils/storage-scope';
+import { AccountService } from './account.service';
+import { CollectionService } from './collection.service';
+import { ConnectivityService } from './connectivity.service';
+import { PageStoreService } from './offline/page-store.service';
+import { ProblemService } from './problem.service';
+import { SenderService } from './queue/sender.service';
+import { RecordStoreService } from './record-store.service';
+import { SessionService } from './session.service';
+import { ToastService } from './toast.service';
+
+const NOT_SENT_URL = '/profile/not-sent';
+const QUIET_AFTER_STORAGE_TOAST_MS = 60_000;
+
+/** What goes on whichever screen is open: sending, refreshing, and telling the member about it. */
+@Injectable({ providedIn: 'root' })
+export class BackgroundService {
+  private readonly account = inject(AccountService);
+  private readonly collection = inject(CollectionService);
+  private readonly connectivity = inject(ConnectivityService);
+  private readonly problems = inject(ProblemService);
+  private readonly records = inject(RecordStoreService);
+  private readonly router = inject(Router);
+  private readonly sender = inject(SenderService);
+  private readonly session = inject(SessionService);
+  private readonly toasts = inject(ToastService);
+
+  constructor() {
+    effect(() => {
+      if (this.connectivity.connected()) untracked(() => void this.session.refreshMe());
+    });
+    void App.addListener('resume', () => {
+      void this.sender.resume();
+      void this.session.refreshMe();
+      void this.collection.read.reload();
+    });
+    // Points come only from the server.
+    this.sender.sent$.subscribe(() => void this.session.refreshMe());
+    this.sender.stuck$.subscribe((action) => {
+      this.announce(action);
+    });
+    inject(PageStoreService)
+      .squeezed$.pipe(throttleTime(QUIET_AFTER_STORAGE_TOAST_MS))
+      .subscribe((outcome) => {
+        this.toasts.show(`storage.${outcome}`);
+      });
+    void this.account.ready.then(() => this.records.sweep(scopeOf(this.account.id())));
+  }
+
+  private announce({ id, kind, state, failure }: QueuedAction): void {
+    const identify = kind === 'identification' && state === 'question';
+    const url = identify ? `/identify?queued=${id}` : NOT_SENT_URL;
+    const open = { label: 'notSent.see', run: () => void this.router.navigateByUrl(url) };
+    if (state === 'refused' && failure) {
+      this.toasts.show(this.problems.keyOf(failure), failure.problem, open);
+    } else {
+      this.toasts.show(`notSent.toast.${state === 'question' ? kind : state}`, undefined, open);
+    }
+  }
+}

@@ -1,0 +1,62 @@
+import { DestroyRef, Injectable, computed, inject, signal } from '@angular/core';
+import { Network } from '@capacitor/network';
+import { REQUEST_TIMEOUT_MS } from '../models/api-failure.model';
+import { SERVER_ADDRESS } from './server-address';
+
+const FIRST_PROBE_MS = 1000;
+const SLOWEST_PROBE_MS = 30_000;
+
+@Injectable({ providedIn: 'root' })
+export class ConnectivityService {
+  private readonly server = inject(SERVER_ADDRESS);
+  private readonly hasNetwork = signal(navigator.onLine);
+  private readonly answering = signal(true);
+  private probeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** What the device says: false in airplane mode, true on a network that leads nowhere. */
+  readonly connected = this.hasNetwork.asReadonly();
+  /** Connected, and the server answered the last time it was asked. */
+  readonly online = computed(() => this.hasNetwork() && this.answering());
+
+  constructor() {
+    const update = ({ connected }: { connected: boolean }): void => {
+      if (connected && !this.hasNetwork()) this.noteAnswer();
+      this.hasNetwork.set(connected);
+    };
+    void Network.addListener('networkStatusChange', update);
+    void Network.getStatus().then(update);
+    inject(DestroyRef).onDestroy(() => {
+      clearTimeout(this.probeTimer);
+    });
+  }
+
+  noteAnswer(): void {
+    clearTimeout(this.probeTimer);
+    this.answering.set(true);
+  }
+
+  noteSilence(): void {
+    if (!this.answering()) return;
+    this.answering.set(false);
+    this.probeIn(FIRST_PROBE_MS);
+  }
+
+  /** No event tells when a silent network starts to carry traffic again. */
+  private probeIn(delayMs: number): void {
+    clearTimeout(this.probeTimer);
+    this.probeTimer = setTimeout(() => void this.probe(delayMs), delayMs);
+  }
+
+  private async probe(lastDelayMs: number): Promise<void> {
+    if (!this.hasNetwork()) return;
+    const answered = await fetch(`${this.server}/api/health`, {
+      cache: 'no-store',
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    }).then(
+      (response) => response.headers.get('content-type')?.includes('json'),
+      () => false,
+    );
+    if (answered) this.noteAnswer();
+    else if (!this.answering()) this.probeIn(Math.min(lastDelayMs * 2, SLOWEST_PROBE_MS));
+  }
+}
