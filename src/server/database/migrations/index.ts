@@ -5,6 +5,7 @@ import programme from './040-programme';
 import requests from './100-requests';
 import map from './210-map';
 import search from './220-search';
+import placeImports from './300-place-imports';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '100-requests': requests,
   '210-map': map,
   '220-search': search,
+  '300-place-imports': placeImports,
 };

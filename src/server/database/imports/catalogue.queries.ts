@@ -1,0 +1,171 @@
+import { sql, type RawBuilder } from 'kysely';
+import { REFERENCE_SCHEMES } from '../../../models/imported-place.model';
+import type { CatalogueEntry, StagedRow } from '../../models/catalogue-entry.model';
+import type { Db } from '../connection';
+import { FIELD_COLUMNS } from './staging.queries';
+
+const CONTENT_COLUMNS = sql`
+  locale text, history text, use text, meaning text, credits jsonb, "importTrust" jsonb,
+  certified boolean, "authorId" text, "authorityName" text`;
+
+/** Selects a `CatalogueEntry` from `places p`. */
+const ENTRY = sql`
+  p.id, p.name, p.name_en, p.other_names, p.category, p.kind, p.lat, p.lng, p.description,
+  p.address, p.commune, p.region, p.country_code, p.facts, p.opening_hours, p.wheelchair, p.website,
+  p.parent_id, p.prominence, p.search_text, p.import_trust, p.status, p.edited_fields,
+  coalesce((
+    select json_agg(json_build_object(
+      'locale', locale, 'history', history, 'use', use, 'meaning', meaning, 'credits', credits,
+      'importTrust', import_trust, 'certified', certified, 'authorId', author_id,
+      'authorityName', authority_name
+    ))
+    from place_contents where place_id = p.id
+  ), '[]') as contents`;
+
+/** The check for any territory at all saves a lookup for each of half a million rows. */
+const territoryOf = (lat: RawBuilder<unknown>, lng: RawBuilder<unknown>): RawBuilder<unknown> =>
+  sql`case when exists (select from territories) then territory_at(${lat}, ${lng}) end`;
+
+function insertContents(from: RawBuilder<unknown>, at: Date): RawBuilder<unknown> {
+  return sql`
+    insert into place_contents (place_id, locale, history, use, meaning, credits, import_trust,
+      certified, author_id, authority_name, updated_at)
+    select owner.place_id, c.*, ${at}
+    from (${from}) owner, jsonb_to_recordset(owner.contents) as c (${CONTENT_COLUMNS})`;
+}
+
+export async function insertNewPlaces(tx: Db, importId: string | null, at: Date): Promise<void> {
+  await sql`
+    insert into places (id, name, name_en, other_names, category, kind, lat, lng, description,
+      address, commune, region, country_code, facts, opening_hours, wheelchair, website, parent_id,
+      prominence, search_text, import_trust, import_id, territory_id, status, listed_at, created_at)
+    select o.place_id, name, "nameEn", coalesce("otherNames", '{}'), category, kind, lat, lng,
+      coalesce(description, ''), coalesce(address, ''), coalesce(commune, ''), coalesce(region, ''),
+      coalesce("countryCode", ''), coalesce(facts, '{}'), coalesce("openingHours", ''), wheelchair,
+      website, "parentId", coalesce(prominence, 0), "searchText", "importTrust", ${importId},
+      ${territoryOf(sql`lat`, sql`lng`)},
+      case when contents @> '[{"certified": true}]' then 'certified' else 'identified' end,
+      ${at}, ${at}
+    from import_rows join import_outcomes o using (n)
+    where o.outcome = 'new'
+  `.execute(tx);
+  await insertContents(
+    sql`select place_id, contents from import_rows join import_outcomes using (n)
+      where outcome = 'new' and contents is not null`,
+    at,
+  ).execute(tx);
+}
+
+/** A reference stays with the place that had it first. */
+export async function insertNewReferences(tx: Db, importId: string | null): Promise<void> {
+  await sql`
+    insert into place_references (scheme, reference, place_id, import_id)
+    select distinct on (scheme, reference) scheme, reference, o.place_id, ${importId}::uuid
+    from import_refs f join import_outcomes o using (n)
+    where o.place_id is not null and f.scheme <> 'heritage' and not exists (
+      select from place_references known where (known.scheme, known.reference) = (f.scheme, f.reference)
+    )
+    order by scheme, reference, n
+  `.execute(tx);
+}
+
+export interface MatchedRow extends CatalogueEntry {
+  readonly incoming: StagedRow;
+  /** False for a repeat, which comes after the leading row of its place. */
+  readonly leads: boolean;
+  readonly gainsReference: boolean;
+}
+
+/** Opens a cursor on the rows that lead to a stored place, each with that place, place by place. */
+export async function openMatchedRows(tx: Db): Promise<void> {
+  await sql`
+    declare matched_rows no scroll cursor for
+    select ${ENTRY}, json_strip_nulls(to_json(r)) as incoming, o.outcome = 'match' as leads,
+      o.gains_reference
+    from (
+      select o.*, gaining.n is not null as gains_reference
+      from import_outcomes o
+      left join (
+        select distinct n from import_refs f
+        where scheme in (${sql.join(REFERENCE_SCHEMES.map((scheme) => sql.lit(scheme)))})
+          and not exists (
+            select from place_references known
+            where (known.scheme, known.reference) = (f.scheme, f.reference)
+          )
+      ) gaining using (n)
+      where o.outcome in ('match', 'repeated')
+      order by o.place_id, o.n
+    ) o
+    join import_rows r using (n)
+    join places p on p.id = o.place_id
+    order by o.place_id, o.n
+  `.execute(tx);
+}
+
+export async function nextMatchedRows(tx: Db): Promise<MatchedRow[]> {
+  const { rows } = await sql<MatchedRow>`fetch 2000 from matched_rows`.execute(tx);
+  if (rows.length === 0) await sql`close matched_rows`.execute(tx);
+  return rows;
+}
+
+/** Locks first and reads after, so that an edit which was under way is seen whole. */
+export async function lockEntries(tx: Db, ids: readonly string[]): Promise<CatalogueEntry[]> {
+  const chosen = sql`from places p where id = any (${ids}::uuid[])`;
+  await sql`select ${chosen} order by id for no key update`.execute(tx);
+  const { rows } = await sql<CatalogueEntry>`select ${ENTRY} ${chosen}`.execute(tx);
+  return rows;
+}
+
+/** Writes the fields of locked places. What stands in one, with no point of its own, moves with it. */
+export async function updateEntries(tx: Db, entries: readonly CatalogueEntry[]): Promise<void> {
+  const fields = JSON.stringify(entries.map((entry) => ({ ...entry, contents: undefined })));
+  await sql`
+    update places p
+    set name = e.name, name_en = "nameEn", other_names = "otherNames", category = e.category,
+      kind = e.kind, lat = e.lat, lng = e.lng, description = e.description, address = e.address,
+      commune = e.commune, region = e.region, country_code = "countryCode", facts = e.facts,
+      opening_hours = "openingHours", wheelchair = e.wheelchair, website = e.website,
+      parent_id = "parentId", prominence = e.prominence, search_text = "searchText",
+      import_trust = "importTrust",
+      territory_id = case
+        when (p.lat, p.lng) = (e.lat, e.lng) then p.territory_id else territory_at(e.lat, e.lng)
+      end
+    from json_to_recordset(${fields}) as e (id uuid, ${FIELD_COLUMNS})
+    where p.id = e.id
+  `.execute(tx);
+  await sql`
+    update places inside set lat = p.lat, lng = p.lng, territory_id = p.territory_id
+    from places p
+    where p.id = any (${entries.map(({ id }) => id)}::uuid[]) and inside.parent_id = p.id
+      and (inside.lat, inside.lng) <> (p.lat, p.lng)
+      and inside.import_trust @> '{"lat": 0}' and not inside.edited_fields && '{lat,lng}'
+  `.execute(tx);
+}
+
+/** Writes the given languages of locked places, and removes those left without a word. */
+export async function saveContents(
+  tx: Db,
+  owners: readonly Pick<CatalogueEntry, 'id' | 'contents'>[],
+  at: Date,
+): Promise<void> {
+  const given = sql`
+    select id as place_id, contents
+    from json_to_recordset(${JSON.stringify(owners)}) as given (id uuid, contents jsonb)`;
+  await sql`
+    ${insertContents(given, at)}
+    on conflict (place_id, locale) do update
+    set history = excluded.history, use = excluded.use, meaning = excluded.meaning,
+      credits = excluded.credits, import_trust = excluded.import_trust,
+      certified = excluded.certified, author_id = excluded.author_id,
+      authority_name = excluded.authority_name, updated_at = excluded.updated_at
+  `.execute(tx);
+  await sql`
+    delete from place_contents
+    where place_id = any (${owners.map(({ id }) => id)}::uuid[])
+      and history = '' and use = '' and meaning = '' and import_trust = '{}'
+  `.execute(tx);
+}
+
+export async function analyzeCatalogue(tx: Db): Promise<void> {
+  await sql`analyze (skip_locked) places, place_references, place_contents`.execute(tx);
+}

@@ -1,0 +1,117 @@
+import type { ImportedPlace } from '../../../models/imported-place.model';
+import type { ImportReport, PreviewedPlace, SkippedRow } from '../../../models/place-import.model';
+import type { Db } from '../../database/connection';
+import {
+  analyzeCatalogue,
+  insertNewPlaces,
+  insertNewReferences,
+} from '../../database/imports/catalogue.queries';
+import {
+  countOutcomes,
+  listPreviewedPlaces,
+  listSkippedRows,
+} from '../../database/imports/outcomes.queries';
+import { createStaging, lockCatalogue, stageBatch } from '../../database/imports/staging.queries';
+import { inTransaction } from '../../database/transaction';
+import type { StagedReference, StagedRow } from '../../models/catalogue-entry.model';
+import type { Clock } from '../../utils/clock';
+import { stagePlace, stageReferences, type StagingOptions } from '../../utils/imports/stage-place';
+import { enrichPlaces } from './enrich-places.service';
+import { matchRows, type StagingSummary } from './match-rows.service';
+
+export type SourceRow = ImportedPlace | SkippedRow;
+
+export interface ImportProgress {
+  readonly step: 'reading' | 'matching' | 'saving';
+  readonly rows: number;
+}
+
+export interface ImportOptions extends StagingOptions {
+  /** Reports what would happen, and writes nothing. */
+  readonly dryRun?: boolean;
+  /** Keeps the import within this professional's territories. */
+  readonly professionalId?: string;
+  /** The entry of the history under which to keep what undoing it needs. */
+  readonly importId?: string;
+  readonly onProgress?: (progress: ImportProgress) => void;
+  /** Asks for up to `limit` of the kept rows, to show on a map. */
+  readonly preview?: { readonly limit: number; receive(places: PreviewedPlace[]): void };
+}
+
+const BATCH_ROWS = 1000;
+const ANALYZE_FROM_ROWS = 1000;
+
+/**
+ * The one way into the catalogue for every source. Rows are staged as they come, matched as a set,
+ * and saved in one transaction, so that a failure at any point leaves the catalogue as it was.
+ */
+export function importPlaces(
+  { db, clock }: { readonly db: Db; readonly clock: Clock },
+  rows: Iterable<SourceRow> | AsyncIterable<SourceRow | readonly SourceRow[]>,
+  options: ImportOptions,
+): Promise<ImportReport> {
+  const { dryRun = false, importId = null, onProgress, preview } = options;
+  return inTransaction(db, async (tx) => {
+    await createStaging(tx);
+    const { refused, ...staged } = await stageRows(tx, rows, options);
+    const rowsRead = staged.rows + refused.length;
+
+    onProgress?.({ step: 'matching', rows: rowsRead });
+    if (!dryRun) await lockCatalogue(tx);
+    await matchRows(tx, staged, options.professionalId);
+    const { created, matched } = await countOutcomes(tx);
+
+    onProgress?.({ step: 'saving', rows: rowsRead });
+    const at = clock.now();
+    if (!dryRun && created > 0) await insertNewPlaces(tx, importId, at);
+    const updatedRows = await enrichPlaces(tx, { dryRun, importId, at });
+    if (!dryRun) await insertNewReferences(tx, importId);
+    if (!dryRun && created >= ANALYZE_FROM_ROWS) await analyzeCatalogue(tx);
+
+    preview?.receive(await listPreviewedPlaces(tx, updatedRows, preview.limit));
+    return {
+      created,
+      updated: updatedRows.length,
+      unchanged: matched - updatedRows.length,
+      skipped: refused.concat(await listSkippedRows(tx)).sort((a, b) => a.row - b.row),
+    };
+  });
+}
+
+/** The database takes in one batch while the next is being read. */
+async function stageRows(
+  tx: Db,
+  source: Parameters<typeof importPlaces>[1],
+  options: ImportOptions,
+): Promise<StagingSummary & { refused: SkippedRow[] }> {
+  const summary = { rows: 0, hasLocalIds: false, hasParents: false, refused: [] as SkippedRow[] };
+  let rows: StagedRow[] = [];
+  let references: StagedReference[] = [];
+  let sending = Promise.resolve();
+  const send = async (): Promise<void> => {
+    await sending;
+    sending = stageBatch(tx, rows, references);
+    // Its failure is met at the next wait; until then it must not count as unhandled.
+    sending.catch(() => undefined);
+    [rows, references] = [[], []];
+    options.onProgress?.({ step: 'reading', rows: summary.rows + summary.refused.length });
+  };
+
+  for await (const next of source) {
+    for (const place of 'row' in next ? [next] : next) {
+      if ('reason' in place) {
+        summary.refused.push(place);
+        continue;
+      }
+      const row = stagePlace(place, ++summary.rows, options);
+      rows.push(row);
+      references.push(...stageReferences(place, row.n));
+      summary.hasLocalIds ||= place.references.some(({ scheme }) => scheme === 'local');
+      summary.hasParents ||= place.parent !== undefined;
+      if (rows.length === BATCH_ROWS) await send();
+    }
+  }
+  await send();
+  await sending;
+  return summary;
+}
