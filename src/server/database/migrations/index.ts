@@ -6,6 +6,7 @@ import requests from './100-requests';
 import map from './210-map';
 import search from './220-search';
 import placeImports from './300-place-imports';
+import photoFiles from './800-photo-files';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '210-map': map,
   '220-search': search,
   '300-place-imports': placeImports,
+  '800-photo-files': photoFiles,
 };
