@@ -1,3 +1,5 @@
+import type { Place } from './place.model';
+
 export const CAMPAIGN_STATES = ['draft', 'active', 'closed'] as const;
 export type CampaignState = (typeof CAMPAIGN_STATES)[number];
 
@@ -15,3 +17,27 @@ export interface Campaign {
   /** Made up for the demo. */
   readonly sample: boolean;
 }
+
+export interface CampaignWithPlace extends Campaign {
+  readonly place: Place;
+  /** Only on a draft, which only its proposer and the admins can read. */
+  readonly proposerName: string | null;
+}
+
+/** What a form sends. A proposal may leave `externalUrl` empty for the admin to find. */
+export type CampaignFields = Pick<
+  Campaign,
+  'title' | 'description' | 'targetEur' | 'deadline' | 'externalUrl'
+>;
+
+export const CAMPAIGN_TRANSITIONS: Readonly<Record<CampaignState, readonly CampaignState[]>> = {
+  draft: ['active'],
+  active: ['closed'],
+  closed: ['active'],
+};
+
+export const CAMPAIGN_TITLE_LENGTH = { min: 2, max: 120 } as const;
+export const CAMPAIGN_DESCRIPTION_MAX_LENGTH = 2000;
+export const CAMPAIGN_REASON_MAX_LENGTH = 500;
+export const CAMPAIGN_MAX_EUR = 2_000_000_000;
+export const CAMPAIGN_PAGE_SIZE = 50;

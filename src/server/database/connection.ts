@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { PreparingClient } from './prepared';
 import type { Tables } from './tables';
 
 /** The pool, or a transaction on it. */
@@ -22,6 +23,7 @@ export function createPool(
     // Compiling a plan costs more than any of our queries gains from it.
     options: '-c timezone=UTC -c jit=off',
     types,
+    Client: PreparingClient,
     ...connection,
   });
   // A lost connection also rejects its running query; unheard, its event would end the process.

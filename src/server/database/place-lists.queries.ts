@@ -2,7 +2,7 @@ import type { Bounds, Circle } from '../../models/map.model';
 import type { NearbyPlace, PlaceCategory } from '../../models/place.model';
 import type { Position } from '../../models/position.model';
 import type { Db } from './connection';
-import { jsonArray, jsonRead } from './prepared';
+import { isoInstant, jsonArray, jsonRead } from './prepared';
 
 export const COVER_PHOTO_URL = `'/api/photos/' || cover_photo_id as "coverPhotoUrl"`;
 
@@ -11,7 +11,7 @@ export const PLACE_FIELDS = /* sql */ `
   id, name, name_en as "nameEn", category, kind, lat, lng, address, commune, region,
   country_code as "countryCode", territory_id as "territoryId", status,
   discoverer_id as "discovererId", ${COVER_PHOTO_URL}, check_count as "checkCount",
-  to_char(created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt"`;
+  ${isoInstant('created_at')} as "createdAt"`;
 
 interface ListFilter {
   readonly limit: number;

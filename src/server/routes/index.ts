@@ -1,5 +1,6 @@
 import type { Route } from './define-route';
 import { discoveryRoutes } from './discovery.routes';
+import { exploreRoutes } from './explore.routes';
 import { identificationRoutes } from './identification.routes';
 import { meRoutes } from './me.routes';
 import { photoRoutes } from './photo.routes';
@@ -9,6 +10,7 @@ import { serverInfoRoutes } from './server-info.routes';
 export const routes: readonly Route[] = [
   // One line a file, in alphabetical order.
   ...discoveryRoutes,
+  ...exploreRoutes,
   ...identificationRoutes,
   ...meRoutes,
   ...photoRoutes,
