@@ -1,3 +1,5 @@
+import { campaignRoutes } from './campaigns.routes';
+import { collectionRoutes } from './collection.routes';
 import type { Route } from './define-route';
 import { discoveryRoutes } from './discovery.routes';
 import { exploreRoutes } from './explore.routes';
@@ -9,6 +11,8 @@ import { serverInfoRoutes } from './server-info.routes';
 
 export const routes: readonly Route[] = [
   // One line a file, in alphabetical order.
+  ...campaignRoutes,
+  ...collectionRoutes,
   ...discoveryRoutes,
   ...exploreRoutes,
   ...identificationRoutes,

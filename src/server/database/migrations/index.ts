@@ -5,6 +5,7 @@ import programme from './040-programme';
 import requests from './100-requests';
 import map from './210-map';
 import search from './220-search';
+import calendars from './230-calendars';
 import placeImports from './300-place-imports';
 import photoFiles from './800-photo-files';
 
@@ -17,6 +18,7 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '100-requests': requests,
   '210-map': map,
   '220-search': search,
+  '230-calendars': calendars,
   '300-place-imports': placeImports,
   '800-photo-files': photoFiles,
 };

@@ -1,8 +1,15 @@
 import type { AccountTables } from './accounts.tables';
 import type { ActivityTables } from './activity.tables';
+import type { CalendarTables } from './calendars.tables';
 import type { PlaceTables } from './places.tables';
 import type { ProgrammeTables } from './programme.tables';
 import type { RequestTables } from './request.tables';
 
 export interface Tables
-  extends AccountTables, ActivityTables, PlaceTables, ProgrammeTables, RequestTables {}
+  extends
+    AccountTables,
+    ActivityTables,
+    CalendarTables,
+    PlaceTables,
+    ProgrammeTables,
+    RequestTables {}

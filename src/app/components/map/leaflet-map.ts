@@ -1,0 +1,187 @@
+import type { ComponentRef } from '@angular/core';
+import type { Geometry } from 'geojson';
+import L from 'leaflet';
+import type { AppConfig } from '../../../models/config.model';
+import type { Bounds, Circle } from '../../../models/map.model';
+import type { Position } from '../../../models/position.model';
+import { wrapLongitude } from '../../../utils/position';
+import {
+  MAP_ZOOM,
+  type MapInset,
+  type MapMarker,
+  type MapView,
+  type Outline,
+  type ShownView,
+} from '../../models/map-view.model';
+import type { MapMarkerComponent } from './map-marker.component';
+import { MarkerLayer, onScreen } from './marker-layer';
+import { OutlineLayer } from './outline-layer';
+import { PinLayer } from './pin-layer';
+
+/** Room for a pin that stands on the edge of what is framed. */
+const FRAME = { side: 24, top: 40, bottom: 8 } as const;
+
+export interface MapHost {
+  inset(): MapInset;
+  createMarkerView(): ComponentRef<MapMarkerComponent>;
+  viewChanged(view: ShownView): void;
+  markerPicked(marker: MapMarker): void;
+  pinMoved(position: Position): void;
+  groundTapped(): void;
+  tileFailed(): void;
+}
+
+export interface Shapes {
+  readonly user: (Position & { readonly accuracyM?: number }) | null;
+  readonly circle: Circle | null;
+  readonly boundary: Geometry | null;
+}
+
+/** The Leaflet side of `MapComponent`, downloaded when the first map shows. */
+export class LeafletMap {
+  readonly markers: MarkerLayer;
+  readonly pin: PinLayer;
+  private readonly map: L.Map;
+  private readonly shapes = L.layerGroup();
+  private readonly animate = !matchMedia('(prefers-reduced-motion: reduce)').matches;
+  private tiles: L.Layer | undefined;
+  private outlines: L.Layer | undefined;
+
+  constructor(
+    element: HTMLElement,
+    view: MapView,
+    private readonly host: MapHost,
+  ) {
+    const map = (this.map = L.map(element, {
+      minZoom: MAP_ZOOM.min,
+      maxZoom: MAP_ZOOM.max,
+      maxBounds: L.latLngBounds([-89, -1e5], [89, 1e5]),
+      zoomControl: false,
+      attributionControl: false,
+      trackResize: false,
+      zoomAnimation: this.animate,
+      fadeAnimation: this.animate,
+      inertia: this.animate,
+    }));
+    this.setView(view, false);
+    this.shapes.addTo(map);
+    L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
+    this.markers = new MarkerLayer(
+      map,
+      host.createMarkerView.bind(host),
+      host.markerPicked.bind(host),
+    );
+    this.pin = new PinLayer(map, host.pinMoved.bind(host));
+    map.on('click', host.groundTapped.bind(host));
+    map.on('moveend', () => {
+      host.viewChanged(this.shownView());
+    });
+    map.on('reveal', (event) => {
+      this.reveal((event as L.LeafletMouseEvent).latlng);
+    });
+    host.viewChanged(this.shownView());
+  }
+
+  setView(view: MapView, animate = this.animate): void {
+    const { top, bottom } = this.host.inset();
+    if ('bounds' in view) {
+      const { south, west, north, east } = view.bounds;
+      this.map.fitBounds(L.latLngBounds([south, west], [north, east < west ? east + 360 : east]), {
+        paddingTopLeft: [FRAME.side, top + FRAME.top],
+        paddingBottomRight: [FRAME.side, bottom + FRAME.bottom],
+        maxZoom: MAP_ZOOM.street + 1,
+        animate,
+      });
+      return;
+    }
+    const zoom = Math.min(view.zoom, MAP_ZOOM.max);
+    const center = this.map.project(view.center, zoom).add([0, (bottom - top) / 2]);
+    this.map.setView(this.map.unproject(center, zoom), zoom, { animate });
+  }
+
+  /** Pans just enough to bring a position clear of the edges and of what covers the map. */
+  reveal(position: Position): void {
+    const { top, bottom } = this.host.inset();
+    if (this.map.getSize().y - top - bottom < 100) return;
+    this.map.panInside(onScreen(this.map, position), {
+      paddingTopLeft: [FRAME.side, top + 64],
+      paddingBottomRight: [FRAME.side, bottom + 24],
+      animate: this.animate,
+    });
+  }
+
+  zoomBy(steps: number): void {
+    const { center, zoom } = this.shownView();
+    this.map.setZoomAround(onScreen(this.map, center), zoom + steps);
+  }
+
+  setTiles(tiles: AppConfig['tiles'] | undefined): void {
+    this.tiles?.remove();
+    this.tiles = tiles
+      ? L.tileLayer(tiles.url, {
+          maxNativeZoom: tiles.maxZoom,
+          maxZoom: MAP_ZOOM.max,
+          className: 'provider-tiles',
+          // The provider refuses requests that do not say which site they come from.
+          referrerPolicy: 'strict-origin-when-cross-origin',
+        })
+          .on('tileerror', this.host.tileFailed.bind(this.host))
+          .addTo(this.map)
+      : undefined;
+  }
+
+  setOutlines(outlines: readonly Outline[]): void {
+    this.outlines?.remove();
+    this.outlines = new OutlineLayer(outlines).addTo(this.map);
+  }
+
+  setShapes({ user, circle, boundary }: Shapes): void {
+    const area = { className: 'area', interactive: false };
+    this.shapes.clearLayers();
+    if (boundary) this.shapes.addLayer(L.geoJSON(boundary, { style: area, interactive: false }));
+    if (circle) {
+      const center = onScreen(this.map, circle.center);
+      this.shapes.addLayer(L.circle(center, { ...area, radius: circle.radiusM }));
+    }
+    if (!user) return;
+    const at = onScreen(this.map, user);
+    const icon = L.divIcon({ className: 'user-dot', iconSize: [18, 18] });
+    this.shapes
+      .addLayer(L.circle(at, { ...area, className: 'accuracy', radius: user.accuracyM ?? 0 }))
+      .addLayer(L.marker(at, { icon, interactive: false, keyboard: false, zIndexOffset: 500 }));
+  }
+
+  resize(): void {
+    this.map.invalidateSize({ animate: false });
+  }
+
+  destroy(): void {
+    this.markers.destroy();
+    // A zoom still under way would end by moving panes that are gone.
+    this.map.off().stop();
+    Object.assign(this.map, { _animatingZoom: false });
+    this.map.remove();
+  }
+
+  /** The centre is that of the uncovered part. */
+  private shownView(): ShownView {
+    const { top, bottom } = this.host.inset();
+    const { x, y } = this.map.getSize();
+    const { lat, lng } = this.map.containerPointToLatLng([x / 2, (y + top - bottom) / 2]);
+    return {
+      center: { lat, lng: wrapLongitude(lng) },
+      zoom: this.map.getZoom(),
+      bounds: wrapBounds(this.map.getBounds()),
+    };
+  }
+}
+
+function wrapBounds(bounds: L.LatLngBounds): Bounds {
+  const wholeWorld = bounds.getEast() - bounds.getWest() >= 360;
+  return {
+    south: bounds.getSouth(),
+    north: bounds.getNorth(),
+    west: wholeWorld ? -180 : wrapLongitude(bounds.getWest()),
+    east: wholeWorld ? 180 : wrapLongitude(bounds.getEast()),
+  };
+}

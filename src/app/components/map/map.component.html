@@ -1,0 +1,30 @@
+<div #canvas class="canvas" role="group" [attr.aria-label]="label()"></div>
+<div class="controls">
+  <ng-content />
+  <div class="zoom hd-float">
+    <button
+      type="button"
+      class="hd-icon-button"
+      [attr.aria-label]="'map.zoomIn' | translate"
+      (click)="leaflet()?.zoomBy(1)"
+    >
+      <ion-icon [icon]="icons.add" aria-hidden="true" />
+    </button>
+    <button
+      type="button"
+      class="hd-icon-button"
+      [attr.aria-label]="'map.zoomOut' | translate"
+      (click)="leaflet()?.zoomBy(-1)"
+    >
+      <ion-icon [icon]="icons.remove" aria-hidden="true" />
+    </button>
+  </div>
+</div>
+<p class="credit">
+  @if (outlined()) {
+    <span>{{ 'map.outlinesCredit' | translate }}</span>
+  }
+  @if (tiles(); as provider) {
+    <a target="_blank" rel="noopener" [href]="provider.creditUrl">{{ provider.credit }}</a>
+  }
+</p>

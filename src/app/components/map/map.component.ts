@@ -1,0 +1,200 @@
+import {
+  afterNextRender,
+  ApplicationRef,
+  ChangeDetectionStrategy,
+  Component,
+  type ComponentRef,
+  computed,
+  createComponent,
+  DestroyRef,
+  effect,
+  type ElementRef,
+  inject,
+  input,
+  model,
+  output,
+  signal,
+  untracked,
+  viewChild,
+  ViewEncapsulation,
+} from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { translate, TranslatePipe } from '@ngx-translate/core';
+import type { Geometry } from 'geojson';
+import { add, remove } from 'ionicons/icons';
+import type { Circle, MapPlace } from '../../../models/map.model';
+import type { Position } from '../../../models/position.model';
+import {
+  type FacedCluster,
+  FRANCE,
+  type MapInset,
+  type MapMarker,
+  type MapView,
+  type ShownView,
+} from '../../models/map-view.model';
+import { BaseMapService } from '../../services/base-map.service';
+import { arrangeMarkers, openMarker } from '../../utils/map-markers';
+import type { LeafletMap, Shapes } from './leaflet-map';
+import { MapMarkerComponent } from './map-marker.component';
+
+/** The app's one map. Give it a height. Children are extra controls, shown above the zoom buttons. */
+@Component({
+  selector: 'hd-map',
+  imports: [IonIcon, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  // Leaflet builds its own elements, which scoped styles would not reach.
+  encapsulation: ViewEncapsulation.None,
+  host: { '[style.--covered.px]': 'inset().bottom' },
+  templateUrl: './map.component.html',
+  styleUrls: ['../../../../node_modules/leaflet/dist/leaflet.css', './map.component.css'],
+})
+export class MapComponent {
+  private readonly application = inject(ApplicationRef);
+  private readonly base = inject(BaseMapService);
+
+  readonly label = input.required<string>();
+  /** The map goes there each time this is a new object; the user is free to move it afterwards. */
+  readonly view = input<MapView | null | undefined>();
+  readonly inset = input<MapInset>({ top: 0, bottom: 0 });
+  /** Any number: those that would overlap are grouped under the first. */
+  readonly places = input<readonly MapPlace[]>([]);
+  readonly clusters = input<readonly FacedCluster[]>([]);
+  readonly selectedId = input<string | null | undefined>();
+  readonly userPosition = input<Shapes['user'] | undefined>();
+  readonly pin = model<Position | null>(null);
+  readonly pinMovable = input(false);
+  readonly circle = input<Circle | null | undefined>();
+  readonly boundary = input<Geometry | null | undefined>();
+
+  /** One place, or several that no zoom can part. */
+  readonly placesPicked = output<readonly MapPlace[]>();
+  /** A cluster that no zoom can part, whose places the map does not know. */
+  readonly spotPicked = output<Circle>();
+  readonly groundTapped = output();
+  readonly viewChanged = output<ShownView>();
+
+  private readonly canvas = viewChild.required<ElementRef<HTMLElement>>('canvas');
+  private openingView: MapView | undefined;
+  private readonly zoom = signal(0);
+  private readonly tilesFailed = signal(false);
+  private readonly pinLabel = translate(() => (this.pinMovable() ? 'map.movablePin' : 'map.pin'));
+  private readonly markers = computed(() =>
+    arrangeMarkers(this.places(), this.clusters(), this.zoom()),
+  );
+
+  protected readonly leaflet = signal<LeafletMap | undefined>(undefined);
+  protected readonly tiles = this.base.tiles;
+  protected readonly outlined = computed(() => this.tiles() === null || this.tilesFailed());
+  protected readonly icons = { add, remove };
+
+  constructor() {
+    this.openOnceSized();
+    this.whenOpen(this.view, (map, view) => {
+      if (view && view !== this.openingView) map.setView(view);
+    });
+    this.whenOpen(this.tiles, (map, tiles) => {
+      map.setTiles(tiles);
+    });
+    this.whenOpen(
+      () => this.outlined() && this.base.outlines(),
+      (map, outlines) => {
+        if (!outlines) return;
+        this.base.loadOutlines();
+        map.setOutlines(outlines);
+      },
+    );
+    this.whenOpen(
+      () => ({ markers: this.markers(), selectedId: this.selectedId() ?? undefined }),
+      (map, { markers, selectedId }) => {
+        map.markers.show(markers, selectedId);
+      },
+    );
+    this.whenOpen(
+      () => ({ position: this.pin(), movable: this.pinMovable(), label: String(this.pinLabel()) }),
+      (map, pin) => {
+        map.pin.show(pin);
+      },
+    );
+    this.whenOpen(
+      () => ({
+        user: this.userPosition() ?? null,
+        circle: this.circle() ?? null,
+        boundary: this.boundary() ?? null,
+      }),
+      (map, shapes) => {
+        map.setShapes(shapes);
+      },
+    );
+  }
+
+  private whenOpen<Value>(
+    source: () => Value,
+    apply: (map: LeafletMap, value: Value) => void,
+  ): void {
+    effect(() => {
+      const [map, value] = [this.leaflet(), source()];
+      if (!map) return;
+      untracked(() => {
+        apply(map, value);
+      });
+    });
+  }
+
+  /** Ionic lays a page out after creating it, and hides the pages behind it. */
+  private openOnceSized(): void {
+    const loading = import('./leaflet-map');
+    const destroyed = inject(DestroyRef);
+    const observer = new ResizeObserver(() => {
+      void loading.then(({ LeafletMap }) => {
+        if (destroyed.destroyed || this.canvas().nativeElement.clientHeight === 0) return;
+        if (this.leaflet()) this.leaflet()?.resize();
+        else this.leaflet.set(this.open(LeafletMap));
+      });
+    });
+    afterNextRender(() => {
+      observer.observe(this.canvas().nativeElement);
+    });
+    destroyed.onDestroy(() => {
+      observer.disconnect();
+      this.leaflet()?.destroy();
+    });
+  }
+
+  private open(Engine: typeof LeafletMap): LeafletMap {
+    this.openingView = this.view() ?? { bounds: FRANCE };
+    return new Engine(this.canvas().nativeElement, this.openingView, {
+      inset: this.inset,
+      createMarkerView: () => this.createMarkerView(),
+      viewChanged: (view) => {
+        this.zoom.set(view.zoom);
+        this.viewChanged.emit(view);
+      },
+      markerPicked: (marker) => {
+        this.pick(marker);
+      },
+      pinMoved: (position) => {
+        this.pin.set(position);
+      },
+      groundTapped: () => {
+        this.groundTapped.emit();
+      },
+      tileFailed: () => {
+        this.tilesFailed.set(true);
+      },
+    });
+  }
+
+  private createMarkerView(): ComponentRef<MapMarkerComponent> {
+    const environmentInjector = this.application.injector;
+    const view = createComponent(MapMarkerComponent, { environmentInjector });
+    this.application.attachView(view.hostView);
+    return view;
+  }
+
+  private pick(marker: MapMarker): void {
+    const outcome = openMarker(marker, this.zoom());
+    if ('places' in outcome) this.placesPicked.emit(outcome.places);
+    else if ('spot' in outcome) this.spotPicked.emit(outcome.spot);
+    else this.leaflet()?.setView(outcome.view);
+  }
+}

@@ -1,0 +1,105 @@
+import type { ComponentRef } from '@angular/core';
+import L from 'leaflet';
+import type { MapMarker } from '../../models/map-view.model';
+import type { MapMarkerComponent } from './map-marker.component';
+
+/** Markers this far outside the view, as a share of it, are ready for a short pan. */
+const MARGIN = 0.15;
+const WORK_SLICE_MS = 12;
+
+interface Drawn {
+  readonly layer: L.Marker;
+  readonly view: ComponentRef<MapMarkerComponent>;
+  marker: MapMarker;
+}
+
+/** The copy of a position that lies in the turn of the world now on screen. */
+export function onScreen(map: L.Map, { lat, lng }: L.LatLngLiteral): L.LatLng {
+  return L.latLng(lat, lng + 360 * Math.round((map.getCenter().lng - lng) / 360));
+}
+
+/** Keeps on the map the markers in view and no others, adding them a few at a time. */
+export class MarkerLayer {
+  private readonly drawn = new Map<string, Drawn>();
+  private markers: readonly MapMarker[] = [];
+  private selectedId: string | undefined;
+  private nextSlice: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly map: L.Map,
+    private readonly createView: () => ComponentRef<MapMarkerComponent>,
+    private readonly pick: (marker: MapMarker) => void,
+  ) {
+    map.on('moveend', () => {
+      this.draw();
+    });
+  }
+
+  show(markers: readonly MapMarker[], selectedId?: string): void {
+    this.markers = markers;
+    this.selectedId = selectedId;
+    this.draw();
+  }
+
+  destroy(): void {
+    this.show([]);
+  }
+
+  private draw(): void {
+    clearTimeout(this.nextSlice);
+    const area = this.map.getBounds().pad(MARGIN);
+    const wanted = new Map(
+      this.markers
+        .filter((marker) => area.contains(onScreen(this.map, marker)))
+        .map((marker) => [marker.key, marker]),
+    );
+    for (const [key, { layer, view }] of this.drawn) {
+      if (wanted.has(key)) continue;
+      layer.remove();
+      view.destroy();
+      this.drawn.delete(key);
+    }
+    this.drawSome([...wanted.values()]);
+  }
+
+  private drawSome(waiting: MapMarker[]): void {
+    const sliceEnd = performance.now() + WORK_SLICE_MS;
+    for (let marker = waiting.shift(); marker; marker = waiting.shift()) {
+      this.update(this.drawn.get(marker.key) ?? this.add(marker), marker);
+      if (performance.now() < sliceEnd) continue;
+      this.nextSlice = setTimeout(() => {
+        this.drawSome(waiting);
+      });
+      return;
+    }
+  }
+
+  private add(marker: MapMarker): Drawn {
+    const view = this.createView();
+    const html = view.location.nativeElement as HTMLElement;
+    const layer = L.marker(onScreen(this.map, marker), {
+      icon: L.divIcon({ html, className: '', iconSize: [0, 0] }),
+      keyboard: false,
+      autoPanOnFocus: false,
+    }).addTo(this.map);
+    const drawn = { layer, view, marker };
+    layer.on('click', () => {
+      this.pick(drawn.marker);
+    });
+    html.addEventListener('focusin', () => {
+      if (html.querySelector(':focus-visible'))
+        this.map.fire('reveal', { latlng: layer.getLatLng() });
+    });
+    this.drawn.set(marker.key, drawn);
+    return drawn;
+  }
+
+  private update(drawn: Drawn, marker: MapMarker): void {
+    const selected = !!marker.face && marker.face.id === this.selectedId;
+    drawn.marker = marker;
+    drawn.layer.setLatLng(onScreen(this.map, marker)).setZIndexOffset(selected ? 1000 : 0);
+    drawn.view.setInput('marker', marker);
+    drawn.view.setInput('selected', selected);
+    drawn.view.changeDetectorRef.detectChanges();
+  }
+}

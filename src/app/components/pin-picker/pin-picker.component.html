@@ -1,0 +1,61 @@
+<input
+  #search
+  type="search"
+  autocomplete="off"
+  enterkeyhint="search"
+  [attr.aria-label]="'pinPicker.search' | translate"
+  [placeholder]="'pinPicker.search' | translate"
+  [attr.maxlength]="maxLength"
+  [value]="typed()"
+  (input)="typed.set(search.value)"
+  (keydown.enter)="$event.preventDefault()"
+/>
+@if (typed().trim()) {
+  @if (matches.value()?.length) {
+    <ul class="hd-list">
+      @for (place of matches.value(); track place.id) {
+        <li><hd-place-row [place]="place" [link]="false" (chosen)="goTo(place)" /></li>
+      }
+    </ul>
+  } @else if (matches.value() || matches.failed()) {
+    <p class="hd-caption" role="status">
+      {{ (matches.failed() ? 'pinPicker.unreachable' : 'pinPicker.nothing') | translate }}
+    </p>
+  }
+}
+<hd-map
+  [label]="'pinPicker.map' | translate"
+  [view]="view()"
+  [pin]="position()"
+  [pinMovable]="true"
+  [circle]="circle()"
+  [userPosition]="fix()"
+  (pinChange)="movePin($event)"
+>
+  <button
+    type="button"
+    class="hd-icon-button hd-float"
+    [attr.aria-label]="'pinPicker.myPosition' | translate"
+    (click)="useMyPosition()"
+  >
+    <ion-icon [icon]="locateIcon" aria-hidden="true" />
+  </button>
+</hd-map>
+<p class="hd-caption">{{ (position() ? 'pinPicker.hint' : 'pinPicker.hintEmpty') | translate }}</p>
+<details>
+  <summary>{{ 'pinPicker.coordinates' | translate }}</summary>
+  <!-- A decimal keypad has no minus sign, which half the world needs. -->
+  <div class="coordinates">
+    @for (axis of ['lat', 'lng']; track axis) {
+      @let control = axis === 'lat' ? coordinates.controls.lat : coordinates.controls.lng;
+      <hd-field
+        [label]="'pinPicker.' + axis | translate"
+        [error]="
+          control.touched && control.invalid ? ('pinPicker.' + axis + 'Error' | translate) : null
+        "
+      >
+        <input type="text" autocomplete="off" [formControl]="control" />
+      </hd-field>
+    }
+  </div>
+</details>

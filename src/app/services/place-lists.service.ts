@@ -1,0 +1,36 @@
+import { inject, Injectable } from '@angular/core';
+import type { Circle } from '../../models/map.model';
+import type { Page } from '../../models/page.model';
+import type { NearbyPlace, Place, PlaceCategory } from '../../models/place.model';
+import type { Position } from '../../models/position.model';
+import { ApiService } from './api.service';
+
+export interface SearchRequest {
+  readonly q: string;
+  readonly near?: Position;
+  readonly category?: PlaceCategory;
+  readonly limit?: number;
+}
+
+export interface NearbyRequest extends Circle {
+  readonly category?: PlaceCategory;
+  readonly limit?: number;
+}
+
+@Injectable({ providedIn: 'root' })
+export class PlaceListsService {
+  private readonly api = inject(ApiService);
+
+  async search({ near, ...query }: SearchRequest, signal: AbortSignal): Promise<readonly Place[]> {
+    const options = { query: { ...query, ...near }, signal };
+    return (await this.api.getPublic<Page<Place>>('/api/places', options)).items;
+  }
+
+  async nearby(
+    { center: { lat, lng }, radiusM, ...filter }: NearbyRequest,
+    signal: AbortSignal,
+  ): Promise<readonly NearbyPlace[]> {
+    const options = { query: { lat, lng, radius: radiusM, ...filter }, signal };
+    return (await this.api.getPublic<Page<NearbyPlace>>('/api/places', options)).items;
+  }
+}

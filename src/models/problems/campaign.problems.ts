@@ -1,0 +1,5 @@
+export const CAMPAIGN_PROBLEMS = {
+  campaign_not_found: 404,
+  deadline_passed: 422,
+  donation_address_required: 422,
+} as const;

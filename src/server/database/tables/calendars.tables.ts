@@ -1,0 +1,5 @@
+import type { Instant } from './columns';
+
+export interface CalendarTables {
+  calendarFeeds: { userId: string; token: string; createdAt: Instant };
+}
