@@ -20,6 +20,17 @@ export const routes: Routes = [
   { path: '', component: TabsPage, children: tabRoutes },
 
   // Places
+  {
+    path: 'places/:id',
+    title: 'place.title',
+    loadComponent: () =>
+      import('./pages/place-detail/place-detail.page').then((m) => m.PlaceDetailPage),
+  },
+  {
+    path: 'places/:id/comments',
+    title: 'comments.title',
+    loadComponent: () => import('./pages/comments/comments.page').then((m) => m.CommentsPage),
+  },
 
   // Contributions
 

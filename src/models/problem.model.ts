@@ -1,4 +1,5 @@
 import { CAMPAIGN_PROBLEMS } from './problems/campaign.problems';
+import { COMMENT_PROBLEMS } from './problems/comment.problems';
 import { COMMON_PROBLEMS } from './problems/common.problems';
 import { DISCOVERY_PROBLEMS } from './problems/discovery.problems';
 import { PHOTO_PROBLEMS } from './problems/photo.problems';
@@ -6,6 +7,7 @@ import { PHOTO_PROBLEMS } from './problems/photo.problems';
 /** Every stable error code, with the HTTP status that carries it. */
 export const PROBLEM_STATUS = {
   ...CAMPAIGN_PROBLEMS,
+  ...COMMENT_PROBLEMS,
   ...COMMON_PROBLEMS,
   ...DISCOVERY_PROBLEMS,
   ...PHOTO_PROBLEMS,

@@ -1,9 +1,8 @@
 import { REFERENCE_SCHEMES } from '../../models/imported-place.model';
 import { PLACE_DETAIL_LIMITS as LIMITS } from '../../models/place-detail.model';
 import type { Db } from './connection';
-import { jsonRead } from './prepared';
+import { isoInstant as iso, jsonRead } from './prepared';
 
-const iso = (column: string): string => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 const list = (query: string): string => `array(select item from (${query}) item)`;
 const one = (query: string): string => `(select item from (${query}) item)`;
 

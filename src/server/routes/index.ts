@@ -1,5 +1,6 @@
 import { campaignRoutes } from './campaigns.routes';
 import { collectionRoutes } from './collection.routes';
+import { commentRoutes } from './comment.routes';
 import type { Route } from './define-route';
 import { discoveryRoutes } from './discovery.routes';
 import { exploreRoutes } from './explore.routes';
@@ -13,6 +14,7 @@ export const routes: readonly Route[] = [
   // One line a file, in alphabetical order.
   ...campaignRoutes,
   ...collectionRoutes,
+  ...commentRoutes,
   ...discoveryRoutes,
   ...exploreRoutes,
   ...identificationRoutes,

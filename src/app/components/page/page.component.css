@@ -38,14 +38,22 @@
 .bar > button {
   margin-left: -12px;
 }
-h1 {
+.titles {
   flex: 1;
   min-width: 0;
+}
+.titles p {
+  margin-top: -4px;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+h1 {
   font: 500 min(2rem, 12vw) / 1.15 var(--hd-serif);
   letter-spacing: -0.015em;
   outline: none;
 }
-.top:not(.pushed) h1 {
+.top:not(.pushed) .titles {
   min-width: min-content;
 }
 .pushed h1 {

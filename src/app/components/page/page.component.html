@@ -10,7 +10,12 @@
         <ion-icon [icon]="backIcon" aria-hidden="true" />
       </button>
     }
-    <h1>{{ heading() }}</h1>
+    <div class="titles">
+      <h1>{{ heading() }}</h1>
+      @if (subheading()) {
+        <p class="hd-caption">{{ subheading() }}</p>
+      }
+    </div>
     <div class="actions"><ng-content select="[hdActions]" /></div>
   </div>
   <div class="toolbar column"><ng-content select="[hdToolbar]" /></div>

@@ -22,6 +22,8 @@ export type PageLayout = 'prose' | 'wide' | 'full' | 'bare';
 })
 export class PageComponent {
   readonly heading = input.required<string>();
+  /** What the page is about, such as the name of a place. */
+  readonly subheading = input<string>();
   /** Where Back leads when the page was opened by its address. A tab's own page has none. */
   readonly back = input<string>();
   readonly layout = input<PageLayout>('prose');

@@ -1,12 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
 import type { Place } from '../../../models/place.model';
 import { resizedPhotoUrl } from '../../../utils/photo-url';
+import { PictureDirective } from '../picture.directive';
 import { EmblemComponent } from './emblem.component';
 
 /** A place's cover under an arch, over its emblem, which shows until the photo does. Set its width to resize it. */
 @Component({
   selector: 'hd-place-thumb',
-  imports: [EmblemComponent],
+  imports: [EmblemComponent, PictureDirective],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (!loaded()) {
@@ -14,7 +15,7 @@ import { EmblemComponent } from './emblem.component';
     }
     @if (cover(); as url) {
       <img
-        [src]="url"
+        [hdPicture]="url"
         alt=""
         loading="lazy"
         decoding="async"

@@ -1,0 +1,67 @@
+/* A photo is seen best on black, whatever the theme. */
+:host {
+  --hd-ink: #efe8da;
+  --hd-sunken: #2c3037;
+  --hd-line: #3b4049;
+  --hd-accent: #ee9672;
+  background: #0b0c0e;
+  color: var(--hd-ink);
+}
+.top,
+.foot {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  padding: 8px 8px 8px 16px;
+  font-size: 0.875rem;
+}
+.top {
+  padding-top: calc(8px + var(--hd-safe-top));
+}
+.foot {
+  min-height: 64px;
+  padding-bottom: calc(8px + var(--hd-safe-bottom));
+  font-size: 0.8125rem;
+}
+.top p,
+hd-photo-credit {
+  flex: 1;
+  min-width: 0;
+}
+.row {
+  display: flex;
+  flex: 1;
+  min-height: 0;
+  overflow-x: auto;
+  scroll-snap-type: x mandatory;
+  scrollbar-width: none;
+}
+.row.zoomed {
+  overflow-x: hidden;
+}
+.slide {
+  position: relative;
+  flex: 0 0 100%;
+  scroll-snap-align: center;
+  scroll-snap-stop: always;
+  outline-offset: -2px;
+  cursor: zoom-in;
+}
+img {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: contain;
+  user-select: none;
+}
+.full {
+  opacity: 0;
+}
+.zoomed .current {
+  overflow: auto;
+  cursor: zoom-out;
+}
+.zoomed .current img {
+  width: 250%;
+  height: 250%;
+}

@@ -1,0 +1,137 @@
+@let place = detail.value();
+<div class="bar" [class.solid]="nameOutOfSight()">
+  <button
+    type="button"
+    class="hd-icon-button"
+    hdBack="/explore"
+    [attr.aria-label]="'common.back' | translate"
+  >
+    <ion-icon [icon]="icons.arrowBack" aria-hidden="true" />
+  </button>
+  <p class="hd-name" aria-hidden="true">{{ name() }}</p>
+  @if (place && place.status !== 'hidden' && !place.unsent) {
+    <button
+      type="button"
+      class="hd-icon-button"
+      [attr.aria-label]="'share.action' | translate"
+      (click)="share(place.id)"
+    >
+      <ion-icon [icon]="icons.shareOutline" aria-hidden="true" />
+    </button>
+  }
+</div>
+
+<ion-content role="none">
+  @if (place) {
+    <article class="spread">
+      <hd-place-hero class="picture" [place]="place" />
+
+      <div class="text">
+        <div class="head">
+          <p class="hd-eyebrow">
+            {{ 'category.' + place.category | translate
+            }}{{ place.commune ? ' · ' + place.commune : '' }}
+          </p>
+          <h1 #heading class="hd-title" [class.long]="name().length > 48">{{ name() }}</h1>
+          <p class="standing hd-caption">
+            @if (place.status !== 'identified' || place.discoverer) {
+              <hd-place-status [status]="place.status" />
+            }
+            @if (place.unsent) {
+              <span class="hd-badge caution">{{
+                (place.unsent === 'pending' ? 'comments.pending' : 'comments.notSent') | translate
+              }}</span>
+            }
+            @if (place.discoverer; as discoverer) {
+              <span>{{ 'place.discoveredBy' | translate: { name: discoverer.displayName } }}</span>
+            }
+            @if (place.checkCount > 0) {
+              <span>{{ 'place.checkCount' | translate: { count: place.checkCount } }}</span>
+            }
+          </p>
+
+          <div class="hd-actions tools">
+            <hd-listen [place]="place" />
+          </div>
+        </div>
+
+        @if (place.status !== 'hidden') {
+          <div class="hd-actions main-actions">
+            <button type="button" class="hd-button" (click)="comment()">
+              <ion-icon [icon]="icons.chatbubbleOutline" aria-hidden="true" />
+              {{ 'comments.action' | translate }}
+            </button>
+          </div>
+        }
+
+        <hd-place-facts [facts]="place.facts" />
+
+        @if (place.description) {
+          <p class="description hd-prose" dir="auto">{{ place.description }}</p>
+        }
+
+        @if (place.parent; as building) {
+          <section class="hd-section">
+            <h2 class="hd-heading">{{ 'place.within' | translate }}</h2>
+            <hd-place-row [place]="building" />
+          </section>
+        }
+
+        <hd-place-story [place]="place" />
+
+        <hd-short-list [heading]="'place.events' | translate" [items]="place.events">
+          <ng-template let-event><hd-event-row [event]="event" /></ng-template>
+        </hd-short-list>
+
+        <hd-short-list [heading]="'place.inside' | translate" [items]="place.inside">
+          <ng-template let-object><hd-place-row [place]="object" /></ng-template>
+        </hd-short-list>
+
+        <hd-place-visit [place]="place" />
+
+        <hd-comments-preview [place]="place" [thread]="thread" />
+
+        @if (otherNames() || place.references.length > 0) {
+          <div class="colophon hd-caption">
+            @if (otherNames(); as names) {
+              <p>{{ 'place.otherNames' | translate: { names } }}</p>
+            }
+            @for (record of place.references; track $index) {
+              <p>
+                {{ 'place.scheme.' + record.scheme | translate }} ·
+                <a target="_blank" rel="noopener noreferrer" [href]="referenceUrl(record)">{{
+                  record.reference
+                }}</a>
+              </p>
+            }
+          </div>
+        }
+      </div>
+    </article>
+  } @else {
+    <h1 class="hd-visually-hidden">{{ 'place.title' | translate }}</h1>
+    @if (detail.failed(); as failure) {
+      @if (failure.kind === 'refused') {
+        <hd-state
+          class="alone"
+          state="empty"
+          [heading]="'place.missing.heading' | translate"
+          [message]="'place.missing.message' | translate"
+        >
+          <a class="hd-button primary" routerLink="/explore">{{ 'notFound.action' | translate }}</a>
+        </hd-state>
+      } @else {
+        <hd-state
+          class="alone"
+          [state]="detail.offline() ? 'offline' : 'failed'"
+          (retry)="reload()"
+        />
+      }
+    } @else {
+      <div class="spread">
+        <div class="picture hd-skeleton"></div>
+        <hd-state class="text" state="loading" skeleton="text" />
+      </div>
+    }
+  }
+</ion-content>

@@ -1,0 +1,141 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  type ElementRef,
+  inject,
+  input,
+  signal,
+  viewChild,
+} from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import { arrowBack, chatbubbleOutline, shareOutline } from 'ionicons/icons';
+import { placeName } from '../../../utils/place-name';
+import { referenceUrl } from '../../../utils/reference-url';
+import { EventRowComponent } from '../../components/event-row/event-row.component';
+import { BackDirective } from '../../components/page/back.directive';
+import { PlaceRowComponent } from '../../components/place-row/place-row.component';
+import { PlaceStatusComponent } from '../../components/place-status/place-status.component';
+import { StateComponent } from '../../components/state/state.component';
+import { LanguageService } from '../../services/language.service';
+import { PageTitleService } from '../../services/page-title.service';
+import { PlaceReadService } from '../../services/place-read.service';
+import { SessionService } from '../../services/session.service';
+import { ShareService } from '../../services/share.service';
+import { CommentsPreviewComponent } from './comments-preview.component';
+import { ListenComponent } from './listen.component';
+import { PlaceFactsComponent } from './place-facts.component';
+import { PlaceHeroComponent } from './place-hero.component';
+import { PlaceStoryComponent } from './place-story.component';
+import { PlaceVisitComponent } from './place-visit.component';
+import { ShortListComponent } from './short-list.component';
+
+/** The height of the bar that the name scrolls under. */
+const BAR_PX = 60;
+
+@Component({
+  selector: 'hd-place-detail',
+  imports: [
+    BackDirective,
+    CommentsPreviewComponent,
+    EventRowComponent,
+    IonContent,
+    IonIcon,
+    ListenComponent,
+    PlaceFactsComponent,
+    PlaceHeroComponent,
+    PlaceRowComponent,
+    PlaceStatusComponent,
+    PlaceStoryComponent,
+    PlaceVisitComponent,
+    RouterLink,
+    ShortListComponent,
+    StateComponent,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { role: 'main' },
+  templateUrl: './place-detail.page.html',
+  styleUrl: './place-detail.page.css',
+})
+export class PlaceDetailPage {
+  private readonly reads = inject(PlaceReadService);
+  private readonly router = inject(Router);
+  private readonly session = inject(SessionService);
+  private readonly sharing = inject(ShareService);
+  private readonly titles = inject(PageTitleService);
+  protected readonly locale = inject(LanguageService).locale;
+
+  readonly id = input.required<string>();
+
+  private readonly heading = viewChild<ElementRef<HTMLElement>>('heading');
+  private readonly onShow = signal(false);
+  private visited = false;
+  protected readonly icons = { arrowBack, chatbubbleOutline, shareOutline };
+  protected readonly referenceUrl = referenceUrl;
+  protected readonly detail = this.reads.place(this.id);
+  protected readonly thread = this.reads.comments(this.id);
+  protected readonly nameOutOfSight = signal(false);
+  protected readonly name = computed(() => {
+    const place = this.detail.value();
+    return place ? placeName(place, this.locale()) : '';
+  });
+  protected readonly otherNames = computed(() => {
+    const place = this.detail.value();
+    const names = new Set(place ? [place.name, ...place.otherNames] : []);
+    names.delete(this.name());
+    return [...names].join(' · ');
+  });
+
+  constructor() {
+    effect(() => {
+      if (this.onShow() && this.name()) this.titles.set(this.name());
+    });
+    effect((onCleanup) => {
+      const heading = this.heading()?.nativeElement;
+      if (!heading) return;
+      const observer = new IntersectionObserver(
+        (entries) => {
+          this.nameOutOfSight.set(entries.at(-1)?.isIntersecting === false);
+        },
+        { rootMargin: `-${BAR_PX}px 0px 0px` },
+      );
+      observer.observe(heading);
+      onCleanup(() => {
+        observer.disconnect();
+      });
+    });
+    this.session.onResume('comment', () => this.comment());
+  }
+
+  ionViewWillEnter(): void {
+    if (this.visited) this.reload();
+    this.visited = true;
+  }
+
+  ionViewDidEnter(): void {
+    this.onShow.set(true);
+  }
+
+  ionViewWillLeave(): void {
+    this.onShow.set(false);
+  }
+
+  protected reload(): void {
+    void this.detail.reload();
+    void this.thread.reload();
+  }
+
+  protected async comment(): Promise<void> {
+    if (!(await this.session.requireSignIn({ action: 'comment' }))) return;
+    await this.router.navigate(['/places', this.id(), 'comments'], { queryParams: { write: 1 } });
+  }
+
+  protected share(placeId: string): void {
+    void this.sharing.share(this.name(), `/places/${placeId}`);
+  }
+}

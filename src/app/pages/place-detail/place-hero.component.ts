@@ -1,0 +1,59 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+} from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe, TranslateService } from '@ngx-translate/core';
+import { chevronForward } from 'ionicons/icons';
+import type { PlaceDetail } from '../../../models/place-detail.model';
+import { resizedPhotoUrl } from '../../../utils/photo-url';
+import { PhotoCreditComponent } from '../../components/credit/photo-credit.component';
+import { SlidesDirective } from '../../components/photo-viewer/slides.directive';
+import { PictureDirective } from '../../components/picture.directive';
+import { EmblemComponent } from '../../components/place-thumb/emblem.component';
+import { SheetService } from '../../services/sheet.service';
+
+/** The photos, edge to edge, over the emblem that stands in for them. */
+@Component({
+  selector: 'hd-place-hero',
+  imports: [
+    EmblemComponent,
+    IonIcon,
+    PhotoCreditComponent,
+    PictureDirective,
+    SlidesDirective,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './place-hero.component.html',
+  styleUrl: './place-hero.component.css',
+})
+export class PlaceHeroComponent {
+  private readonly sheets = inject(SheetService);
+  private readonly translate = inject(TranslateService);
+
+  readonly place = input.required<PlaceDetail>();
+
+  protected readonly nextIcon = chevronForward;
+  protected readonly resized = resizedPhotoUrl;
+  protected readonly count = computed(() => this.place().photos.length);
+  protected readonly index = linkedSignal<number, number>({
+    source: this.count,
+    computation: (count, previous) => Math.max(0, Math.min(previous?.value ?? 0, count - 1)),
+  });
+
+  protected async enlarge(start: number): Promise<void> {
+    const { PhotoViewerComponent } =
+      await import('../../components/photo-viewer/photo-viewer.component');
+    const label = this.translate.instant('photos.title') as string;
+    await this.sheets.open(
+      PhotoViewerComponent,
+      { place: this.place(), start },
+      { size: 'screen', label },
+    );
+  }
+}

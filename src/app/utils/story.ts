@@ -1,0 +1,50 @@
+import {
+  CONTENT_SECTIONS,
+  type ContentSection,
+  type PlaceContent,
+  type SectionCredit,
+} from '../../models/content.model';
+import type { Locale } from '../../models/locale.model';
+
+export interface StorySection {
+  readonly section: ContentSection;
+  /** Empty when nobody has written the section in any language. */
+  readonly paragraphs: readonly string[];
+  /** The language that the paragraphs are in. */
+  readonly locale: Locale;
+  readonly credit?: SectionCredit;
+  /** Set, if only to the empty string, when a heritage service certified the text. */
+  readonly certifiedBy?: string;
+}
+
+export function toParagraphs(text: string): string[] {
+  return text
+    .split(/\s*\n\s*/)
+    .map((paragraph) => paragraph.trim())
+    .filter(Boolean);
+}
+
+/** Each section in the reader's language, else in the one that it exists in. */
+export function tellStory(content: readonly PlaceContent[], locale: Locale): StorySection[] {
+  return CONTENT_SECTIONS.map((section) => {
+    const written = content.filter((entry) => entry[section].trim() !== '');
+    const chosen = written.find((entry) => entry.locale === locale) ?? written[0];
+    if (!chosen) return { section, paragraphs: [], locale };
+    const credit = chosen.credits[section];
+    // A section left as it was imported is not vouched for by the certified ones beside it.
+    const certified = chosen.certified && (credit?.origin ?? 'authority') === 'authority';
+    return {
+      section,
+      paragraphs: toParagraphs(chosen[section]),
+      locale: chosen.locale,
+      credit,
+      certifiedBy: certified ? (chosen.authorityName ?? '') : undefined,
+    };
+  });
+}
+
+export function haveSameSource(a: StorySection, b: StorySection | undefined): boolean {
+  const source = (part: StorySection): string =>
+    JSON.stringify([part.locale, part.credit, part.certifiedBy]);
+  return b !== undefined && b.paragraphs.length > 0 && source(a) === source(b);
+}
