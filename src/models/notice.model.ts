@@ -2,6 +2,7 @@ export const NOTICE_KINDS = [
   'reply',
   'place_approved',
   'place_identified',
+  'place_unidentified',
   'place_certified',
   'place_merged',
   'place_hidden',

@@ -2,6 +2,7 @@ import { CAMPAIGN_PROBLEMS } from './problems/campaign.problems';
 import { COMMENT_PROBLEMS } from './problems/comment.problems';
 import { COMMON_PROBLEMS } from './problems/common.problems';
 import { DISCOVERY_PROBLEMS } from './problems/discovery.problems';
+import { MODERATION_PROBLEMS } from './problems/moderation.problems';
 import { PHOTO_PROBLEMS } from './problems/photo.problems';
 
 /** Every stable error code, with the HTTP status that carries it. */
@@ -10,6 +11,7 @@ export const PROBLEM_STATUS = {
   ...COMMENT_PROBLEMS,
   ...COMMON_PROBLEMS,
   ...DISCOVERY_PROBLEMS,
+  ...MODERATION_PROBLEMS,
   ...PHOTO_PROBLEMS,
 } as const;
 

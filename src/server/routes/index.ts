@@ -1,6 +1,7 @@
 import { campaignRoutes } from './campaigns.routes';
 import { collectionRoutes } from './collection.routes';
 import { commentRoutes } from './comment.routes';
+import { contributionRoutes } from './contribution.routes';
 import type { Route } from './define-route';
 import { discoveryRoutes } from './discovery.routes';
 import { exploreRoutes } from './explore.routes';
@@ -8,6 +9,8 @@ import { identificationRoutes } from './identification.routes';
 import { meRoutes } from './me.routes';
 import { photoRoutes } from './photo.routes';
 import { placeDetailRoutes } from './place-detail.routes';
+import { reviewRoutes } from './review.routes';
+import { safetyRoutes } from './safety.routes';
 import { serverInfoRoutes } from './server-info.routes';
 
 export const routes: readonly Route[] = [
@@ -15,11 +18,14 @@ export const routes: readonly Route[] = [
   ...campaignRoutes,
   ...collectionRoutes,
   ...commentRoutes,
+  ...contributionRoutes,
   ...discoveryRoutes,
   ...exploreRoutes,
   ...identificationRoutes,
   ...meRoutes,
   ...photoRoutes,
   ...placeDetailRoutes,
+  ...reviewRoutes,
+  ...safetyRoutes,
   ...serverInfoRoutes,
 ];

@@ -5,6 +5,7 @@ import type { User } from '../../models/user.model';
 import { distanceMeters } from '../../utils/distance';
 import type { Db } from '../database/connection';
 import { countWitnesses, insertDiscovery } from '../database/discoveries.queries';
+import { findLastLogRow } from '../database/moderation-log.queries';
 import type { PlaceRow } from '../database/places.queries';
 import { inTransaction } from '../database/transaction';
 import { Problem } from '../utils/problem';
@@ -45,7 +46,13 @@ export function recordDiscovery(
 /** Three members who choose an unverified place identify it. The caller holds its lock. */
 export async function identifyIfWitnessed(tx: Db, place: PlaceRow, at: Date): Promise<void> {
   if (place.status !== 'unverified') return;
-  if ((await countWitnesses(tx, place, undefined)) >= MEMBERS_TO_IDENTIFY) {
+  if ((await witnessesOf(tx, place)) >= MEMBERS_TO_IDENTIFY) {
     await promotePlace(tx, place, 'identified', at);
   }
+}
+
+/** Once staff have undone an identification, the count starts afresh. */
+export async function witnessesOf(db: Db, place: PlaceRow): Promise<number> {
+  const key = { subjectType: 'place', subjectId: place.id, action: 'unidentify' } as const;
+  return countWitnesses(db, place, (await findLastLogRow(db, key))?.at);
 }

@@ -3,6 +3,8 @@ import type { User } from '../../models/user.model';
 import { canManage } from '../../utils/rights';
 import type { Db } from '../database/connection';
 import { findPhoto, lockPhoto, type PhotoRow, type PlacedPhoto } from '../database/photos.queries';
+import { findEvidenceTerritories } from '../database/reports.queries';
+import type { Account } from '../models/account.model';
 import { photoKey } from '../utils/photo-keys';
 import { Problem } from '../utils/problem';
 import type { Needs } from './context';
@@ -16,13 +18,13 @@ export interface ViewablePhoto {
 /** A photo that the viewer may not see is answered like one that does not exist. */
 export async function viewPhoto(
   { db, media }: Needs<'db' | 'media'>,
-  viewer: User | undefined,
+  viewer: Account | undefined,
   id: string,
 ): Promise<ViewablePhoto> {
   const photo = await findPhoto(db, id);
   if (!photo) throw notFound(id);
   const isPublic = photo.state === 'public' && (photo.placeStatus ?? 'hidden') !== 'hidden';
-  if (!isPublic && !(viewer && mayInspect(viewer, photo))) throw notFound(id);
+  if (!isPublic && !(viewer && (await mayInspect(db, viewer, photo)))) throw notFound(id);
   return {
     isPublic,
     async read(size) {
@@ -42,9 +44,12 @@ export async function requireOwnPhoto(tx: Db, user: User, id: string): Promise<P
   return photo;
 }
 
-/** Staff see what was put before their place, and never a photo that its owner kept to themselves. */
-function mayInspect(viewer: User, photo: PlacedPhoto): boolean {
-  return viewer.id === photo.ownerId || (photo.placeId !== null && canManage(viewer, photo));
+/** Staff see what was offered to their places or sent with a report, and no other private photo. */
+async function mayInspect(db: Db, viewer: Account, photo: PlacedPhoto): Promise<boolean> {
+  if (viewer.id === photo.ownerId) return true;
+  if (viewer.role === 'member' || viewer.suspended) return false;
+  if (photo.placeId !== null && canManage(viewer, photo)) return true;
+  return (await findEvidenceTerritories(db, photo.id)).some((place) => canManage(viewer, place));
 }
 
 function notFound(id: string): Problem {

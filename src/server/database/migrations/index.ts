@@ -7,6 +7,8 @@ import map from './210-map';
 import search from './220-search';
 import calendars from './230-calendars';
 import placeImports from './300-place-imports';
+import moderation from './400-moderation';
+import geocoding from './410-geocoding';
 import photoFiles from './800-photo-files';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
@@ -20,5 +22,7 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '220-search': search,
   '230-calendars': calendars,
   '300-place-imports': placeImports,
+  '400-moderation': moderation,
+  '410-geocoding': geocoding,
   '800-photo-files': photoFiles,
 };

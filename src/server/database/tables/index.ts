@@ -1,6 +1,8 @@
 import type { AccountTables } from './accounts.tables';
 import type { ActivityTables } from './activity.tables';
 import type { CalendarTables } from './calendars.tables';
+import type { GeocodingTables } from './geocoding.tables';
+import type { ModerationTables } from './moderation.tables';
 import type { PlaceTables } from './places.tables';
 import type { ProgrammeTables } from './programme.tables';
 import type { RequestTables } from './request.tables';
@@ -10,6 +12,8 @@ export interface Tables
     AccountTables,
     ActivityTables,
     CalendarTables,
+    GeocodingTables,
+    ModerationTables,
     PlaceTables,
     ProgrammeTables,
     RequestTables {}

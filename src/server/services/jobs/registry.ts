@@ -1,3 +1,6 @@
+import { fillLocalitiesJob } from '../geocoding/geocoding.service';
+import { digestJob } from '../moderation/digest.service';
+import { releaseJob } from '../moderation/release.job';
 import { sweepPhotosJob } from '../operations/sweep-photos.job';
 import { removePhotoFilesJob } from '../photo.service';
 import { forgetRequestsJob } from './forget-requests.job';
@@ -5,7 +8,10 @@ import type { Job } from './job';
 
 /** Every job that a server works on. */
 export const jobs: readonly Job<unknown>[] = [
+  digestJob,
+  fillLocalitiesJob,
   forgetRequestsJob,
+  releaseJob,
   removePhotoFilesJob,
   sweepPhotosJob,
 ];

@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 import { UsageError } from '../../utils/usage-error';
 import { cognitoSettings } from './cognito.settings';
+import { geonamesSettings } from './geonames.settings';
 import { httpSettings } from './http.settings';
+import { mailSettings } from './mail.settings';
 import { operatorSettings } from './operator.settings';
 import { phoneSettings } from './phone.settings';
 import { processSettings } from './process.settings';
@@ -12,7 +14,9 @@ import { tileSettings } from './tile.settings';
 /** Each piece reads the variables of one subject; their results are merged. */
 const PIECES = [
   cognitoSettings,
+  geonamesSettings,
   httpSettings,
+  mailSettings,
   operatorSettings,
   phoneSettings,
   processSettings,

@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+import type { Db } from './connection';
+import type { PointKey } from './points.queries';
+
+export interface Merge {
+  readonly sourceId: string;
+  readonly targetId: string;
+}
+
+/** The source's ledger rows whose member was paid the same for the target. */
+export function findDoubledEntries(db: Db, { sourceId, targetId }: Merge): Promise<PointKey[]> {
+  return db
+    .selectFrom('pointEntries as entry')
+    .innerJoin('pointEntries as twin', (join) =>
+      join.onRef('twin.userId', '=', 'entry.userId').onRef('twin.reason', '=', 'entry.reason'),
+    )
+    .select(['entry.userId', 'entry.reason', 'entry.placeId'])
+    .where('entry.placeId', '=', sourceId)
+    .where('twin.placeId', '=', targetId)
+    .orderBy('entry.userId')
+    .execute();
+}
+
+export async function findPhotoIdsOfPlace(db: Db, placeId: string): Promise<string[]> {
+  const photos = await db
+    .selectFrom('photos')
+    .select('id')
+    .where('placeId', '=', placeId)
+    .execute();
+  return photos.map(({ id }) => id);
+}
+
+/** Gives the target all that the source had, and leaves only a redirect. */
+export async function absorbPlace(db: Db, { sourceId, targetId }: Merge): Promise<void> {
+  await db
+    .updateTable('places')
+    .set({ parentId: null })
+    .where((eb) => eb.and({ id: targetId, parentId: sourceId }))
+    .execute();
+  await sql`select move_place_rows(${sourceId}, ${targetId})`.execute(db);
+  await db.insertInto('placeRedirects').values({ oldId: sourceId, placeId: targetId }).execute();
+  await db.deleteFrom('places').where('id', '=', sourceId).execute();
+}

@@ -1,0 +1,7 @@
+import type { Locality } from '../../../models/locality.model';
+import type { Instant } from './columns';
+
+export interface GeocodingTables {
+  localities: Locality & { cell: string; fetchedAt: Instant };
+  geocodedPlaces: { placeId: string };
+}

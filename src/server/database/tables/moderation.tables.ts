@@ -1,0 +1,63 @@
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { ContentSection } from '../../../models/content.model';
+import type { Locale } from '../../../models/locale.model';
+import type {
+  LogAction,
+  LogSubjectType,
+  ReportReason,
+  SubjectType,
+} from '../../../models/moderation.model';
+import type { PhotoState } from '../../../models/photo.model';
+import type { PlaceStatus } from '../../../models/place.model';
+import type { PointReason } from '../../../models/points.model';
+import type { ProposalState } from '../../../models/proposal.model';
+import type { Instant, JsonObject } from './columns';
+
+export interface LogDetails {
+  readonly placeStatus?: PlaceStatus;
+  readonly photoState?: PhotoState;
+  readonly revokedPoints?: readonly PointReason[];
+  /** The fields of a place that an edit changed, with the values they had. */
+  readonly previous?: Readonly<Record<string, unknown>>;
+}
+
+export interface ModerationTables {
+  reports: {
+    id: Generated<string>;
+    subjectType: SubjectType;
+    subjectId: string;
+    placeId: string | null;
+    reporterId: string | null;
+    reason: ReportReason;
+    note: Generated<string>;
+    photoId: string | null;
+    createdAt: Instant;
+    closedAt: Instant | null;
+  };
+  blocks: { userId: string; blockedId: string; createdAt: Instant };
+  proposals: {
+    id: Generated<string>;
+    placeId: string;
+    authorId: string;
+    locale: Locale;
+    section: ContentSection;
+    baseText: string;
+    text: string;
+    state: Generated<ProposalState>;
+    reason: string | null;
+    createdAt: Instant;
+  };
+  moderationLog: {
+    sequence: GeneratedAlways<number>;
+    actorId: string | null;
+    action: LogAction;
+    subjectType: LogSubjectType;
+    subjectId: string;
+    placeId: string | null;
+    reason: string | null;
+    details: JsonObject<LogDetails>;
+    suspensionOf: string | null;
+    at: Instant;
+  };
+  digestSubscriptions: { userId: string; lastSentOn: string | null };
+}

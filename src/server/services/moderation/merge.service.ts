@@ -1,0 +1,108 @@
+import { CONTENT_SECTIONS } from '../../../models/content.model';
+import { LOCALES } from '../../../models/locale.model';
+import type { User } from '../../../models/user.model';
+import type { Db } from '../../database/connection';
+import { absorbPlace, findDoubledEntries, findPhotoIdsOfPlace } from '../../database/merge.queries';
+import { updatePlace, type PlaceChanges, type PlaceRow } from '../../database/places.queries';
+import {
+  findContentRow,
+  upsertContentRow,
+  type ContentRow,
+} from '../../database/proposals.queries';
+import { inTransaction } from '../../database/transaction';
+import { Problem } from '../../utils/problem';
+import { identifyIfWitnessed } from '../discovery.service';
+import { changePhotoVisibility, type PhotoNeeds } from '../photo.service';
+import { promotePlace } from '../place-status.service';
+import { requirePlace } from '../places.service';
+import { revokePoints } from '../points.service';
+import { answerReports, assertManages, logDecision, tellAuthor } from './decision';
+
+const FILLED_FIELDS = [
+  'nameEn',
+  'description',
+  'address',
+  'commune',
+  'region',
+  'openingHours',
+  'wheelchair',
+  'website',
+  'listedAt',
+] as const;
+
+/** Folds a duplicate into the place that stays. Its id keeps leading there. */
+export function mergePlaces(
+  ctx: PhotoNeeds,
+  actor: User,
+  duplicateId: string,
+  keptId: string,
+): Promise<PlaceRow> {
+  return inTransaction(ctx.db, async (db) => {
+    // In the order of their ids, or two opposite merges would wait for each other.
+    for (const id of [duplicateId, keptId].toSorted()) await requirePlace(db, id, { lock: true });
+    const source = await requirePlace(db, duplicateId);
+    const target = await requirePlace(db, keptId);
+    if (source.id === target.id) throw new Problem('same_place', 'These are one place already.');
+    assertManages(actor, source);
+    assertManages(actor, target);
+
+    const decision = { actorId: actor.id, at: ctx.clock.now() };
+    const merge = { sourceId: source.id, targetId: target.id };
+    for (const entry of await findDoubledEntries(db, merge)) await revokePoints(db, entry);
+    await mergeContents(db, source, target);
+    await changePhotoVisibility({ ...ctx, db }, await findPhotoIdsOfPlace(db, source.id), {
+      placeId: target.id,
+    });
+    await answerReports(db, { subjectType: 'place', subjectIds: [source.id] }, decision);
+    await absorbPlace(db, merge);
+
+    const merged = await updatePlace(db, target, inheritance(source, target));
+    if (source.status === 'identified' || source.status === 'certified') {
+      await promotePlace(db, merged, source.status, decision.at);
+    } else {
+      await identifyIfWitnessed(db, merged, decision.at);
+    }
+    const placeId = target.id;
+    const details = { previous: { name: source.name } };
+    await logDecision(db, decision, 'merge', [
+      { subjectType: 'place', subjectId: source.id, placeId, details },
+    ]);
+    await tellAuthor(db, decision, { userId: source.discovererId, kind: 'place_merged', placeId });
+    return requirePlace(db, placeId);
+  });
+}
+
+/** The place that stays keeps what it has, fills its gaps, and answers to both names. */
+function inheritance(source: PlaceRow, target: PlaceRow): PlaceChanges {
+  const filled = FILLED_FIELDS.filter((field) => !target[field] && source[field]);
+  const names = new Set([...target.otherNames, source.name, ...source.otherNames]);
+  names.delete(target.name);
+  return {
+    ...Object.fromEntries(filled.map((field) => [field, source[field]])),
+    otherNames: [...names],
+    facts: { ...source.facts, ...target.facts },
+    prominence: Math.max(source.prominence, target.prominence),
+    editedFields: [...new Set([...target.editedFields, 'otherNames'])],
+  };
+}
+
+async function mergeContents(db: Db, source: PlaceRow, target: PlaceRow): Promise<void> {
+  for (const locale of LOCALES) {
+    const offered = await findContentRow(db, { placeId: source.id, locale });
+    const kept = await findContentRow(db, { placeId: target.id, locale });
+    if (!offered || !kept || kept.certified) continue;
+    const content = offered.certified ? offered : withGapsFilled(kept, offered);
+    await upsertContentRow(db, { ...content, placeId: target.id });
+  }
+}
+
+function withGapsFilled(kept: ContentRow, offered: ContentRow): ContentRow {
+  return CONTENT_SECTIONS.filter((section) => !kept[section]).reduce(
+    (content, section) => ({
+      ...content,
+      [section]: offered[section],
+      credits: { ...content.credits, [section]: offered.credits[section] },
+    }),
+    kept,
+  );
+}

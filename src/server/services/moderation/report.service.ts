@@ -1,0 +1,71 @@
+import type { NewReport } from '../../../models/moderation.schema';
+import type { User } from '../../../models/user.model';
+import type { Db } from '../../database/connection';
+import { findPhoto } from '../../database/photos.queries';
+import { findReport, upsertReport, type ReportRow } from '../../database/reports.queries';
+import { findModeratedComment } from '../../database/review.queries';
+import { findModeratedAccount } from '../../database/suspension.queries';
+import { inTransaction } from '../../database/transaction';
+import { Problem } from '../../utils/problem';
+import type { Needs } from '../context';
+import { requireOwnPhoto } from '../photo-access.service';
+import { requirePlace } from '../places.service';
+import { answerReports, assertManages, lockManagedPlace, logDecision } from './decision';
+
+export function fileReport(
+  { db, clock }: Needs<'db' | 'clock'>,
+  reporter: User,
+  report: NewReport,
+): Promise<ReportRow> {
+  return inTransaction(db, async (tx) => {
+    const subject = await locate(tx, report);
+    if (report.photoId) await requireOwnPhoto(tx, reporter, report.photoId);
+    return upsertReport(tx, {
+      ...report,
+      ...subject,
+      reporterId: reporter.id,
+      createdAt: clock.now(),
+    });
+  });
+}
+
+/** Ends a report without removing anything. The reporter reads `reason`, if one is given. */
+export function closeReport(
+  { db, clock }: Needs<'db' | 'clock'>,
+  actor: User,
+  id: string,
+  reason?: string,
+): Promise<void> {
+  return inTransaction(db, async (tx) => {
+    const report = await findReport(tx, id);
+    if (!report) throw new Problem('not_found', `There is no report ${id}.`);
+    const { placeId } = report;
+    if (placeId) await lockManagedPlace(tx, actor, placeId);
+    else assertManages(actor, { territoryId: null });
+    const decision = { actorId: actor.id, at: clock.now(), reason };
+    if ((await answerReports(tx, { id }, decision)) === 0) return;
+    await logDecision(tx, decision, 'close', [{ subjectType: 'report', subjectId: id, placeId }]);
+  });
+}
+
+/** Only what the reporter can see can be reported. Its place decides whose queue it joins. */
+async function locate(
+  tx: Db,
+  { subjectType, subjectId }: NewReport,
+): Promise<Pick<ReportRow, 'subjectId' | 'placeId'>> {
+  if (subjectType === 'place') {
+    const { id } = await requirePlace(tx, subjectId, { lock: true });
+    return { subjectId: id, placeId: id };
+  }
+  if (subjectType === 'user') {
+    if (await findModeratedAccount(tx, subjectId)) return { subjectId, placeId: null };
+  } else {
+    const find = subjectType === 'photo' ? findPhoto : findModeratedComment;
+    const subject = await find(tx, subjectId);
+    if (subject?.placeId && ['public', 'visible'].includes(subject.state)) {
+      const { id: placeId } = await requirePlace(tx, subject.placeId, { lock: true });
+      return { subjectId: subject.id, placeId };
+    }
+  }
+  throw new Problem('not_found', `There is no ${subjectType} ${subjectId}.`);
+}

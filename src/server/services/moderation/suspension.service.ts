@@ -1,0 +1,111 @@
+import type { Suspension } from '../../../models/moderation.schema';
+import type { User } from '../../../models/user.model';
+import type { Db } from '../../database/connection';
+import { findHiddenBySuspension } from '../../database/moderation-log.queries';
+import { findPlacesOfPhotos, lockPhoto } from '../../database/photos.queries';
+import { findPlace } from '../../database/places.queries';
+import { decideProposals } from '../../database/proposals.queries';
+import { closeReports } from '../../database/reports.queries';
+import {
+  deleteDraftCampaigns,
+  findModeratedAccount,
+  findShownContributions,
+  setSuspendedAt,
+  type ModeratedAccount,
+  type ShownContributions,
+} from '../../database/suspension.queries';
+import { inTransaction } from '../../database/transaction';
+import { Problem } from '../../utils/problem';
+import type { PhotoNeeds } from '../photo.service';
+import { decideComments } from './comment-review.service';
+import { answerReportsAbout, logDecision, tellAuthor, type Decision } from './decision';
+import { decidePhoto } from './photo-review.service';
+import { hidePlace, restorePlace } from './place-review.service';
+
+/** The account can still read, fetch its data and delete itself, but can contribute nothing. */
+export function suspendAccount(
+  ctx: PhotoNeeds,
+  actor: User,
+  userId: string,
+  { reason, removeContributions }: Suspension,
+): Promise<void> {
+  return inTransaction(ctx.db, async (db) => {
+    const account = await requireAccount(db, userId);
+    if (account.role === 'admin') {
+      throw new Problem('not_suspendable', 'An admin cannot be suspended: change the role first.');
+    }
+    const decision = { actorId: actor.id, at: ctx.clock.now(), reason };
+    if (removeContributions) {
+      const shown = await findShownContributions(db, userId);
+      await decideAll({ ...ctx, db }, shown, 'hide', { ...decision, suspensionOf: userId });
+      await decideProposals(db, { authorId: userId }, { state: 'declined', reason });
+      await closeReports(db, { reporterId: userId }, decision.at);
+      await deleteDraftCampaigns(db, userId);
+    }
+    await answerReportsAbout(db, 'user', [userId], decision);
+    if (!account.suspendedAt) await changeAccount(db, userId, 'suspend', decision);
+  });
+}
+
+/** Lifts a suspension, and shows again what it hid. */
+export function reinstateAccount(ctx: PhotoNeeds, actor: User, userId: string): Promise<void> {
+  return inTransaction(ctx.db, async (db) => {
+    if (!(await requireAccount(db, userId)).suspendedAt) return;
+    const decision = { actorId: actor.id, at: ctx.clock.now() };
+    const rows = await findHiddenBySuspension(db, userId);
+    const idsOf = (type: string): string[] =>
+      rows.filter(({ subjectType }) => subjectType === type).map(({ subjectId }) => subjectId);
+    const hidden = {
+      placeIds: idsOf('place'),
+      photoIds: idsOf('photo'),
+      commentIds: idsOf('comment'),
+    };
+    await decideAll({ ...ctx, db }, hidden, 'restore', { ...decision, suspensionOf: userId });
+    await changeAccount(db, userId, 'reinstate', decision);
+  });
+}
+
+async function decideAll(
+  ctx: PhotoNeeds,
+  { placeIds, photoIds, commentIds }: ShownContributions,
+  action: 'hide' | 'restore',
+  decision: Decision,
+): Promise<void> {
+  const { db } = ctx;
+  // Places are locked before the account, whose points change with them.
+  const touched = new Set([...placeIds, ...(await findPlacesOfPhotos(db, photoIds))]);
+  const places = [];
+  for (const id of [...touched].toSorted()) places.push(await findPlace(db, id, { lock: true }));
+
+  for (const place of places) {
+    if (!place || !placeIds.includes(place.id)) continue;
+    if (action === 'hide') await hidePlace(db, place, decision, { abuse: true });
+    else await restorePlace(db, place, decision);
+  }
+  for (const id of photoIds) {
+    const photo = await lockPhoto(db, id);
+    if (photo) await decidePhoto(ctx, photo, action, decision);
+  }
+  await decideComments(db, commentIds, action, decision);
+}
+
+async function changeAccount(
+  tx: Db,
+  userId: string,
+  action: 'suspend' | 'reinstate',
+  decision: Decision,
+): Promise<void> {
+  const suspends = action === 'suspend';
+  await setSuspendedAt(tx, userId, suspends ? decision.at : null);
+  await logDecision(tx, decision, action, [
+    { subjectType: 'user', subjectId: userId, placeId: null },
+  ]);
+  const kind = suspends ? 'account_suspended' : 'account_restored';
+  await tellAuthor(tx, decision, { userId, kind, placeId: null });
+}
+
+async function requireAccount(db: Db, id: string): Promise<ModeratedAccount> {
+  const account = await findModeratedAccount(db, id);
+  if (!account) throw new Problem('not_found', `There is no account ${id}.`);
+  return account;
+}

@@ -1,0 +1,49 @@
+import type { LogEntry } from '../../../models/moderation.model';
+import type { Page } from '../../../models/page.model';
+import type { User } from '../../../models/user.model';
+import { WAITING_KINDS, type WorkQueue } from '../../../models/work-queue.model';
+import type { WorkQueueQuery } from '../../../models/work-queue.schema';
+import type { Db } from '../../database/connection';
+import { findLogEntries } from '../../database/moderation-log.queries';
+import { countWork, findTerritoryFamily, findWork } from '../../database/work-queue.queries';
+import { toPage } from '../../utils/paging';
+import type { Needs } from '../context';
+import { assertManages } from './decision';
+
+const WORK_PAGE_SIZE = 25;
+const LOG_PAGE_SIZE = 50;
+
+export async function listWork(
+  { db }: Needs<'db'>,
+  user: User,
+  { territoryId, kind, cursor }: WorkQueueQuery,
+): Promise<WorkQueue> {
+  const scope = (await territoriesOf(db, user, territoryId)) ?? 'uncovered';
+  const kinds = kind ? [kind] : WAITING_KINDS;
+  const [rows, counts] = await Promise.all([
+    findWork(db, { scope, kinds, after: cursor, limit: WORK_PAGE_SIZE + 1 }),
+    countWork(db, scope),
+  ]);
+  return { ...toPage(rows, WORK_PAGE_SIZE, ({ at, id }) => `${at}_${id}`), counts };
+}
+
+export async function listLog(
+  { db }: Needs<'db'>,
+  user: User,
+  { territoryId, cursor }: { territoryId?: string; cursor?: number },
+): Promise<Page<LogEntry>> {
+  const territoryIds = await territoriesOf(db, user, territoryId);
+  const rows = await findLogEntries(db, { territoryIds, before: cursor, limit: LOG_PAGE_SIZE + 1 });
+  return toPage(rows, LOG_PAGE_SIZE, ({ sequence }) => sequence);
+}
+
+/** Undefined for an admin who names no territory. */
+async function territoriesOf(
+  db: Db,
+  user: User,
+  territoryId: string | undefined,
+): Promise<readonly string[] | undefined> {
+  if (!territoryId) return user.role === 'admin' ? undefined : user.territoryIds;
+  assertManages(user, { territoryId });
+  return findTerritoryFamily(db, territoryId);
+}

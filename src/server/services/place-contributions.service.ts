@@ -1,0 +1,38 @@
+import type { PlaceContributions, PlaceReviewState } from '../../models/contribution.model';
+import type { User } from '../../models/user.model';
+import { canManage } from '../../utils/rights';
+import type { Db } from '../database/connection';
+import type { PlaceRow } from '../database/places.queries';
+import { findOwnProposals } from '../database/proposals.queries';
+import { isPlaceReported } from '../database/reports.queries';
+import { findOfferedPhotos, findUnsharedDiscoveryPhoto } from '../database/review.queries';
+import type { Needs } from './context';
+import { witnessesOf } from './discovery.service';
+import { REVIEW_MS } from './moderation/release.job';
+import { requirePlace } from './places.service';
+
+export async function describeContributions(
+  { db }: Needs<'db'>,
+  user: User,
+  placeId: string,
+): Promise<PlaceContributions> {
+  const place = await requirePlace(db, placeId, { includeHidden: true });
+  const follows = place.discovererId === user.id || canManage(user, place);
+  const [review, photos, proposals, discoveryPhotoId] = await Promise.all([
+    follows && place.status === 'unverified' ? reviewStateOf(db, place) : null,
+    findOfferedPhotos(db, user.id, place.id),
+    findOwnProposals(db, user.id, place.id),
+    findUnsharedDiscoveryPhoto(db, user.id, place.id),
+  ]);
+  return { review, photos, proposals, discoveryPhotoId };
+}
+
+async function reviewStateOf(db: Db, place: PlaceRow): Promise<PlaceReviewState> {
+  const listed = place.listedAt !== null;
+  const waits = !listed && !(await isPlaceReported(db, place.id));
+  return {
+    listed,
+    releaseAt: waits ? new Date(Date.parse(place.createdAt) + REVIEW_MS).toISOString() : null,
+    witnesses: await witnessesOf(db, place),
+  };
+}
