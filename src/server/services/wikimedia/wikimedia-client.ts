@@ -69,3 +69,9 @@ function pauseEnd(retryAfter: string | undefined, now: Date): Date {
   const asked = /^\d+$/.test(retryAfter ?? '') ? Number(retryAfter) * 1000 : Date.parse(retryAfter ?? '') - now.getTime();
   return new Date(now.getTime() + Math.min(asked > 0 ? asked : DEFAULT_PAUSE_MS, MAX_PAUSE_MS));
 }
+
+/** How long a pause still lasts. Any other failure is thrown on. */
+export function secondsToWait({ clock }: Needs<'clock'>, error: unknown): number {
+  if (!(error instanceof Paused)) throw error;
+  return Math.max(1, Math.ceil((error.until.getTime() - clock.now().getTime()) / 1000));
+}
