@@ -1,5 +1,5 @@
 import type { AreaFill, FillCell } from '../../../models/area-fill.model';
-import type { PlaceImportReport } from '../../../models/place-import.model';
+import type { ImportReport } from '../../../models/place-import.model';
 import { inTransaction } from '../../database/transaction';
 import { claimFill, findFill, recordLanding, wantPhotos } from '../../database/wikimedia.queries';
 import { imageOf, toImportedPlace, valuesOf } from '../../utils/wikidata-place';
@@ -48,7 +48,7 @@ export async function fillStep(
   ctx: Context,
   { cell, ids, done = 0 }: FillProgress & { ids: readonly string[] },
   { dryRun = false } = {},
-): Promise<{ report: PlaceImportReport; next?: FillProgress }> {
+): Promise<{ report: ImportReport; next?: FillProgress }> {
   const batch = ids.slice(done, done + ITEMS_PER_QUERY);
   const items = batch.length > 0 ? await readItems(ctx, batch) : [];
   const titles = (language: string): string[] => items.flatMap((item) => valuesOf(item, 'article', language));

@@ -1,5 +1,5 @@
 import type { FillCell } from '../../../models/area-fill.model';
-import type { PlaceImportReport } from '../../../models/place-import.model';
+import type { ImportReport } from '../../../models/place-import.model';
 import { Problem } from '../../utils/problem';
 import type { Context } from '../context';
 import { fillStep } from './area-fill.service';
@@ -17,8 +17,8 @@ interface AreaOptions {
 }
 
 /** Fills cells ahead of any visitor, at the same polite pace. Running it again is harmless. */
-export async function importArea(ctx: Context, cells: readonly FillCell[], { dryRun, say }: AreaOptions): Promise<PlaceImportReport> {
-  const reports: PlaceImportReport[] = [];
+export async function importArea(ctx: Context, cells: readonly FillCell[], { dryRun, say }: AreaOptions): Promise<ImportReport> {
+  const reports: ImportReport[] = [];
   for (const [index, cell] of cells.entries()) {
     const ids = await patiently(ctx, say, () => readItemIds(ctx, cell));
     say(`Cell ${index + 1} of ${cells.length}: ${ids.length} items`);
