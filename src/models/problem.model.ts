@@ -3,6 +3,7 @@ import { COMMENT_PROBLEMS } from './problems/comment.problems';
 import { COMMON_PROBLEMS } from './problems/common.problems';
 import { DISCOVERY_PROBLEMS } from './problems/discovery.problems';
 import { MODERATION_PROBLEMS } from './problems/moderation.problems';
+import { EVENT_FEED_PROBLEMS } from './problems/event-feed.problems';
 import { PHOTO_PROBLEMS } from './problems/photo.problems';
 
 /** Every stable error code, with the HTTP status that carries it. */
@@ -12,6 +13,7 @@ export const PROBLEM_STATUS = {
   ...COMMON_PROBLEMS,
   ...DISCOVERY_PROBLEMS,
   ...MODERATION_PROBLEMS,
+  ...EVENT_FEED_PROBLEMS,
   ...PHOTO_PROBLEMS,
 } as const;
 

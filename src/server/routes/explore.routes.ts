@@ -13,6 +13,7 @@ import {
   listPlaces,
   readMapTile,
 } from '../services/explore.service';
+import { noticeSearch } from '../services/wikimedia/area-fill.service';
 import { defineRoute } from './define-route';
 
 /** Short, because a place that staff hide must leave the shared caches soon. */
@@ -27,7 +28,10 @@ export const exploreRoutes = [
     query: placeListQuerySchema,
     response: placeListSchema,
     cacheSeconds: CACHE_SECONDS,
-    handle: ({ ctx, query, user }) => listPlaces(ctx, query, user?.id),
+    async handle({ ctx, query, user }) {
+ await noticeSearch(ctx, query);
+ return listPlaces(ctx, query, user?.id);
+},
   }),
   defineRoute({
     method: 'GET',

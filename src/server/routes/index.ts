@@ -1,9 +1,11 @@
+import { areaFillRoutes } from './area-fill.routes';
 import { campaignRoutes } from './campaigns.routes';
 import { collectionRoutes } from './collection.routes';
 import { commentRoutes } from './comment.routes';
 import { contributionRoutes } from './contribution.routes';
 import type { Route } from './define-route';
 import { discoveryRoutes } from './discovery.routes';
+import { eventFeedRoutes } from './event-feeds.routes';
 import { exploreRoutes } from './explore.routes';
 import { identificationRoutes } from './identification.routes';
 import { meRoutes } from './me.routes';
@@ -15,11 +17,13 @@ import { serverInfoRoutes } from './server-info.routes';
 
 export const routes: readonly Route[] = [
   // One line a file, in alphabetical order.
+  ...areaFillRoutes,
   ...campaignRoutes,
   ...collectionRoutes,
   ...commentRoutes,
   ...contributionRoutes,
   ...discoveryRoutes,
+  ...eventFeedRoutes,
   ...exploreRoutes,
   ...identificationRoutes,
   ...meRoutes,

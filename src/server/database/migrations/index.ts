@@ -10,6 +10,8 @@ import placeImports from './300-place-imports';
 import moderation from './400-moderation';
 import geocoding from './410-geocoding';
 import photoFiles from './800-photo-files';
+import eventFeeds from './900-event-feeds';
+import wikimedia from './910-wikimedia';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -25,4 +27,6 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '400-moderation': moderation,
   '410-geocoding': geocoding,
   '800-photo-files': photoFiles,
+  '900-event-feeds': eventFeeds,
+  '910-wikimedia': wikimedia,
 };

@@ -3,17 +3,19 @@ import type { ActivityTables } from './activity.tables';
 import type { CalendarTables } from './calendars.tables';
 import type { GeocodingTables } from './geocoding.tables';
 import type { ModerationTables } from './moderation.tables';
+import type { EventFeedTables } from './event-feeds.tables';
 import type { PlaceTables } from './places.tables';
 import type { ProgrammeTables } from './programme.tables';
 import type { RequestTables } from './request.tables';
+import type { WikimediaTables } from './wikimedia.tables';
 
 export interface Tables
   extends
     AccountTables,
-    ActivityTables,
+    ActivityTables, EventFeedTables,
     CalendarTables,
     GeocodingTables,
     ModerationTables,
     PlaceTables,
     ProgrammeTables,
-    RequestTables {}
+    RequestTables, WikimediaTables {}

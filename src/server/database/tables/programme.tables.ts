@@ -16,6 +16,8 @@ export interface ProgrammeTables {
     allDay: Generated<boolean>;
     bookingUrl: string | null;
     cancelled: Generated<boolean>;
+    feedId: string | null;
+    sourceKey: string | null;
     editedAt: Instant | null;
     sample: Generated<boolean>;
     createdAt: Instant;

@@ -67,7 +67,11 @@ async function fetchAgenda({ settings }: Needs<'settings'>, agenda: string, filt
 }
 
 function decode(bytes: Buffer): string {
-  return new TextDecoder().decode(bytes);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Problem('feed_unreadable', 'The file is not UTF-8 text: save it as UTF-8.');
+  }
 }
 
 function parseJson(text: string): unknown {

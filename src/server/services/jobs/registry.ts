@@ -1,8 +1,11 @@
 import { fillLocalitiesJob } from '../geocoding/geocoding.service';
 import { digestJob } from '../moderation/digest.service';
 import { releaseJob } from '../moderation/release.job';
+import { refreshFeedJob, refreshFeedsJob } from '../event-feeds/event-feeds.service';
 import { sweepPhotosJob } from '../operations/sweep-photos.job';
 import { removePhotoFilesJob } from '../photo.service';
+import { fillAreaJob } from '../wikimedia/area-fill.service';
+import { commonsPhotosJob } from '../wikimedia/commons-photos.service';
 import { forgetRequestsJob } from './forget-requests.job';
 import type { Job } from './job';
 
@@ -12,6 +15,11 @@ export const jobs: readonly Job<unknown>[] = [
   fillLocalitiesJob,
   forgetRequestsJob,
   releaseJob,
+  commonsPhotosJob,
+  fillAreaJob,
+  forgetRequestsJob,
+  refreshFeedJob,
+  refreshFeedsJob,
   removePhotoFilesJob,
   sweepPhotosJob,
 ];

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { UsageError } from '../../utils/usage-error';
 import { cognitoSettings } from './cognito.settings';
 import { geonamesSettings } from './geonames.settings';
+import { eventFeedSettings } from './event-feed.settings';
 import { httpSettings } from './http.settings';
 import { mailSettings } from './mail.settings';
 import { operatorSettings } from './operator.settings';
@@ -10,11 +11,13 @@ import { processSettings } from './process.settings';
 import { s3Settings } from './s3.settings';
 import { storageSettings } from './storage.settings';
 import { tileSettings } from './tile.settings';
+import { wikimediaSettings } from './wikimedia.settings';
 
 /** Each piece reads the variables of one subject; their results are merged. */
 const PIECES = [
   cognitoSettings,
   geonamesSettings,
+  eventFeedSettings,
   httpSettings,
   mailSettings,
   operatorSettings,
@@ -23,6 +26,7 @@ const PIECES = [
   s3Settings,
   storageSettings,
   tileSettings,
+  wikimediaSettings,
 ];
 
 /** What `serve` cannot do without. Where a line names several, any one will do. */

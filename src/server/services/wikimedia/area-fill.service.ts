@@ -1,5 +1,7 @@
 import type { AreaFill, FillCell } from '../../../models/area-fill.model';
 import type { ImportReport } from '../../../models/place-import.model';
+import type { Position } from '../../../models/position.model';
+import { cellAt } from '../../../utils/fill-cell';
 import { inTransaction } from '../../database/transaction';
 import { claimFill, findFill, recordLanding, wantPhotos } from '../../database/wikimedia.queries';
 import { imageOf, toImportedPlace, valuesOf } from '../../utils/wikidata-place';
@@ -15,6 +17,8 @@ const FRESH_FOR_MS = 90 * DAY_MS;
 /** Past this, a fill is late or has failed, and screens stop waiting for it. */
 const AWAITED_FOR_MS = 30 * 60_000;
 const PHOTOS_PER_CELL = 300;
+const TOWN_RADIUS_METERS = 5000;
+const NOTICED_CELLS = 10_000;
 
 /** Where a cell's fill stands: its items, once listed, and how many of them are in. */
 export interface FillProgress {
@@ -41,6 +45,23 @@ export async function lookAtArea({ db, clock, jobs, settings }: Needs<'db' | 'cl
     return claimed;
   });
   return { filling, revision };
+}
+
+const noticedByServer = new WeakMap<object, Set<FillCell>>();
+
+/** A search close around a position is a look at its cell. Remembering that keeps the search fast. */
+export function noticeSearch(
+  ctx: Needs<'db' | 'clock' | 'jobs' | 'settings' | 'log'>,
+  { lat, lng, radius = Infinity }: Partial<Position> & { radius?: number },
+): Promise<unknown> | undefined {
+  const { offline, wikimedia } = ctx.settings;
+  if (offline || lat === undefined || lng === undefined || radius > TOWN_RADIUS_METERS) return;
+  const cell = cellAt({ lat, lng });
+  const noticed = noticedByServer.get(wikimedia) ?? new Set();
+  if (noticed.has(cell)) return;
+  if (noticed.size >= NOTICED_CELLS) noticed.clear();
+  noticedByServer.set(wikimedia, noticed.add(cell));
+  return lookAtArea(ctx, cell).catch((error: unknown) => ctx.log.warn({ err: error }, 'area fill not queued'));
 }
 
 /** Imports a cell's next few items with their texts, and notes which photos to fetch. */
