@@ -1,13 +1,29 @@
 import { z } from 'zod';
 import { idSchema } from './common.schema';
-import { EVENT_SKIP_REASONS, VENUE_STATES, type EventFeed, type EventImportReport, type FeedVenue } from './event-feed.model';
+import {
+  EVENT_SKIP_REASONS,
+  VENUE_STATES,
+  type EventFeed,
+  type EventImportReport,
+  type FeedVenue,
+} from './event-feed.model';
 import { placeSchema } from './place.schema';
 
-export const feedAddressSchema = z.url({ protocol: /^(https?|webcal)$/, error: 'must be an http, https or webcal address' }).max(2000);
+export const feedAddressSchema = z
+  .url({ protocol: /^(https?|webcal)$/, error: 'must be an http, https or webcal address' })
+  .max(2000);
 
-export const subscriptionSchema = z.object({ url: feedAddressSchema, placeId: idSchema.optional() });
-export const feedFileSchema = z.object({ name: z.string().max(255).default('programme'), placeId: idSchema.optional() });
-export const venueDecisionSchema = z.object({ placeId: idSchema.nullable().describe("null leaves the venue's events out") });
+export const subscriptionSchema = z.object({
+  url: feedAddressSchema,
+  placeId: idSchema.optional(),
+});
+export const feedFileSchema = z.object({
+  name: z.string().max(255).default('programme'),
+  placeId: idSchema.optional(),
+});
+export const venueDecisionSchema = z.object({
+  placeId: idSchema.nullable().describe("null leaves the venue's events out"),
+});
 
 export const eventImportReportSchema = z.object({
   created: z.number(),

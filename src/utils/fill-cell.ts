@@ -10,8 +10,10 @@ export interface CellCorners {
   readonly northEast: Position;
 }
 
-const rowOf = (lat: number): number => Math.min(Math.floor((lat + 90) / FILL_CELL_DEGREES), ROWS - 1);
-const columnOf = (lng: number): number => Math.floor((wrapLongitude(lng) + 180) / FILL_CELL_DEGREES) % COLUMNS;
+const rowOf = (lat: number): number =>
+  Math.min(Math.floor((lat + 90) / FILL_CELL_DEGREES), ROWS - 1);
+const columnOf = (lng: number): number =>
+  Math.floor((wrapLongitude(lng) + 180) / FILL_CELL_DEGREES) % COLUMNS;
 
 export function cellAt({ lat, lng }: Position): FillCell {
   return `${rowOf(lat)}_${columnOf(lng)}`;

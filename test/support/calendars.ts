@@ -16,7 +16,12 @@ export function anAgendaEvent(uid, fields = {}) {
     title: { fr: `Concert ${uid}` },
     status: 1,
     timings: [{ begin: '2027-06-05T20:00:00+0200', end: '2027-06-05T22:00:00+0200' }],
-    location: { name: 'Basilique Ste-Marie-Madeleine', address: 'Vézelay', latitude: 47.4662, longitude: 3.7479 },
+    location: {
+      name: 'Basilique Ste-Marie-Madeleine',
+      address: 'Vézelay',
+      latitude: 47.4662,
+      longitude: 3.7479,
+    },
     ...fields,
   };
 }

@@ -8,7 +8,8 @@ export async function startLoopbackServer(answer) {
     const url = new URL(request.url, `http://${request.headers.host}`);
     requests.push({ url, headers: request.headers });
     const body = await answer(url, response, request);
-    if (body !== undefined) response.end(typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body));
+    if (body !== undefined)
+      response.end(typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const host = `127.0.0.1:${server.address().port}`;

@@ -91,7 +91,12 @@ const userPool = openCognitoStandIn(undefined, systemClock);
 export async function startTestServer({ env, routes, parts, ...shared }: TestServerOptions = {}) {
   const database = shared.database ?? (await createTestDatabase());
   const dataDir = await mkdtemp(join(tmpdir(), 'heritage-test-'));
-  const defaults = { HERITAGE_OFFLINE: '1', HERITAGE_WIKIDATA_FILL: '0', HERITAGE_DATA_DIR: dataDir, HERITAGE_APP_DIR: dataDir };
+  const defaults = {
+    HERITAGE_OFFLINE: '1',
+    HERITAGE_WIKIDATA_FILL: '0',
+    HERITAGE_DATA_DIR: dataDir,
+    HERITAGE_APP_DIR: dataDir,
+  };
   const settings = readSettings({ ...defaults, ...env }, 'command');
   const standIn = await userPool;
   const clock = new TestClock();

@@ -32,23 +32,47 @@ export async function startWikimediaStandIn({ turtle, extracts = {}, files = {} 
   const photo = await aJpeg();
 
   function sparql(query) {
-    const plain = query.replace(BOX_SERVICE, `?item wdt:P625 ?point FILTER (${LNG} >= $1 && ${LAT} >= $2 && ${LNG} <= $3 && ${LAT} <= $4)`);
+    const plain = query.replace(
+      BOX_SERVICE,
+      `?item wdt:P625 ?point FILTER (${LNG} >= $1 && ${LAT} >= $2 && ${LNG} <= $3 && ${LAT} <= $4)`,
+    );
     return store.query(PREFIXES + plain, { results_format: 'json' });
   }
 
   // Like the real service under load, it gives one extract a request and says how to go on.
   function extractsOf(language, titles, offset) {
-    const pages = titles.map((title, index) => ({ title, ...(index === offset && { extract: extracts[`${language}:${title}`] }) }));
-    return { query: { pages }, ...(offset + 1 < titles.length && { continue: { excontinue: offset + 1, continue: '||' } }) };
+    const pages = titles.map((title, index) => ({
+      title,
+      ...(index === offset && { extract: extracts[`${language}:${title}`] }),
+    }));
+    return {
+      query: { pages },
+      ...(offset + 1 < titles.length && { continue: { excontinue: offset + 1, continue: '||' } }),
+    };
   }
 
   function imageInfo(titles) {
     const pages = titles.map((title, index) => {
       const fields = files[title];
       if (!fields) return [-1 - index, { title, missing: '' }];
-      const extmetadata = Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, { value }]));
+      const extmetadata = Object.fromEntries(
+        Object.entries(fields).map(([name, value]) => [name, { value }]),
+      );
       const thumburl = `${server.url}/thumb/${encodeURIComponent(title)}`;
-      return [index, { title, imageinfo: [{ url: thumburl, thumburl, descriptionurl: `https://commons.example/${index}`, extmetadata }] }];
+      return [
+        index,
+        {
+          title,
+          imageinfo: [
+            {
+              url: thumburl,
+              thumburl,
+              descriptionurl: `https://commons.example/${index}`,
+              extmetadata,
+            },
+          ],
+        },
+      ];
     });
     return { query: { pages: Object.fromEntries(pages) } };
   }
@@ -59,7 +83,9 @@ export async function startWikimediaStandIn({ turtle, extracts = {}, files = {} 
     const titles = searchParams.get('titles')?.split('|');
     if (site === 'sparql') return sparql(searchParams.get('query'));
     if (site === 'thumb') return pathname.includes('Broken') ? 'not an image' : photo;
-    return site === 'commons' ? imageInfo(titles) : extractsOf(site, titles, Number(searchParams.get('excontinue')));
+    return site === 'commons'
+      ? imageInfo(titles)
+      : extractsOf(site, titles, Number(searchParams.get('excontinue')));
   });
   const env = {
     HERITAGE_OFFLINE: '0',
@@ -101,7 +127,10 @@ export const VEZELAY_WIKI = {
     'fr:Fontaine de Vézelay': 'Une source au pied de la colline.',
   },
   files: {
-    'File:Nef & chœur.jpg': { Artist: '<a href="//example.org">Zo&eacute; Martin</a>', LicenseShortName: 'CC BY-SA 4.0' },
+    'File:Nef & chœur.jpg': {
+      Artist: '<a href="//example.org">Zo&eacute; Martin</a>',
+      LicenseShortName: 'CC BY-SA 4.0',
+    },
     'File:Broken.jpg': { LicenseShortName: 'CC0' },
     'File:Unlicensed.jpg': { Artist: 'Someone' },
   },

@@ -9,7 +9,14 @@ test('every position lies in its cell', () => {
       const cell = cellAt({ lat, lng });
       const { southWest, northEast } = cornersOf(cell);
       expect(isCell(cell)).toBe(true);
-      expect(Math.min(lat - southWest.lat, northEast.lat - lat, lng - southWest.lng, northEast.lng - lng)).toBeGreaterThan(-1e-9);
+      expect(
+        Math.min(
+          lat - southWest.lat,
+          northEast.lat - lat,
+          lng - southWest.lng,
+          northEast.lng - lng,
+        ),
+      ).toBeGreaterThan(-1e-9);
     }),
     { seed: 3 },
   );

@@ -6,7 +6,10 @@ import { importEvents, type FeedSource } from '../services/event-feeds/event-fee
 import { UsageError } from '../utils/usage-error';
 import { withContext } from './open-context';
 
-export async function importEventsCommand(given: string, { place, json }: { place?: string; json?: boolean }): Promise<void> {
+export async function importEventsCommand(
+  given: string,
+  { place, json }: { place?: string; json?: boolean },
+): Promise<void> {
   if (place !== undefined && !idSchema.safeParse(place).success) {
     throw new UsageError("--place takes a place's id: the last part of its address.");
   }
@@ -14,9 +17,13 @@ export async function importEventsCommand(given: string, { place, json }: { plac
   const report = await withContext((ctx) => importEvents(ctx, source, { placeId: place }));
   if (json) return console.log(JSON.stringify(report));
   const { created, updated, unchanged, cancelled, waiting, skipped } = report;
-  console.log(`${created} created, ${updated} updated, ${unchanged} unchanged, ${cancelled} cancelled`);
-  if (waiting > 0) console.log(`${waiting} wait for an officer to choose their place (or pass --place)`);
-  for (const { row, reason } of skipped) console.log(`Skipped event ${row}: ${reason.replaceAll('_', ' ')}`);
+  console.log(
+    `${created} created, ${updated} updated, ${unchanged} unchanged, ${cancelled} cancelled`,
+  );
+  if (waiting > 0)
+    console.log(`${waiting} wait for an officer to choose their place (or pass --place)`);
+  for (const { row, reason } of skipped)
+    console.log(`Skipped event ${row}: ${reason.replaceAll('_', ' ')}`);
 }
 
 async function sourceOf(given: string): Promise<FeedSource> {

@@ -20,11 +20,24 @@ export function isSharedWith({ role, id, territoryIds }: Staff): ReturnType<type
     select user_id from territory_grants group by user_id having bool_and(territory_id = any(${territoryIds}::uuid[]))))`;
 }
 
-export function findFeeds(db: Db, staff: Staff, { offset, limit }: { offset: number; limit: number }): Promise<EventFeed[]> {
+export function findFeeds(
+  db: Db,
+  staff: Staff,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<EventFeed[]> {
   return db
     .selectFrom('eventFeeds')
     .leftJoin('places', 'places.id', 'eventFeeds.placeId')
-    .select(['eventFeeds.id', 'eventFeeds.name', 'url', 'placeId', 'places.name as placeName', 'refreshedAt', 'failure', 'report'])
+    .select([
+      'eventFeeds.id',
+      'eventFeeds.name',
+      'url',
+      'placeId',
+      'places.name as placeName',
+      'refreshedAt',
+      'failure',
+      'report',
+    ])
     .where(isSharedWith(staff))
     .orderBy(sql`url is null`)
     .orderBy('refreshedAt', 'desc')
@@ -42,7 +55,10 @@ export function findFeed(db: Db, id: string, staff?: Staff): Promise<FeedRow | u
     .executeTakeFirst();
 }
 
-export function findSameFeed(db: Db, { ownerId, name, url, placeId }: FeedIdentity): Promise<FeedRow | undefined> {
+export function findSameFeed(
+  db: Db,
+  { ownerId, name, url, placeId }: FeedIdentity,
+): Promise<FeedRow | undefined> {
   return db
     .selectFrom('eventFeeds')
     .selectAll()
@@ -57,7 +73,11 @@ export function insertFeed(db: Db, feed: Insertable<Tables['eventFeeds']>): Prom
   return db.insertInto('eventFeeds').values(feed).returningAll().executeTakeFirstOrThrow();
 }
 
-export async function updateFeed(db: Db, id: string, changes: Updateable<Tables['eventFeeds']>): Promise<void> {
+export async function updateFeed(
+  db: Db,
+  id: string,
+  changes: Updateable<Tables['eventFeeds']>,
+): Promise<void> {
   await db.updateTable('eventFeeds').set(changes).where('id', '=', id).execute();
 }
 
@@ -79,7 +99,15 @@ export async function findSubscriptionsDue(db: Db, before: Date): Promise<string
 export function findFeedOwner(db: Db, id: string): Promise<Staff | undefined> {
   return db
     .selectFrom('users')
-    .select(['id', 'role', sql<string[]>`array(select territory_id::text from territory_reach where user_id = users.id)`.as('territoryIds')])
+    .select([
+      'id',
+      'role',
+      sql<
+        string[]
+      >`array(select territory_id::text from territory_reach where user_id = users.id)`.as(
+        'territoryIds',
+      ),
+    ])
     .where('id', '=', id)
     .where('suspendedAt', 'is', null)
     .executeTakeFirst();

@@ -16,7 +16,9 @@ export async function mergeFeedEvents(
 ): Promise<{ created: number; updated: number }> {
   const fields = sql`place_id, type, title, starts_at, ends_at, time_zone, all_day, booking_url, cancelled`;
   const incoming = sql`"placeId", i.type, i.title, "startsAt", "endsAt", "timeZone", "allDay", "bookingUrl", i.cancelled`;
-  const { rows: [counts] } = await sql<{ created: number; updated: number }>`
+  const {
+    rows: [counts],
+  } = await sql<{ created: number; updated: number }>`
     with incoming as (
       select *, (
         select id from events where source_key = "sourceKey" and (feed_id = ${feedId} or place_id = "placeId")
@@ -37,12 +39,19 @@ export async function mergeFeedEvents(
       select ${incoming}, "sourceKey", ${feedId}, ${now} from incoming i where known_id is null
       returning id
     )
-    select (select count(*) from created) as created, (select count(*) from updated) as updated`.execute(db);
+    select (select count(*) from created) as created, (select count(*) from updated) as updated`.execute(
+    db,
+  );
   return counts ?? { created: 0, updated: 0 };
 }
 
 /** Cancels the feed's coming dates that it no longer lists. */
-export async function cancelUnlistedEvents(db: Db, feedId: string, listedKeys: readonly string[], now: Date): Promise<number> {
+export async function cancelUnlistedEvents(
+  db: Db,
+  feedId: string,
+  listedKeys: readonly string[],
+  now: Date,
+): Promise<number> {
   const { numUpdatedRows } = await db
     .updateTable('events')
     .set({ cancelled: true })
@@ -56,7 +65,11 @@ export async function cancelUnlistedEvents(db: Db, feedId: string, listedKeys: r
 }
 
 /** Removes what a feed brought, or only these dates of it, except what a person edited. */
-export async function deleteFeedEvents(db: Db, feedId: string, keys?: readonly string[]): Promise<void> {
+export async function deleteFeedEvents(
+  db: Db,
+  feedId: string,
+  keys?: readonly string[],
+): Promise<void> {
   await db
     .deleteFrom('events')
     .where('feedId', '=', feedId)

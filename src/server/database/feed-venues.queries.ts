@@ -40,8 +40,15 @@ export function findVenueSummaries(
     .innerJoin('eventFeeds', 'eventFeeds.id', 'feedVenues.feedId')
     .leftJoin('places', 'places.id', 'feedVenues.placeId')
     .select([
-      'feedVenues.id', 'feedVenues.name', 'feedVenues.address', 'feedVenues.lat', 'feedVenues.lng', 'feedVenues.placeId',
-      'eventFeeds.name as feedName', 'places.name as placeName', state.as('state'),
+      'feedVenues.id',
+      'feedVenues.name',
+      'feedVenues.address',
+      'feedVenues.lat',
+      'feedVenues.lng',
+      'feedVenues.placeId',
+      'eventFeeds.name as feedName',
+      'places.name as placeName',
+      state.as('state'),
       sql<number>`jsonb_array_length(occurrences)`.as('eventCount'),
       sql<string>`occurrences -> 0 ->> 'title'`.as('sampleTitle'),
     ])
@@ -57,7 +64,11 @@ export function findVenueSummaries(
 }
 
 /** What the same person decided about these venues, for any of their feeds. */
-export function findPastDecisions(db: Db, ownerId: string | null, keys: readonly string[]): Promise<(VenueDecision & { key: string })[]> {
+export function findPastDecisions(
+  db: Db,
+  ownerId: string | null,
+  keys: readonly string[],
+): Promise<(VenueDecision & { key: string })[]> {
   return db
     .selectFrom('feedVenues')
     .innerJoin('eventFeeds', 'eventFeeds.id', 'feedVenues.feedId')
@@ -78,6 +89,10 @@ export async function saveVenue(db: Db, venue: Insertable<Tables['feedVenues']>)
     .execute();
 }
 
-export async function updateVenueDecision(db: Db, id: string, decision: VenueDecision): Promise<void> {
+export async function updateVenueDecision(
+  db: Db,
+  id: string,
+  decision: VenueDecision,
+): Promise<void> {
   await db.updateTable('feedVenues').set(decision).where('id', '=', id).execute();
 }

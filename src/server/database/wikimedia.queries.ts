@@ -18,7 +18,11 @@ export interface FillRow {
 }
 
 /** Takes the next free turn to call Wikimedia, among all servers, and tells when it is. */
-export async function reserveTurn(db: Db, now: Date, intervalMs: number): Promise<{ turnAt: string; pausedUntil: string }> {
+export async function reserveTurn(
+  db: Db,
+  now: Date,
+  intervalMs: number,
+): Promise<{ turnAt: string; pausedUntil: string }> {
   const interval = sql`make_interval(secs => ${intervalMs / 1000})`;
   return db
     .updateTable('wikimediaPace')
@@ -28,19 +32,34 @@ export async function reserveTurn(db: Db, now: Date, intervalMs: number): Promis
 }
 
 export async function pauseCalls(db: Db, until: Date): Promise<void> {
-  await db.updateTable('wikimediaPace').set({ pausedUntil: sql`greatest(paused_until, ${until})` }).execute();
+  await db
+    .updateTable('wikimediaPace')
+    .set({ pausedUntil: sql`greatest(paused_until, ${until})` })
+    .execute();
 }
 
 export function findFill(db: Db, cell: FillCell): Promise<FillRow | undefined> {
   return db
     .selectFrom('areaFills')
-    .select(['requestedAt', 'filledAt', 'revision', sql<boolean>`exists (select from commons_photos where cell = ${cell} and not done)`.as('photosLeft')])
+    .select([
+      'requestedAt',
+      'filledAt',
+      'revision',
+      sql<boolean>`exists (select from commons_photos where cell = ${cell} and not done)`.as(
+        'photosLeft',
+      ),
+    ])
     .where('cell', '=', cell)
     .executeTakeFirst();
 }
 
 /** Records a request, unless another server just did or the day's budget is spent. */
-export async function claimFill(tx: Db, cell: FillCell, now: Date, budget: { since: Date; cells: number }): Promise<boolean> {
+export async function claimFill(
+  tx: Db,
+  cell: FillCell,
+  now: Date,
+  budget: { since: Date; cells: number },
+): Promise<boolean> {
   await sql`select pg_advisory_xact_lock(hashtext('area_fills'))`.execute(tx);
   const { rows } = await sql`
     insert into area_fills (cell, requested_at)
@@ -50,17 +69,28 @@ export async function claimFill(tx: Db, cell: FillCell, now: Date, budget: { sin
   return rows.length > 0;
 }
 
-export async function recordLanding(db: Db, cell: FillCell, now: Date, { complete = false } = {}): Promise<void> {
+export async function recordLanding(
+  db: Db,
+  cell: FillCell,
+  now: Date,
+  { complete = false } = {},
+): Promise<void> {
   const filled = complete ? { filledAt: now } : {};
   await db
     .insertInto('areaFills')
     .values({ cell, requestedAt: now, revision: 1, ...filled })
-    .onConflict((conflict) => conflict.column('cell').doUpdateSet({ revision: sql`area_fills.revision + 1`, ...filled }))
+    .onConflict((conflict) =>
+      conflict.column('cell').doUpdateSet({ revision: sql`area_fills.revision + 1`, ...filled }),
+    )
     .execute();
 }
 
 /** Notes the photos to fetch for these Wikidata items' places, where we never tried before. */
-export async function wantPhotos(db: Db, cell: FillCell, photos: readonly { item: string; file: string; rank: number }[]): Promise<void> {
+export async function wantPhotos(
+  db: Db,
+  cell: FillCell,
+  photos: readonly { item: string; file: string; rank: number }[],
+): Promise<void> {
   await sql`
     insert into commons_photos (place_id, cell, file_name, rank)
     select place_id, ${cell}, file, rank
@@ -84,12 +114,21 @@ export function findWantedPhotos(db: Db, limit: number): Promise<CommonsPhoto[]>
 
 /** False when another server has already settled it. */
 export async function settlePhoto(db: Db, placeId: string): Promise<boolean> {
-  const { numUpdatedRows } = await db.updateTable('commonsPhotos').set({ done: true }).where('placeId', '=', placeId).where('done', '=', false).executeTakeFirstOrThrow();
+  const { numUpdatedRows } = await db
+    .updateTable('commonsPhotos')
+    .set({ done: true })
+    .where('placeId', '=', placeId)
+    .where('done', '=', false)
+    .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
 
 export async function recordPhotoWeight(db: Db, placeId: string, photoId: string): Promise<void> {
-  await db.updateTable('commonsPhotos').set({ bytes: sql`(select bytes from photos where id = ${photoId})` }).where('placeId', '=', placeId).execute();
+  await db
+    .updateTable('commonsPhotos')
+    .set({ bytes: sql`(select bytes from photos where id = ${photoId})` })
+    .where('placeId', '=', placeId)
+    .execute();
 }
 
 export async function recordPhotoFailure(db: Db, placeId: string): Promise<void> {
@@ -101,6 +140,9 @@ export async function recordPhotoFailure(db: Db, placeId: string): Promise<void>
 }
 
 export async function commonsBytesStored(db: Db): Promise<number> {
-  const { total } = await db.selectFrom('commonsPhotos').select(sql<number>`coalesce(sum(bytes), 0)`.as('total')).executeTakeFirstOrThrow();
+  const { total } = await db
+    .selectFrom('commonsPhotos')
+    .select(sql<number>`coalesce(sum(bytes), 0)`.as('total'))
+    .executeTakeFirstOrThrow();
   return total;
 }

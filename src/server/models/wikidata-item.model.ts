@@ -20,7 +20,8 @@ export const WIKIDATA_PROPERTIES = {
   depicts: 'P180',
 } as const;
 
-export type WikidataField = keyof typeof WIKIDATA_PROPERTIES | 'label' | 'alias' | 'article' | 'inception' | 'sitelinks';
+export type WikidataField =
+  keyof typeof WIKIDATA_PROPERTIES | 'label' | 'alias' | 'article' | 'inception' | 'sitelinks';
 
 /** A literal, or another item with its labels. */
 export interface WikidataValue extends Partial<Record<Locale, string>> {

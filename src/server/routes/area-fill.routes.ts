@@ -11,7 +11,9 @@ export const areaFillRoutes = [
     url: '/api/area-fills/:cell',
     summary: 'Have a cell filled from Wikidata if it never was, and follow that work',
     guard: anyone,
-    params: z.object({ cell: z.string().refine(isCell, 'must be a row and a column, as in 2777_3647') }),
+    params: z.object({
+      cell: z.string().refine(isCell, 'must be a row and a column, as in 2777_3647'),
+    }),
     response: z.object({ filling: z.boolean(), revision: z.number() }),
     handle: ({ ctx, params }) => lookAtArea(ctx, params.cell as FillCell),
   }),

@@ -2,14 +2,29 @@ import { z } from 'zod';
 import { cursorQuerySchema, idParamsSchema, pageSchema } from '../../models/common.schema';
 import { FEED_MAX_BYTES, VENUE_STATES } from '../../models/event-feed.model';
 import {
-  eventFeedSchema, eventImportReportSchema, feedFileSchema, feedVenueSchema, subscriptionSchema, venueDecisionSchema,
+  eventFeedSchema,
+  eventImportReportSchema,
+  feedFileSchema,
+  feedVenueSchema,
+  subscriptionSchema,
+  venueDecisionSchema,
 } from '../../models/event-feed.schema';
 import { staff } from '../guards/role.guards';
-import { importEvents, listFeeds, refreshFeedNow, removeFeed } from '../services/event-feeds/event-feeds.service';
+import {
+  importEvents,
+  listFeeds,
+  refreshFeedNow,
+  removeFeed,
+} from '../services/event-feeds/event-feeds.service';
 import { decideVenue, listVenues } from '../services/event-feeds/feed-venues.service';
 import { defineRoute } from './define-route';
 
-const slowImport = { guard: staff, response: eventImportReportSchema, repeatable: true, limit: { max: 200, per: 'day' } } as const;
+const slowImport = {
+  guard: staff,
+  response: eventImportReportSchema,
+  repeatable: true,
+  limit: { max: 200, per: 'day' },
+} as const;
 
 export const eventFeedRoutes = [
   defineRoute({
@@ -27,7 +42,8 @@ export const eventFeedRoutes = [
     url: '/api/event-feeds',
     summary: 'Subscribe to an iCalendar or OpenAgenda address',
     body: subscriptionSchema,
-    handle: ({ ctx, user, body: { url, placeId } }) => importEvents(ctx, { url }, { staff: user, placeId }),
+    handle: ({ ctx, user, body: { url, placeId } }) =>
+      importEvents(ctx, { url }, { staff: user, placeId }),
   }),
   defineRoute({
     ...slowImport,
@@ -37,7 +53,8 @@ export const eventFeedRoutes = [
     upload: true,
     maxBytes: FEED_MAX_BYTES,
     body: feedFileSchema,
-    handle: ({ ctx, user, file, body: { name, placeId } }) => importEvents(ctx, { name, bytes: file }, { staff: user, placeId }),
+    handle: ({ ctx, user, file, body: { name, placeId } }) =>
+      importEvents(ctx, { name, bytes: file }, { staff: user, placeId }),
   }),
   defineRoute({
     ...slowImport,

@@ -29,9 +29,9 @@ export const exploreRoutes = [
     response: placeListSchema,
     cacheSeconds: CACHE_SECONDS,
     async handle({ ctx, query, user }) {
- await noticeSearch(ctx, query);
- return listPlaces(ctx, query, user?.id);
-},
+      await noticeSearch(ctx, query);
+      return listPlaces(ctx, query, user?.id);
+    },
   }),
   defineRoute({
     method: 'GET',

@@ -23,7 +23,10 @@ export function repeatStarts(
       throw new UnusableEvent('invalid_repeat');
     }
   });
-  return [...(ruled.length > 0 ? ruled : [start.wall]), ...added.map((time) => wallOf(time, start))];
+  return [
+    ...(ruled.length > 0 ? ruled : [start.wall]),
+    ...added.map((time) => wallOf(time, start)),
+  ];
 }
 
 /** Rules count in wall-clock time, so that 10:00 stays 10:00 across a change of clocks. */
@@ -37,7 +40,9 @@ function expand(
   if (!FREQUENCIES.test(rruleString)) throw new RangeError('Repeats more often than daily');
   const today = now.toZonedDateTimeISO('UTC');
   const horizon = today.add(HORIZON);
-  const until = rule.until ? lastStart(times.read(rule.until.toString()), start, times).toZonedDateTime('UTC') : horizon;
+  const until = rule.until
+    ? lastStart(times.read(rule.until.toString()), start, times).toZonedDateTime('UTC')
+    : horizon;
   const end = Temporal.ZonedDateTime.compare(until, horizon) < 0 ? until : horizon;
   const dtstart = start.wall.toZonedDateTime('UTC');
   const repeats = new RRuleTemporal({
@@ -48,13 +53,22 @@ function expand(
     includeDtstart: true,
     maxCandidateEvaluations: 50_000,
   });
-  const fromStart = repeats.all((date, index) => index <= MAX_REPEATS && date.epochMilliseconds <= end.epochMilliseconds);
+  const fromStart = repeats.all(
+    (date, index) => index <= MAX_REPEATS && date.epochMilliseconds <= end.epochMilliseconds,
+  );
   // A long series keeps what is still to come.
-  const dates = fromStart.length > MAX_REPEATS ? repeats.between(today.subtract({ days: 1 }), end, true) : fromStart;
+  const dates =
+    fromStart.length > MAX_REPEATS
+      ? repeats.between(today.subtract({ days: 1 }), end, true)
+      : fromStart;
   return dates.slice(0, MAX_REPEATS).map((date) => date.toPlainDateTime());
 }
 
-function lastStart(until: CalendarTime, start: CalendarTime, times: CalendarTimes): Temporal.PlainDateTime {
+function lastStart(
+  until: CalendarTime,
+  start: CalendarTime,
+  times: CalendarTimes,
+): Temporal.PlainDateTime {
   if (until.dateOnly) return until.wall.withPlainTime('23:59:59');
   // Exchange ends a series of whole days at its own midnight, written in UTC.
   return until.zone ? (start.zone ?? times.home).toWall(UTC.toInstant(until.wall)) : until.wall;

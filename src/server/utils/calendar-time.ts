@@ -45,7 +45,11 @@ function isSound(definition: ICAL.Component): boolean {
   return definition
     .getAllSubcomponents()
     .flatMap((change) => change.getAllProperties('rrule'))
-    .every((rule) => /^RRULE:FREQ=YEARLY(;(INTERVAL=1|UNTIL=\w+|BYMONTH=\d+|BYDAY=-?\d?[A-Z]{2}|BYMONTHDAY=[-\d,]{1,30}|WKST=\w+))*$/.test(rule.toICALString()));
+    .every((rule) =>
+      /^RRULE:FREQ=YEARLY(;(INTERVAL=1|UNTIL=\w+|BYMONTH=\d+|BYDAY=-?\d?[A-Z]{2}|BYMONTHDAY=[-\d,]{1,30}|WKST=\w+))*$/.test(
+        rule.toICALString(),
+      ),
+    );
 }
 
 function isIanaZone(id: string): boolean {
@@ -75,7 +79,9 @@ export class CalendarTimes {
   all(property: ICAL.Property): CalendarTime[] {
     const zoneId = property.getFirstParameter('tzid');
     const [, , , ...values] = property.toJSON() as unknown[];
-    return values.map((value) => this.read(String(Array.isArray(value) ? value[0] : value), zoneId));
+    return values.map((value) =>
+      this.read(String(Array.isArray(value) ? value[0] : value), zoneId),
+    );
   }
 
   first(event: ICAL.Component, name: string): CalendarTime | undefined {
@@ -85,7 +91,8 @@ export class CalendarTimes {
 
   read(text: string, zoneId?: string): CalendarTime {
     // A bare date without VALUE=DATE comes out of the parser with an empty time.
-    const [, date, time, utc] = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d:\d\d)(Z)?|T::)?$/.exec(text) ?? [];
+    const [, date, time, utc] =
+      /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d:\d\d)(Z)?|T::)?$/.exec(text) ?? [];
     if (!date) throw new UnusableEvent('invalid_date');
     const wall = Temporal.PlainDateTime.from(`${date}T${time ?? '00:00'}`);
     if (!time) return { wall, zone: null, dateOnly: true };
@@ -104,7 +111,9 @@ export class CalendarTimes {
 export function wallOf(time: CalendarTime, reference: CalendarTime): Wall {
   if (reference.dateOnly) return time.wall.withPlainTime();
   const { zone } = reference;
-  return zone && time.zone && zone !== time.zone ? zone.toWall(time.zone.toInstant(time.wall)) : time.wall;
+  return zone && time.zone && zone !== time.zone
+    ? zone.toWall(time.zone.toInstant(time.wall))
+    : time.wall;
 }
 
 export function timeText({ wall, zone }: Pick<CalendarTime, 'wall' | 'zone'>): string {

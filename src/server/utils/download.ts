@@ -34,7 +34,10 @@ export class Refusal extends Problem {
 export function isPublicAddress(address: string): boolean {
   const parsed = ipaddr.process(address);
   // Only 2000::/3 is routed on the internet; the rest of IPv6 has old ways of wrapping IPv4.
-  return parsed.range() === 'unicast' && (parsed.kind() === 'ipv4' || parsed.match(ipaddr.parse('2000::'), 3));
+  return (
+    parsed.range() === 'unicast' &&
+    (parsed.kind() === 'ipv4' || parsed.match(ipaddr.parse('2000::'), 3))
+  );
 }
 
 /** Gets a document whole, within limits on size, time and redirects, checking every hop's address. */
@@ -45,40 +48,71 @@ export async function download(address: string | URL, options: DownloadOptions):
   for (let hop = 0; hop <= MAX_REDIRECTS; hop++) {
     const dispatcher = await agentFor(url, options);
     try {
-      const headers = { 'user-agent': 'HeritageDiscovery/1', ...(url.origin === origin ? options.headers : {}) };
-      const { statusCode, headers: answer, body } = await request(url, { dispatcher, headers, signal });
+      const headers = {
+        'user-agent': 'HeritageDiscovery/1',
+        ...(url.origin === origin ? options.headers : {}),
+      };
+      const {
+        statusCode,
+        headers: answer,
+        body,
+      } = await request(url, { dispatcher, headers, signal });
       if (statusCode === 200) return Buffer.from(await body.arrayBuffer());
       await body.dump();
-      const next = REDIRECTS.includes(statusCode) && answer['location'] && URL.parse(String(answer['location']), url.href);
+      const next =
+        REDIRECTS.includes(statusCode) &&
+        answer['location'] &&
+        URL.parse(String(answer['location']), url.href);
       if (!next) throw new Refusal(url.host, statusCode, answer['retry-after']?.toString());
       url = next;
     } catch (error) {
       if (error instanceof Problem) throw error;
       if (error instanceof errors.ResponseExceededMaxSizeError) {
-        throw new Problem('source_too_large', `${url.host} sent more than ${options.maxBytes} bytes.`);
+        throw new Problem(
+          'source_too_large',
+          `${url.host} sent more than ${options.maxBytes} bytes.`,
+        );
       }
-      throw new Problem('source_unreachable', `${url.host} ${signal.aborted ? 'did not answer in time' : 'could not be reached'}.`);
+      throw new Problem(
+        'source_unreachable',
+        `${url.host} ${signal.aborted ? 'did not answer in time' : 'could not be reached'}.`,
+      );
     } finally {
       await dispatcher.destroy();
     }
   }
-  throw new Problem('source_unreachable', `The address redirects more than ${MAX_REDIRECTS} times.`);
+  throw new Problem(
+    'source_unreachable',
+    `The address redirects more than ${MAX_REDIRECTS} times.`,
+  );
 }
 
-async function agentFor(url: URL, { maxBytes, trustedHosts = [], resolve = resolveHost }: DownloadOptions): Promise<Agent> {
-  const notPublic = new Problem('address_not_public', 'Only http and https addresses on the public internet are fetched.');
+async function agentFor(
+  url: URL,
+  { maxBytes, trustedHosts = [], resolve = resolveHost }: DownloadOptions,
+): Promise<Agent> {
+  const notPublic = new Problem(
+    'address_not_public',
+    'Only http and https addresses on the public internet are fetched.',
+  );
   if (!['http:', 'https:'].includes(url.protocol)) throw notPublic;
   if (trustedHosts.includes(url.host)) return new Agent({ maxResponseSize: maxBytes });
 
   const hostname = url.hostname.replace(/^\[|\]$/g, '');
   const family = isIP(hostname);
-  const addresses = family ? [{ address: hostname, family }] : await resolve(hostname).catch(() => []);
-  if (addresses.length === 0) throw new Problem('source_unreachable', `No server is called ${hostname}.`);
+  const addresses = family
+    ? [{ address: hostname, family }]
+    : await resolve(hostname).catch(() => []);
+  if (addresses.length === 0)
+    throw new Problem('source_unreachable', `No server is called ${hostname}.`);
   if (!addresses.every(({ address }) => isPublicAddress(address))) throw notPublic;
   // Connecting to the addresses just checked leaves the name no chance to change its answer.
   return new Agent({
     maxResponseSize: maxBytes,
-    connect: { autoSelectFamily: true, lookup: (_name, _options, done) => done(null, [...addresses]) },
+    connect: {
+      autoSelectFamily: true,
+      lookup: (_name, _options, done) => done(null, [...addresses]),
+    },
   });
 }
 

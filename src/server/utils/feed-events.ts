@@ -29,7 +29,13 @@ export function eventTypeOf(...texts: readonly string[]): EventType {
 }
 
 export function oneLine(text: string): string {
-  return shorten(text.toWellFormed().replace(/[\s\p{Cc}]+/gu, ' ').trim(), EVENT_TITLE_MAX_LENGTH);
+  return shorten(
+    text
+      .toWellFormed()
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim(),
+    EVENT_TITLE_MAX_LENGTH,
+  );
 }
 
 export function eventTitle(text: string): string {
@@ -69,7 +75,9 @@ const RUN_MIN_DAYS = 14;
  */
 export function condense(dates: readonly DatedEvent[]): FeedEvent[] {
   const held = dates.filter(({ event }) => !event.cancelled);
-  const shown = (held.length > 0 ? held : dates).toSorted((a, b) => a.firstDay.localeCompare(b.firstDay));
+  const shown = (held.length > 0 ? held : dates).toSorted((a, b) =>
+    a.firstDay.localeCompare(b.firstDay),
+  );
   const [first, last] = [shown[0], shown.at(-1)];
   if (!first || !last) return [];
   const start = Temporal.PlainDateTime.from(first.firstDay);

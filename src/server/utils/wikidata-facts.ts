@@ -27,7 +27,11 @@ const SECTION_LINES: Readonly<Record<ContentSection, readonly Line[]>> = {
   ],
 };
 
-export function sectionFromFacts(item: WikidataItem, section: ContentSection, locale: Locale): string {
+export function sectionFromFacts(
+  item: WikidataItem,
+  section: ContentSection,
+  locale: Locale,
+): string {
   return SECTION_LINES[section]
     .flatMap(([field, wording]) => {
       const values = factOf(item, field, locale);
@@ -38,24 +42,37 @@ export function sectionFromFacts(item: WikidataItem, section: ContentSection, lo
 
 /** A field's values in words, in a stable order; those without a label in that language are left out. */
 export function factOf({ fields }: WikidataItem, field: WikidataField, locale: Locale): string {
-  const words = (fields[field] ?? []).map((value) => (field === 'inception' ? dateInWords(value, locale) : value[locale]));
+  const words = (fields[field] ?? []).map((value) =>
+    field === 'inception' ? dateInWords(value, locale) : value[locale],
+  );
   return [...new Set(words.filter(Boolean))].sort().slice(0, MAX_VALUES).join(', ');
 }
 
 /** Wikidata writes the 12th century as some day of a year in it; only the precision tells. */
-export function dateInWords({ value, precision = 0 }: WikidataValue, locale: Locale): string | undefined {
+export function dateInWords(
+  { value, precision = 0 }: WikidataValue,
+  locale: Locale,
+): string | undefined {
   const signed = Number(/^[+-]?\d+(?=-)/.exec(value)?.[0]);
   if (Number.isNaN(signed) || precision < CENTURY) return undefined;
   const era = signed > 0 ? '' : { fr: ' av. J.-C.', en: ' BC' }[locale];
   // Exact years are astronomical, with 0 for 1 BC.
   const year = signed <= 0 && precision > DECADE ? 1 - signed : Math.abs(signed);
-  if (precision === CENTURY) return centuryInWords(Math.max(Math.ceil(year / 100), 1), locale) + era;
+  if (precision === CENTURY)
+    return centuryInWords(Math.max(Math.ceil(year / 100), 1), locale) + era;
   const decade = year - (year % 10);
-  return (precision === DECADE ? { fr: `années ${decade}`, en: `${decade}s` }[locale] : String(year)) + era;
+  return (
+    (precision === DECADE ? { fr: `années ${decade}`, en: `${decade}s` }[locale] : String(year)) +
+    era
+  );
 }
 
 const englishOrdinals = new Intl.PluralRules('en', { type: 'ordinal' });
-const ENGLISH_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = { one: 'st', two: 'nd', few: 'rd' };
+const ENGLISH_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = {
+  one: 'st',
+  two: 'nd',
+  few: 'rd',
+};
 
 function centuryInWords(century: number, locale: Locale): string {
   return locale === 'fr'

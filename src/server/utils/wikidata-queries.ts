@@ -51,9 +51,12 @@ export function itemsInBoxQuery({ southWest, northEast }: CellCorners): string {
 /** One row for each value: a row for each item would multiply its values together. */
 export function itemFieldsQuery(ids: readonly string[]): string {
   const items = `VALUES ?item { ${entities(ids)} }`;
-  const properties = Object.entries(WIKIDATA_PROPERTIES).map(([field, id]) => `("${field}" wdt:${id})`);
+  const properties = Object.entries(WIKIDATA_PROPERTIES).map(
+    ([field, id]) => `("${field}" wdt:${id})`,
+  );
   const ours = (name: string): string => `FILTER (LANG(?${name}) IN ("fr", "en", "mul"))`;
-  const label = (language: string): string => `OPTIONAL { ?value rdfs:label ?${language} FILTER (LANG(?${language}) = "${language}") }`;
+  const label = (language: string): string =>
+    `OPTIONAL { ?value rdfs:label ?${language} FILTER (LANG(?${language}) = "${language}") }`;
   const branches = [
     `VALUES (?field ?property) { ${properties.join(' ')} } ?item ?property ?value . ${['fr', 'en', 'mul'].map(label).join(' ')}`,
     `VALUES (?field ?property) { ("label" rdfs:label) ("alias" skos:altLabel) }

@@ -12,5 +12,8 @@ test.each([
   ['-0300-01-01T00:00:00Z', 7, '3e siècle av. J.-C.', '3rd century BC'],
   ['-3000-01-01T00:00:00Z', 6, undefined, undefined],
 ])('%s at precision %i reads %s and %s', (value, precision, fr, en) => {
-  expect([dateInWords({ value, precision }, 'fr'), dateInWords({ value, precision }, 'en')]).toEqual([fr, en]);
+  expect([
+    dateInWords({ value, precision }, 'fr'),
+    dateInWords({ value, precision }, 'en'),
+  ]).toEqual([fr, en]);
 });

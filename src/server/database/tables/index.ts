@@ -12,10 +12,12 @@ import type { WikimediaTables } from './wikimedia.tables';
 export interface Tables
   extends
     AccountTables,
-    ActivityTables, EventFeedTables,
+    ActivityTables,
+    EventFeedTables,
     CalendarTables,
     GeocodingTables,
     ModerationTables,
     PlaceTables,
     ProgrammeTables,
-    RequestTables, WikimediaTables {}
+    RequestTables,
+    WikimediaTables {}

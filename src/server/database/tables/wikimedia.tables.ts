@@ -3,7 +3,12 @@ import type { FillCell } from '../../../models/area-fill.model';
 import type { Instant } from './columns';
 
 export interface WikimediaTables {
-  areaFills: { cell: FillCell; requestedAt: Instant; filledAt: Instant | null; revision: Generated<number> };
+  areaFills: {
+    cell: FillCell;
+    requestedAt: Instant;
+    filledAt: Instant | null;
+    revision: Generated<number>;
+  };
   commonsPhotos: {
     placeId: string;
     cell: FillCell;

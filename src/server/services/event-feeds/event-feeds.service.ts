@@ -1,9 +1,22 @@
-import { FEED_REFRESH_HOURS, type EventFeed, type EventImportReport } from '../../../models/event-feed.model';
+import {
+  FEED_REFRESH_HOURS,
+  type EventFeed,
+  type EventImportReport,
+} from '../../../models/event-feed.model';
 import type { Page } from '../../../models/page.model';
 import { canManage } from '../../../utils/rights';
 import type { Db } from '../../database/connection';
 import {
-  deleteFeed, findFeed, findFeeds, findSameFeed, findSubscriptionsDue, insertFeed, lockFeeds, updateFeed, type FeedRow, type Staff,
+  deleteFeed,
+  findFeed,
+  findFeeds,
+  findSameFeed,
+  findSubscriptionsDue,
+  insertFeed,
+  lockFeeds,
+  updateFeed,
+  type FeedRow,
+  type Staff,
 } from '../../database/event-feeds.queries';
 import { deleteFeedEvents } from '../../database/feed-events.queries';
 import type { PlaceRow } from '../../database/places.queries';
@@ -18,7 +31,8 @@ import { syncFeed } from './feed-sync.service';
 
 const PAGE_SIZE = 50;
 
-export type FeedSource = { readonly url: string } | { readonly name: string; readonly bytes: Buffer };
+export type FeedSource =
+  { readonly url: string } | { readonly name: string; readonly bytes: Buffer };
 
 /** The readers bring large libraries, which a server that imports no programme need not load. */
 const sources = (): Promise<typeof import('./feed-source')> => import('./feed-source');
@@ -31,28 +45,42 @@ export async function importEvents(
 ): Promise<EventImportReport> {
   const place = placeId ? await requireManagedPlace(ctx.db, placeId, staff) : undefined;
   const { fetchFeed, readFeed } = await sources();
-  const contents = await ('url' in source ? fetchFeed(ctx, source.url) : readFeed(ctx, source.bytes));
+  const contents = await ('url' in source
+    ? fetchFeed(ctx, source.url)
+    : readFeed(ctx, source.bytes));
   const identity = {
     ownerId: staff?.id ?? null,
     placeId: place?.id ?? null,
-    ...('url' in source ? { name: new URL(source.url).host, url: source.url } : { name: oneLine(source.name), url: null }),
+    ...('url' in source
+      ? { name: new URL(source.url).host, url: source.url }
+      : { name: oneLine(source.name), url: null }),
   };
   return inTransaction(ctx.db, async (tx) => {
     await lockFeeds(tx);
     const now = ctx.clock.now();
-    const feed = (await findSameFeed(tx, identity)) ?? (await insertFeed(tx, { ...identity, refreshedAt: now, attemptedAt: now }));
+    const feed =
+      (await findSameFeed(tx, identity)) ??
+      (await insertFeed(tx, { ...identity, refreshedAt: now, attemptedAt: now }));
     return syncFeed(tx, feed, contents, now);
   });
 }
 
-export async function listFeeds({ db }: Needs<'db'>, staff: Staff, offset = 0): Promise<Page<EventFeed>> {
+export async function listFeeds(
+  { db }: Needs<'db'>,
+  staff: Staff,
+  offset = 0,
+): Promise<Page<EventFeed>> {
   const feeds = await findFeeds(db, staff, { offset, limit: PAGE_SIZE + 1 });
   // A query may hold a key, which is its owner's secret.
   const shown = feeds.map((feed) => ({ ...feed, url: feed.url?.replace(/\?.*/, '') ?? null }));
   return toPage(shown, PAGE_SIZE, () => offset + PAGE_SIZE);
 }
 
-export async function refreshFeedNow(ctx: Needs<'db' | 'clock' | 'settings'>, staff: Staff, id: string): Promise<EventImportReport> {
+export async function refreshFeedNow(
+  ctx: Needs<'db' | 'clock' | 'settings'>,
+  staff: Staff,
+  id: string,
+): Promise<EventImportReport> {
   return refresh(ctx, await requireFeed(ctx.db, id, staff));
 }
 
@@ -84,18 +112,23 @@ export const refreshFeedsJob = defineJob({
   async run({ db, clock, jobs, settings }) {
     if (settings.offline) return;
     const before = new Date(clock.now().getTime() - FEED_REFRESH_HOURS * 3_600_000);
-    for (const id of await findSubscriptionsDue(db, before)) await jobs.enqueue(db, refreshFeedJob, { id }, { key: id });
+    for (const id of await findSubscriptionsDue(db, before))
+      await jobs.enqueue(db, refreshFeedJob, { id }, { key: id });
   },
 });
 
 export async function requireManagedPlace(db: Db, id: string, staff?: Staff): Promise<PlaceRow> {
   const place = await requirePlace(db, id);
-  if (staff && !canManage(staff, place)) throw new Problem('outside_territory', 'This place is outside your territories.');
+  if (staff && !canManage(staff, place))
+    throw new Problem('outside_territory', 'This place is outside your territories.');
   return place;
 }
 
 /** A source that fails leaves its events as they were. */
-async function refresh(ctx: Needs<'db' | 'clock' | 'settings'>, { id, url }: FeedRow): Promise<EventImportReport> {
+async function refresh(
+  ctx: Needs<'db' | 'clock' | 'settings'>,
+  { id, url }: FeedRow,
+): Promise<EventImportReport> {
   if (!url) throw new Problem('invalid_request', 'A file cannot be refreshed: import it again.');
   try {
     const contents = await (await sources()).fetchFeed(ctx, url);
@@ -104,7 +137,8 @@ async function refresh(ctx: Needs<'db' | 'clock' | 'settings'>, { id, url }: Fee
       return syncFeed(tx, await requireFeed(tx, id), contents, ctx.clock.now());
     });
   } catch (error) {
-    if (error instanceof Problem) await updateFeed(ctx.db, id, { failure: error.code, attemptedAt: ctx.clock.now() });
+    if (error instanceof Problem)
+      await updateFeed(ctx.db, id, { failure: error.code, attemptedAt: ctx.clock.now() });
     throw error;
   }
 }

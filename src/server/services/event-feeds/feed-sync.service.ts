@@ -4,7 +4,11 @@ import { canManage } from '../../../utils/rights';
 import { foldText } from '../../../utils/search-text';
 import type { Db } from '../../database/connection';
 import { findFeedOwner, updateFeed, type FeedRow } from '../../database/event-feeds.queries';
-import { cancelUnlistedEvents, mergeFeedEvents, type FeedEventRow } from '../../database/feed-events.queries';
+import {
+  cancelUnlistedEvents,
+  mergeFeedEvents,
+  type FeedEventRow,
+} from '../../database/feed-events.queries';
 import { findPastDecisions, findVenuesOfFeed, saveVenue } from '../../database/feed-venues.queries';
 import { findPlace, type PlaceRow } from '../../database/places.queries';
 import type { FeedContents, Occurrence, SourceVenue } from '../../models/feed-event.model';
@@ -20,14 +24,28 @@ interface Programme {
 }
 
 /** Brings the events of a feed in line with what it now holds. The caller holds the feeds' lock. */
-export async function syncFeed(tx: Db, feed: FeedRow, contents: FeedContents, now: Date): Promise<EventImportReport> {
+export async function syncFeed(
+  tx: Db,
+  feed: FeedRow,
+  contents: FeedContents,
+  now: Date,
+): Promise<EventImportReport> {
   const mayPublishAt = await rightsOf(tx, feed);
   const programmes = byVenue(feed, contents);
   const stored = await findVenuesOfFeed(tx, feed.id);
-  const decisions = new Map([...(await findPastDecisions(tx, feed.ownerId, [...programmes.keys()])), ...stored].map((venue) => [venue.key, venue]));
+  const decisions = new Map(
+    [...(await findPastDecisions(tx, feed.ownerId, [...programmes.keys()])), ...stored].map(
+      (venue) => [venue.key, venue],
+    ),
+  );
   const restated = new Set(contents.events.map(({ series }) => series));
   // A subscription is the whole truth. A file only speaks of the events that it names.
-  const kept = new Map(stored.map(({ key, occurrences }) => [key, feed.url ? [] : occurrences.filter(({ series }) => !restated.has(series))]));
+  const kept = new Map(
+    stored.map(({ key, occurrences }) => [
+      key,
+      feed.url ? [] : occurrences.filter(({ series }) => !restated.has(series)),
+    ]),
+  );
   for (const venue of stored.filter(({ key }) => !programmes.has(key))) {
     await saveVenue(tx, { ...venue, occurrences: JSON.stringify(kept.get(venue.key)) });
   }
@@ -36,7 +54,9 @@ export async function syncFeed(tx: Db, feed: FeedRow, contents: FeedContents, no
   let waiting = 0;
   for (const [key, { venue, occurrences }] of programmes) {
     const { placeId = feed.placeId, ignored = false } = decisions.get(key) ?? {};
-    const chosenId = ignored ? undefined : (feed.placeId ?? placeId ?? (await matchVenue(tx, venue)));
+    const chosenId = ignored
+      ? undefined
+      : (feed.placeId ?? placeId ?? (await matchVenue(tx, venue)));
     const chosen = chosenId ? await findPlace(tx, chosenId) : undefined;
     const place = chosen && mayPublishAt(chosen) ? chosen : undefined;
     if (place) rows.push(...eventRows(place, occurrences));
@@ -54,9 +74,19 @@ export async function syncFeed(tx: Db, feed: FeedRow, contents: FeedContents, no
   }
 
   const { created, updated } = await mergeFeedEvents(tx, feed.id, rows, now);
-  const listedKeys = [...rows.map(({ sourceKey }) => sourceKey), ...[...kept.values()].flat().map(({ key }) => key)];
+  const listedKeys = [
+    ...rows.map(({ sourceKey }) => sourceKey),
+    ...[...kept.values()].flat().map(({ key }) => key),
+  ];
   const cancelled = await cancelUnlistedEvents(tx, feed.id, listedKeys, now);
-  const report = { created, updated, unchanged: rows.length - created - updated, cancelled, waiting, skipped: contents.skipped };
+  const report = {
+    created,
+    updated,
+    unchanged: rows.length - created - updated,
+    cancelled,
+    waiting,
+    skipped: contents.skipped,
+  };
   await updateFeed(tx, feed.id, { report, failure: null, refreshedAt: now, attemptedAt: now });
   return report;
 }
@@ -64,11 +94,24 @@ export async function syncFeed(tx: Db, feed: FeedRow, contents: FeedContents, no
 export function eventRows(place: PlaceRow, occurrences: readonly Occurrence[]): FeedEventRow[] {
   const timeZone = timeZoneAt(place);
   const instant = (time: string): string =>
-    time.endsWith('Z') ? time : Temporal.PlainDateTime.from(time).toZonedDateTime(timeZone).toInstant().toString();
+    time.endsWith('Z')
+      ? time
+      : Temporal.PlainDateTime.from(time).toZonedDateTime(timeZone).toInstant().toString();
   return occurrences.map(({ key, start, end, type, title, allDay, bookingUrl, cancelled }) => {
     const [startsAt, endsAt] = [instant(start), instant(end)];
     // A start in the hour that the clocks skip moves forward, possibly past its end.
-    return { sourceKey: key, placeId: place.id, type, title, startsAt, endsAt: endsAt < startsAt ? startsAt : endsAt, timeZone, allDay, bookingUrl, cancelled };
+    return {
+      sourceKey: key,
+      placeId: place.id,
+      type,
+      title,
+      startsAt,
+      endsAt: endsAt < startsAt ? startsAt : endsAt,
+      timeZone,
+      allDay,
+      bookingUrl,
+      cancelled,
+    };
   });
 }
 
@@ -85,7 +128,11 @@ function byVenue(feed: FeedRow, { events }: FeedContents): Map<string, Programme
   for (const { venue: given, ...occurrence } of distinct.values()) {
     const venue = feed.placeId ? ANY_VENUE : given;
     const { name, address, position } = venue;
-    const key = foldText([name, position ? `${position.lat.toFixed(3)} ${position.lng.toFixed(3)}` : address].join(' ')).slice(0, 400);
+    const key = foldText(
+      [name, position ? `${position.lat.toFixed(3)} ${position.lng.toFixed(3)}` : address].join(
+        ' ',
+      ),
+    ).slice(0, 400);
     const programme = programmes.get(key) ?? { venue, occurrences: [] };
     programme.occurrences.push(occurrence);
     programmes.set(key, programme);
@@ -95,5 +142,8 @@ function byVenue(feed: FeedRow, { events }: FeedContents): Map<string, Programme
 
 async function matchVenue(db: Db, { name, position }: SourceVenue): Promise<string | undefined> {
   if (!position) return undefined;
-  return sureMatch(name, await placesAround({ db }, { center: position, radiusM: VENUE_RADIUS_METERS, limit: 200 }))?.id;
+  return sureMatch(
+    name,
+    await placesAround({ db }, { center: position, radiusM: VENUE_RADIUS_METERS, limit: 200 }),
+  )?.id;
 }

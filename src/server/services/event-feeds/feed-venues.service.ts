@@ -4,7 +4,12 @@ import type { Place } from '../../../models/place.model';
 import { canManage } from '../../../utils/rights';
 import { lockFeeds, type Staff } from '../../database/event-feeds.queries';
 import { deleteFeedEvents, mergeFeedEvents } from '../../database/feed-events.queries';
-import { findVenue, findVenueSummaries, updateVenueDecision, type VenueSummary } from '../../database/feed-venues.queries';
+import {
+  findVenue,
+  findVenueSummaries,
+  updateVenueDecision,
+  type VenueSummary,
+} from '../../database/feed-venues.queries';
 import { inTransaction } from '../../database/transaction';
 import { toPage } from '../../utils/paging';
 import { Problem } from '../../utils/problem';
@@ -17,33 +22,59 @@ import { eventRows } from './feed-sync.service';
 const PAGE_SIZE = 20;
 const SUGGESTIONS = 3;
 
-export async function listVenues(ctx: Needs<'db'>, staff: Staff, state: VenueState, offset = 0): Promise<Page<FeedVenue>> {
+export async function listVenues(
+  ctx: Needs<'db'>,
+  staff: Staff,
+  state: VenueState,
+  offset = 0,
+): Promise<Page<FeedVenue>> {
   const venues = await findVenueSummaries(ctx.db, staff, { state, offset, limit: PAGE_SIZE + 1 });
   const page = toPage(venues, PAGE_SIZE, () => offset + PAGE_SIZE);
   const items = [];
   for (const venue of page.items) {
     const candidates = state === 'waiting' ? await candidatesFor(ctx, venue) : [];
-    items.push({ ...venue, suggestions: candidates.filter((place) => canManage(staff, place)).slice(0, SUGGESTIONS) });
+    items.push({
+      ...venue,
+      suggestions: candidates.filter((place) => canManage(staff, place)).slice(0, SUGGESTIONS),
+    });
   }
   return { ...page, items };
 }
 
 /** Sends a venue's events to a place or, with none, leaves them out. Later refreshes do the same. */
-export async function decideVenue({ db, clock }: Needs<'db' | 'clock'>, staff: Staff, id: string, placeId: string | null): Promise<void> {
+export async function decideVenue(
+  { db, clock }: Needs<'db' | 'clock'>,
+  staff: Staff,
+  id: string,
+  placeId: string | null,
+): Promise<void> {
   await inTransaction(db, async (tx) => {
     await lockFeeds(tx);
     const venue = await findVenue(tx, id, staff);
     if (!venue) throw new Problem('not_found', `There is no venue ${id}.`);
     const place = placeId === null ? undefined : await requireManagedPlace(tx, placeId, staff);
     await updateVenueDecision(tx, id, { placeId: place?.id ?? null, ignored: !place });
-    if (place) await mergeFeedEvents(tx, venue.feedId, eventRows(place, venue.occurrences), clock.now());
-    else await deleteFeedEvents(tx, venue.feedId, venue.occurrences.map(({ key }) => key));
+    if (place)
+      await mergeFeedEvents(tx, venue.feedId, eventRows(place, venue.occurrences), clock.now());
+    else
+      await deleteFeedEvents(
+        tx,
+        venue.feedId,
+        venue.occurrences.map(({ key }) => key),
+      );
   });
 }
 
-async function candidatesFor(ctx: Needs<'db'>, { name, lat, lng }: VenueSummary): Promise<readonly Place[]> {
+async function candidatesFor(
+  ctx: Needs<'db'>,
+  { name, lat, lng }: VenueSummary,
+): Promise<readonly Place[]> {
   if (lat !== null && lng !== null) {
-    return placesAround(ctx, { center: { lat, lng }, radiusM: VENUE_RADIUS_METERS, limit: SUGGESTIONS });
+    return placesAround(ctx, {
+      center: { lat, lng },
+      radiusM: VENUE_RADIUS_METERS,
+      limit: SUGGESTIONS,
+    });
   }
   return name ? (JSON.parse(await listPlaces(ctx, { q: name })) as Page<Place>).items : [];
 }

@@ -7,7 +7,15 @@ import type { FeedContents, FeedEvent, SourceVenue } from '../../models/feed-eve
 import { repeatStarts } from '../../utils/calendar-repeats';
 import { CalendarTimes, timeText, wallOf, type CalendarTime } from '../../utils/calendar-time';
 import {
-  assertWithinLimit, condense, eventTitle, eventTypeOf, firstWebLink, oneLine, UnusableEvent, venuePosition, type DatedEvent,
+  assertWithinLimit,
+  condense,
+  eventTitle,
+  eventTypeOf,
+  firstWebLink,
+  oneLine,
+  UnusableEvent,
+  venuePosition,
+  type DatedEvent,
 } from '../../utils/feed-events';
 import { Problem } from '../../utils/problem';
 
@@ -21,16 +29,23 @@ interface Entry {
 export async function readICalendar(text: string, now: Date): Promise<FeedContents> {
   const calendar = parseCalendar(text);
   const times = new CalendarTimes(calendar);
-  const entries = calendar.getAllSubcomponents('vevent').map((event, index) => ({ event, row: index + 1 }));
+  const entries = calendar
+    .getAllSubcomponents('vevent')
+    .map((event, index) => ({ event, row: index + 1 }));
   assertWithinLimit(entries.length);
   const events: FeedEvent[] = [];
   const skipped: SkippedEvent[] = [];
   const deadline = AbortSignal.timeout(READING_LIMIT_MS);
   for (const [series, members] of Map.groupBy(entries, ({ event }) => seriesOf(event))) {
-    events.push(...condense(readSeries(series, members, times, Temporal.Instant.from(now.toISOString()), skipped)));
+    events.push(
+      ...condense(
+        readSeries(series, members, times, Temporal.Instant.from(now.toISOString()), skipped),
+      ),
+    );
     assertWithinLimit(events.length);
     await setImmediate();
-    if (deadline.aborted) throw new Problem('feed_too_large', 'Its repeats take too long to work out.');
+    if (deadline.aborted)
+      throw new Problem('feed_too_large', 'Its repeats take too long to work out.');
   }
   return { events, skipped: skipped.toSorted((a, b) => a.row - b.row) };
 }
@@ -40,16 +55,25 @@ function parseCalendar(text: string): ICAL.Component {
   try {
     const parsed = ICAL.parse(text) as unknown[];
     const calendars = (typeof parsed[0] === 'string' ? [parsed] : parsed) as unknown[][];
-    const calendar = new ICAL.Component(['vcalendar', [], calendars.flatMap(([, , parts]) => parts)]);
+    const calendar = new ICAL.Component([
+      'vcalendar',
+      [],
+      calendars.flatMap(([, , parts]) => parts),
+    ]);
     for (const part of calendar.getAllSubcomponents('vtimezone')) part.toString();
     return calendar;
   } catch (error) {
-    throw new Problem('feed_unreadable', `This is not a whole iCalendar file: ${oneLine((error as Error).message)}`);
+    throw new Problem(
+      'feed_unreadable',
+      `This is not a whole iCalendar file: ${oneLine((error as Error).message)}`,
+    );
   }
 }
 
 function seriesOf(event: ICAL.Component): string {
-  const identity = textOf(event, 'uid') || ['summary', 'dtstart', 'location'].map((name) => textOf(event, name)).join();
+  const identity =
+    textOf(event, 'uid') ||
+    ['summary', 'dtstart', 'location'].map((name) => textOf(event, name)).join();
   return `ical:${hash('sha256', identity, 'base64url')}`;
 }
 
@@ -68,8 +92,12 @@ function readSeries(
     }
   };
   // Later revisions come last, and so win.
-  const revisions = members.toSorted((a, b) => Number(textOf(a.event, 'sequence')) - Number(textOf(b.event, 'sequence')));
-  const { moved = [], master = [] } = Object.groupBy(revisions, ({ event }) => (event.hasProperty('recurrence-id') ? 'moved' : 'master'));
+  const revisions = members.toSorted(
+    (a, b) => Number(textOf(a.event, 'sequence')) - Number(textOf(b.event, 'sequence')),
+  );
+  const { moved = [], master = [] } = Object.groupBy(revisions, ({ event }) =>
+    event.hasProperty('recurrence-id') ? 'moved' : 'master',
+  );
   const dates = new Map<string, DatedEvent>();
   let origin: { event: ICAL.Component; start: CalendarTime } | undefined;
 
@@ -86,7 +114,8 @@ function readSeries(
       );
       for (const wall of repeatStarts(event, start, times, now)) {
         const id = wall.toString();
-        if (!excluded.has(id) && !excluded.has(id.slice(0, 10))) dates.set(id, at(wall, repeats ? `${series}/${id}` : series));
+        if (!excluded.has(id) && !excluded.has(id.slice(0, 10)))
+          dates.set(id, at(wall, repeats ? `${series}/${id}` : series));
       }
       origin = { event, start };
     });
@@ -96,7 +125,16 @@ function readSeries(
       const replaced = times.first(event, 'recurrence-id') ?? startOf(event, times);
       const start = times.first(event, 'dtstart') ?? replaced;
       const id = wallOf(replaced, origin?.start ?? replaced).toString();
-      dates.set(id, dateMaker(series, event, origin?.event ?? event, start, times)(start.wall, `${series}/${id}`));
+      dates.set(
+        id,
+        dateMaker(
+          series,
+          event,
+          origin?.event ?? event,
+          start,
+          times,
+        )(start.wall, `${series}/${id}`),
+      );
     });
   }
   return [...dates.values()];
@@ -131,7 +169,10 @@ function dateMaker(
   };
   return (wall, key) => {
     const end = wall.add(length);
-    const [from, to] = [timeText({ wall, zone: start.zone }), timeText({ wall: end, zone: start.zone })];
+    const [from, to] = [
+      timeText({ wall, zone: start.zone }),
+      timeText({ wall: end, zone: start.zone }),
+    ];
     if (end.year > 9998) throw new UnusableEvent('invalid_date');
     return {
       event: { ...shared, key, start: from, end: to < from ? from : to },
@@ -141,9 +182,15 @@ function dateMaker(
   };
 }
 
-function lengthOf(event: ICAL.Component, start: CalendarTime, times: CalendarTimes): Temporal.Duration {
+function lengthOf(
+  event: ICAL.Component,
+  start: CalendarTime,
+  times: CalendarTimes,
+): Temporal.Duration {
   const end = times.first(event, 'dtend');
-  const length = end ? start.wall.until(wallOf(end, start)) : Temporal.Duration.from(textOf(event, 'duration') || 'PT0S');
+  const length = end
+    ? start.wall.until(wallOf(end, start))
+    : Temporal.Duration.from(textOf(event, 'duration') || 'PT0S');
   if (length.sign < 0) throw new UnusableEvent('ends_before_start');
   // A day that names no end, or itself as its end, lasts that day.
   return start.dateOnly && length.blank ? Temporal.Duration.from({ days: 1 }) : length;
@@ -153,7 +200,11 @@ function lengthOf(event: ICAL.Component, start: CalendarTime, times: CalendarTim
 function venueOf(location: string, geo: string): SourceVenue {
   const [name = '', ...address] = location.split(/,|\n| - /);
   const [lat, lng] = geo.split(',').map(Number);
-  return { name: oneLine(name), address: oneLine(address.join(',')), position: venuePosition(lat, lng) };
+  return {
+    name: oneLine(name),
+    address: oneLine(address.join(',')),
+    position: venuePosition(lat, lng),
+  };
 }
 
 function textOf(event: ICAL.Component, name: string): string {

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import type { SkippedEvent } from '../../../models/event-feed.model';
 import type { FeedContents, FeedEvent } from '../../models/feed-event.model';
 import {
-  assertWithinLimit, condense, eventTitle, eventTypeOf, firstWebLink, oneLine, UnusableEvent, venuePosition, type DatedEvent,
+  assertWithinLimit,
+  condense,
+  eventTitle,
+  eventTypeOf,
+  firstWebLink,
+  oneLine,
+  UnusableEvent,
+  venuePosition,
+  type DatedEvent,
 } from '../../utils/feed-events';
 import { Problem } from '../../utils/problem';
 
@@ -12,12 +20,23 @@ const CALLED_OFF = [3, 4, 6];
 const ONLINE_ONLY = 2;
 
 /** One text, or one for each language. */
-const wordsSchema = z.union([z.string(), z.array(z.string())]).transform((words) => [words].flat().join(' '));
+const wordsSchema = z
+  .union([z.string(), z.array(z.string())])
+  .transform((words) => [words].flat().join(' '));
 const textSchema = z
-  .union([wordsSchema, z.record(z.string(), wordsSchema.nullable()).transform((texts) => [texts['fr'], texts['en'], ...Object.values(texts)].find(Boolean) ?? '')])
+  .union([
+    wordsSchema,
+    z
+      .record(z.string(), wordsSchema.nullable())
+      .transform(
+        (texts) => [texts['fr'], texts['en'], ...Object.values(texts)].find(Boolean) ?? '',
+      ),
+  ])
   .catch('');
 /** Exports give some codes as `{id, label}`. */
-const codeSchema = z.union([z.number(), z.object({ id: z.number() }).transform(({ id }) => id)]).nullish();
+const codeSchema = z
+  .union([z.number(), z.object({ id: z.number() }).transform(({ id }) => id)])
+  .nullish();
 const timingSchema = z.object({ begin: z.string(), end: z.string() });
 
 const eventSchema = z.object({
@@ -34,7 +53,14 @@ const eventSchema = z.object({
   nextTiming: timingSchema.nullish(),
   lastTiming: timingSchema.nullish(),
   registration: z.array(z.object({ value: z.unknown() })).catch([]),
-  location: z.object({ name: textSchema, address: textSchema, latitude: z.unknown().optional(), longitude: z.unknown().optional() }).nullish(),
+  location: z
+    .object({
+      name: textSchema,
+      address: textSchema,
+      latitude: z.unknown().optional(),
+      longitude: z.unknown().optional(),
+    })
+    .nullish(),
 });
 
 const fileSchema = z.union([
@@ -66,7 +92,8 @@ export function readOpenAgenda(json: unknown): FeedContents {
 function datesOf(record: unknown): DatedEvent[] {
   const { data: event } = eventSchema.safeParse(record);
   if (!event) throw new UnusableEvent('invalid_event');
-  if (event.private || event.draft || (event.state ?? PUBLISHED) !== PUBLISHED) throw new UnusableEvent('unpublished');
+  if (event.private || event.draft || (event.state ?? PUBLISHED) !== PUBLISHED)
+    throw new UnusableEvent('unpublished');
   if (event.attendanceMode === ONLINE_ONLY || !event.location) throw new UnusableEvent('online');
   const { name, address, latitude, longitude } = event.location;
   const title = eventTitle(event.title);
@@ -77,10 +104,16 @@ function datesOf(record: unknown): DatedEvent[] {
     allDay: false,
     bookingUrl: firstWebLink(event.registration.map(({ value }) => value)),
     cancelled: CALLED_OFF.includes(event.status ?? 0),
-    venue: { name: oneLine(name), address: oneLine(address), position: venuePosition(latitude, longitude) },
+    venue: {
+      name: oneLine(name),
+      address: oneLine(address),
+      position: venuePosition(latitude, longitude),
+    },
   };
   // The API's short form names only some of the timings.
-  const listed = event.timings ?? [event.firstTiming, event.nextTiming, event.lastTiming].filter((timing) => timing != null);
+  const listed =
+    event.timings ??
+    [event.firstTiming, event.nextTiming, event.lastTiming].filter((timing) => timing != null);
   assertWithinLimit(listed.length);
   const timings = new Map(listed.map((timing) => [instantOf(timing.begin), timing]));
   if (timings.size === 0) throw new UnusableEvent('no_date');

@@ -9,7 +9,10 @@ export const wikimediaSettings = z
     HERITAGE_WIKIDATA_URL: baseAddress.default('https://query.wikidata.org'),
     HERITAGE_WIKIPEDIA_URL: z
       .string()
-      .regex(/^https?:\/\/\S*[^/]$/, 'must be an http or https address, with {lang} for the language')
+      .regex(
+        /^https?:\/\/\S*[^/]$/,
+        'must be an http or https address, with {lang} for the language',
+      )
       .default('https://{lang}.wikipedia.org'),
     HERITAGE_COMMONS_URL: baseAddress.default('https://commons.wikimedia.org'),
   })

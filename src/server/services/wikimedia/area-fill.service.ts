@@ -28,18 +28,28 @@ export interface FillProgress {
 }
 
 /** Someone looks at this cell: queues its fill if it is due, and tells where that stands. */
-export async function lookAtArea({ db, clock, jobs, settings }: Needs<'db' | 'clock' | 'jobs' | 'settings'>, cell: FillCell): Promise<AreaFill> {
+export async function lookAtArea(
+  { db, clock, jobs, settings }: Needs<'db' | 'clock' | 'jobs' | 'settings'>,
+  cell: FillCell,
+): Promise<AreaFill> {
   if (settings.offline || !settings.wikimedia.fill) return { filling: false, revision: 0 };
   const now = clock.now();
-  const ageOf = (instant?: string | null): number => (instant ? now.getTime() - Date.parse(instant) : Infinity);
+  const ageOf = (instant?: string | null): number =>
+    instant ? now.getTime() - Date.parse(instant) : Infinity;
   const fill = await findFill(db, cell);
   const revision = fill?.revision ?? 0;
   const isStale = ageOf(fill?.filledAt) > FRESH_FOR_MS;
   if (!isStale || ageOf(fill?.requestedAt) < DAY_MS) {
-    return { filling: ageOf(fill?.requestedAt) < AWAITED_FOR_MS && (isStale || Boolean(fill?.photosLeft)), revision };
+    return {
+      filling: ageOf(fill?.requestedAt) < AWAITED_FOR_MS && (isStale || Boolean(fill?.photosLeft)),
+      revision,
+    };
   }
   const filling = await inTransaction(db, async (tx) => {
-    const budget = { since: new Date(now.getTime() - DAY_MS), cells: settings.wikimedia.cellsPerDay };
+    const budget = {
+      since: new Date(now.getTime() - DAY_MS),
+      cells: settings.wikimedia.cellsPerDay,
+    };
     const claimed = await claimFill(tx, cell, now, budget);
     if (claimed) await jobs.enqueue(tx, fillAreaJob, { cell });
     return claimed;
@@ -61,7 +71,9 @@ export function noticeSearch(
   if (noticed.has(cell)) return;
   if (noticed.size >= NOTICED_CELLS) noticed.clear();
   noticedByServer.set(wikimedia, noticed.add(cell));
-  return lookAtArea(ctx, cell).catch((error: unknown) => ctx.log.warn({ err: error }, 'area fill not queued'));
+  return lookAtArea(ctx, cell).catch((error: unknown) =>
+    ctx.log.warn({ err: error }, 'area fill not queued'),
+  );
 }
 
 /** Imports a cell's next few items with their texts, and notes which photos to fetch. */
@@ -72,11 +84,18 @@ export async function fillStep(
 ): Promise<{ report: ImportReport; next?: FillProgress }> {
   const batch = ids.slice(done, done + ITEMS_PER_QUERY);
   const items = batch.length > 0 ? await readItems(ctx, batch) : [];
-  const titles = (language: string): string[] => items.flatMap((item) => valuesOf(item, 'article', language));
-  const introductions = { fr: await readIntroductions(ctx, 'fr', titles('fr')), en: await readIntroductions(ctx, 'en', titles('en')) };
-  const rows = items.map((item, index) => toImportedPlace(item, done + index + 1, cell, introductions));
+  const titles = (language: string): string[] =>
+    items.flatMap((item) => valuesOf(item, 'article', language));
+  const introductions = {
+    fr: await readIntroductions(ctx, 'fr', titles('fr')),
+    en: await readIntroductions(ctx, 'en', titles('en')),
+  };
+  const rows = items.map((item, index) =>
+    toImportedPlace(item, done + index + 1, cell, introductions),
+  );
   const report = await importPlaces(ctx, rows, { source: 'wikidata', dryRun });
-  const next = done + batch.length < ids.length ? { cell, ids, done: done + batch.length } : undefined;
+  const next =
+    done + batch.length < ids.length ? { cell, ids, done: done + batch.length } : undefined;
   if (!dryRun) {
     const photos = items.flatMap((item, index) => {
       const [file, rank] = [imageOf(item), done + index];
@@ -102,7 +121,12 @@ export const fillAreaJob = defineJob<FillProgress>({
       if (next) await jobs.enqueue(db, fillAreaJob, next);
       await jobs.enqueue(db, commonsPhotosJob, undefined, { key: 'next' });
     } catch (error) {
-      await jobs.enqueue(db, fillAreaJob, { ...progress, ids }, { delaySeconds: secondsToWait(ctx, error) });
+      await jobs.enqueue(
+        db,
+        fillAreaJob,
+        { ...progress, ids },
+        { delaySeconds: secondsToWait(ctx, error) },
+      );
     }
   },
 });

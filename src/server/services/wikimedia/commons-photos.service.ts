@@ -1,6 +1,12 @@
 import { inTransaction } from '../../database/transaction';
 import {
-  commonsBytesStored, findWantedPhotos, recordLanding, recordPhotoFailure, recordPhotoWeight, settlePhoto, type CommonsPhoto,
+  commonsBytesStored,
+  findWantedPhotos,
+  recordLanding,
+  recordPhotoFailure,
+  recordPhotoWeight,
+  settlePhoto,
+  type CommonsPhoto,
 } from '../../database/wikimedia.queries';
 import { Problem } from '../../utils/problem';
 import type { Needs } from '../context';
@@ -15,10 +21,14 @@ type PhotoFillNeeds = Needs<'db' | 'clock' | 'settings' | 'jobs' | 'media' | 'lo
 
 /** Fetches the next few wanted photos. False when none is left, or the disk budget is spent. */
 export async function fetchNextPhotos(ctx: PhotoFillNeeds): Promise<boolean> {
-  const hasRoom = async (): Promise<boolean> => (await commonsBytesStored(ctx.db)) < ctx.settings.wikimedia.diskBytes;
+  const hasRoom = async (): Promise<boolean> =>
+    (await commonsBytesStored(ctx.db)) < ctx.settings.wikimedia.diskBytes;
   const wanted = await findWantedPhotos(ctx.db, PHOTOS_PER_STEP);
   if (wanted.length === 0 || !(await hasRoom())) return false;
-  const files = await readCommonsFiles(ctx, wanted.map(({ fileName }) => fileName));
+  const files = await readCommonsFiles(
+    ctx,
+    wanted.map(({ fileName }) => fileName),
+  );
   for (const photo of wanted) {
     try {
       await fetchPhoto(ctx, photo, files.get(photo.fileName));
@@ -32,7 +42,11 @@ export async function fetchNextPhotos(ctx: PhotoFillNeeds): Promise<boolean> {
   return true;
 }
 
-async function fetchPhoto(ctx: PhotoFillNeeds, { placeId, cell }: CommonsPhoto, file?: CommonsFile): Promise<void> {
+async function fetchPhoto(
+  ctx: PhotoFillNeeds,
+  { placeId, cell }: CommonsPhoto,
+  file?: CommonsFile,
+): Promise<void> {
   const url = file && URL.parse(file.url);
   const bytes = url && (await callWikimedia(ctx, url));
   await inTransaction(ctx.db, async (db) => {

@@ -30,7 +30,10 @@ export interface CommonsFile {
 }
 
 /** Where to get each file and whom to credit. One that is gone, or names no licence, is left out. */
-export async function readCommonsFiles(ctx: WikimediaNeeds, names: readonly string[]): Promise<Map<string, CommonsFile>> {
+export async function readCommonsFiles(
+  ctx: WikimediaNeeds,
+  names: readonly string[],
+): Promise<Map<string, CommonsFile>> {
   const answer = await askWikimedia(
     ctx,
     `${ctx.settings.wikimedia.commonsUrl}/w/api.php`,
@@ -47,11 +50,19 @@ export async function readCommonsFiles(ctx: WikimediaNeeds, names: readonly stri
   return filesOf(answer, names);
 }
 
-export function filesOf({ query }: z.infer<typeof commonsAnswerSchema>, names: readonly string[]): Map<string, CommonsFile> {
-  const pages = new Map(Object.values(query.pages).map((page) => [page.title, page.imageinfo?.[0]]));
+export function filesOf(
+  { query }: z.infer<typeof commonsAnswerSchema>,
+  names: readonly string[],
+): Map<string, CommonsFile> {
+  const pages = new Map(
+    Object.values(query.pages).map((page) => [page.title, page.imageinfo?.[0]]),
+  );
   const files = new Map<string, CommonsFile>();
   for (const name of names) {
-    const title = [...query.normalized, ...query.redirects].reduce((current, { from, to }) => (from === current ? to : current), `File:${name}`);
+    const title = [...query.normalized, ...query.redirects].reduce(
+      (current, { from, to }) => (from === current ? to : current),
+      `File:${name}`,
+    );
     const info = pages.get(title);
     const credit = info && creditOf(info);
     if (credit) files.set(name, { url: info.thumburl ?? info.url, credit });
@@ -59,7 +70,11 @@ export function filesOf({ query }: z.infer<typeof commonsAnswerSchema>, names: r
   return files;
 }
 
-function creditOf({ extmetadata, descriptionurl, user }: z.infer<typeof imageInfoSchema>): Credit | undefined {
+function creditOf({
+  extmetadata,
+  descriptionurl,
+  user,
+}: z.infer<typeof imageInfoSchema>): Credit | undefined {
   const field = (name: string): string => {
     const value = extmetadata[name]?.value;
     return typeof value === 'string' ? oneLine(plainText(value)) : '';

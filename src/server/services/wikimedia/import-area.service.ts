@@ -17,29 +17,46 @@ interface AreaOptions {
 }
 
 /** Fills cells ahead of any visitor, at the same polite pace. Running it again is harmless. */
-export async function importArea(ctx: Context, cells: readonly FillCell[], { dryRun, say }: AreaOptions): Promise<ImportReport> {
+export async function importArea(
+  ctx: Context,
+  cells: readonly FillCell[],
+  { dryRun, say }: AreaOptions,
+): Promise<ImportReport> {
   const reports: ImportReport[] = [];
   for (const [index, cell] of cells.entries()) {
     const ids = await patiently(ctx, say, () => readItemIds(ctx, cell));
     say(`Cell ${index + 1} of ${cells.length}: ${ids.length} items`);
     for (let done = 0; done === 0 || done < ids.length; done += ITEMS_PER_QUERY) {
-      reports.push((await patiently(ctx, say, () => fillStep(ctx, { cell, ids, done }, { dryRun }))).report);
+      reports.push(
+        (await patiently(ctx, say, () => fillStep(ctx, { cell, ids, done }, { dryRun }))).report,
+      );
     }
   }
   if (!dryRun) {
     say('Fetching photos from Commons');
     while (await patiently(ctx, say, () => fetchNextPhotos(ctx))) say('Fetching more photos');
   }
-  const total = (count: 'created' | 'updated' | 'unchanged'): number => reports.reduce((sum, report) => sum + report[count], 0);
-  return { created: total('created'), updated: total('updated'), unchanged: total('unchanged'), skipped: reports.flatMap(({ skipped }) => skipped) };
+  const total = (count: 'created' | 'updated' | 'unchanged'): number =>
+    reports.reduce((sum, report) => sum + report[count], 0);
+  return {
+    created: total('created'),
+    updated: total('updated'),
+    unchanged: total('unchanged'),
+    skipped: reports.flatMap(({ skipped }) => skipped),
+  };
 }
 
-async function patiently<Result>(ctx: Context, say: AreaOptions['say'], step: () => Promise<Result>): Promise<Result> {
+async function patiently<Result>(
+  ctx: Context,
+  say: AreaOptions['say'],
+  step: () => Promise<Result>,
+): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
       return await step();
     } catch (error) {
-      if (!(error instanceof Problem) || !error.code.startsWith('source_') || attempt === ATTEMPTS) throw error;
+      if (!(error instanceof Problem) || !error.code.startsWith('source_') || attempt === ATTEMPTS)
+        throw error;
       const seconds = error instanceof Paused ? secondsToWait(ctx, error) : RETRY_SECONDS * attempt;
       if (seconds > LONGEST_WAIT_SECONDS) throw error;
       say(`${error.message} Trying again in ${seconds} s.`);

@@ -11,20 +11,30 @@ export const ITEMS_PER_QUERY = 50;
 const EXTRACTS_PER_REQUEST = 20;
 
 const termSchema = z.object({ value: z.string(), 'xml:lang': z.string().optional() });
-const sparqlSchema = z.object({ results: z.object({ bindings: z.array(z.record(z.string(), termSchema)) }) });
+const sparqlSchema = z.object({
+  results: z.object({ bindings: z.array(z.record(z.string(), termSchema)) }),
+});
 type Binding = z.infer<typeof sparqlSchema>['results']['bindings'][number];
 
 const extractsSchema = z.object({
   continue: z.record(z.string(), z.coerce.string()).optional(),
-  query: z.object({ pages: z.array(z.object({ title: z.string(), extract: z.string().optional() })) }),
+  query: z.object({
+    pages: z.array(z.object({ title: z.string(), extract: z.string().optional() })),
+  }),
 });
 
 async function select(ctx: WikimediaNeeds, query: string): Promise<Binding[]> {
-  const answer = await askWikimedia(ctx, `${ctx.settings.wikimedia.wikidataUrl}/sparql`, { query: query.replace(/\s+/g, ' ') }, sparqlSchema);
+  const answer = await askWikimedia(
+    ctx,
+    `${ctx.settings.wikimedia.wikidataUrl}/sparql`,
+    { query: query.replace(/\s+/g, ' ') },
+    sparqlSchema,
+  );
   return answer.results.bindings;
 }
 
-const itemIdOf = (binding: Binding): string => /\/entity\/(Q\d+)$/.exec(binding['item']?.value ?? '')?.[1] ?? '';
+const itemIdOf = (binding: Binding): string =>
+  /\/entity\/(Q\d+)$/.exec(binding['item']?.value ?? '')?.[1] ?? '';
 
 /** Best known first. */
 export async function readItemIds(ctx: WikimediaNeeds, cell: FillCell): Promise<string[]> {
@@ -32,7 +42,10 @@ export async function readItemIds(ctx: WikimediaNeeds, cell: FillCell): Promise<
   return [...new Set(bindings.map(itemIdOf).filter(Boolean))];
 }
 
-export async function readItems(ctx: WikimediaNeeds, ids: readonly string[]): Promise<WikidataItem[]> {
+export async function readItems(
+  ctx: WikimediaNeeds,
+  ids: readonly string[],
+): Promise<WikidataItem[]> {
   const rowsOf = Map.groupBy(await select(ctx, itemFieldsQuery(ids)), itemIdOf);
   return ids.map((id) => {
     const fields: Partial<Record<WikidataField, WikidataValue[]>> = {};
@@ -51,15 +64,32 @@ export async function readItems(ctx: WikimediaNeeds, ids: readonly string[]): Pr
 }
 
 /** Redirects are not followed: they lead to an article about something wider. */
-export async function readIntroductions(ctx: WikimediaNeeds, locale: Locale, titles: readonly string[]): Promise<Map<string, string>> {
+export async function readIntroductions(
+  ctx: WikimediaNeeds,
+  locale: Locale,
+  titles: readonly string[],
+): Promise<Map<string, string>> {
   const address = `${ctx.settings.wikimedia.wikipediaUrl.replace('{lang}', locale)}/w/api.php`;
   const introductions = new Map<string, string>();
   for (let first = 0; first < titles.length; first += EXTRACTS_PER_REQUEST) {
     const batch = titles.slice(first, first + EXTRACTS_PER_REQUEST);
-    const query = { action: 'query', formatversion: '2', prop: 'extracts', exintro: '1', explaintext: '1', exlimit: 'max', titles: batch.join('|') };
+    const query = {
+      action: 'query',
+      formatversion: '2',
+      prop: 'extracts',
+      exintro: '1',
+      explaintext: '1',
+      exlimit: 'max',
+      titles: batch.join('|'),
+    };
     let more: Record<string, string> | undefined = {};
     for (let round = 0; more && round < batch.length; round++) {
-      const answer: z.infer<typeof extractsSchema> = await askWikimedia(ctx, address, { ...query, ...more }, extractsSchema);
+      const answer: z.infer<typeof extractsSchema> = await askWikimedia(
+        ctx,
+        address,
+        { ...query, ...more },
+        extractsSchema,
+      );
       for (const { title, extract } of answer.query.pages) {
         if (extract?.trim()) introductions.set(title, extract.trim().replace(/\n+/g, '\n\n'));
       }

@@ -23,8 +23,15 @@ export class Paused extends Problem {
 }
 
 /** One request, in its turn. Nothing is sent while a `Retry-After` runs. */
-export async function callWikimedia({ db, clock, settings }: WikimediaNeeds, url: URL): Promise<Buffer> {
-  if (settings.offline) throw new Problem('outside_calls_off', 'This server calls no outside service (HERITAGE_OFFLINE).');
+export async function callWikimedia(
+  { db, clock, settings }: WikimediaNeeds,
+  url: URL,
+): Promise<Buffer> {
+  if (settings.offline)
+    throw new Problem(
+      'outside_calls_off',
+      'This server calls no outside service (HERITAGE_OFFLINE).',
+    );
   const { email } = settings.operator;
   const perMinute = REQUESTS_PER_MINUTE[email ? 'identified' : 'anonymous'];
   const { turnAt, pausedUntil } = await reserveTurn(db, clock.now(), 60_000 / perMinute);
@@ -32,13 +39,20 @@ export async function callWikimedia({ db, clock, settings }: WikimediaNeeds, url
   await clock.sleep(Math.max(0, Date.parse(turnAt) - clock.now().getTime()));
 
   const { wikidataUrl, wikipediaUrl, commonsUrl } = settings.wikimedia;
-  const bases = [wikidataUrl, commonsUrl, wikipediaUrl.replace('{lang}', 'fr'), wikipediaUrl.replace('{lang}', 'en')];
+  const bases = [
+    wikidataUrl,
+    commonsUrl,
+    wikipediaUrl.replace('{lang}', 'fr'),
+    wikipediaUrl.replace('{lang}', 'en'),
+  ];
   try {
     return await download(url, {
       maxBytes: MAX_BYTES,
       timeoutMs: TIMEOUT_MS,
       trustedHosts: bases.map((base) => new URL(base).host),
-      headers: { 'user-agent': `HeritageDiscovery/${manifest.version}${email ? ` (${settings.publicUrl}; ${email})` : ''}` },
+      headers: {
+        'user-agent': `HeritageDiscovery/${manifest.version}${email ? ` (${settings.publicUrl}; ${email})` : ''}`,
+      },
     });
   } catch (error) {
     if (!(error instanceof Refusal && (error.httpStatus === 429 || error.retryAfter))) throw error;
@@ -66,7 +80,9 @@ export async function askWikimedia<Answer>(
 
 /** `Retry-After` holds seconds or a date. */
 function pauseEnd(retryAfter: string | undefined, now: Date): Date {
-  const asked = /^\d+$/.test(retryAfter ?? '') ? Number(retryAfter) * 1000 : Date.parse(retryAfter ?? '') - now.getTime();
+  const asked = /^\d+$/.test(retryAfter ?? '')
+    ? Number(retryAfter) * 1000
+    : Date.parse(retryAfter ?? '') - now.getTime();
   return new Date(now.getTime() + Math.min(asked > 0 ? asked : DEFAULT_PAUSE_MS, MAX_PAUSE_MS));
 }
 

@@ -5,15 +5,36 @@ import { Problem } from '../../../../src/server/utils/problem';
 import { aCalendar, anAgendaEvent } from '../../../support/calendars';
 
 const clock = { now: () => new Date('2027-01-05T12:00:00Z') };
-const read = (content) => readFeed({ clock }, Buffer.from(typeof content === 'string' || Buffer.isBuffer(content) ? content : JSON.stringify(content)));
-const starts = async (...events) => (await read(aCalendar(...events))).events.map(({ start }) => start);
+const read = (content) =>
+  readFeed(
+    { clock },
+    Buffer.from(
+      typeof content === 'string' || Buffer.isBuffer(content) ? content : JSON.stringify(content),
+    ),
+  );
+const starts = async (...events) =>
+  (await read(aCalendar(...events))).events.map(({ start }) => start);
 
-const TEN_IN_PARIS = ['DTSTART;TZID=Europe/Paris:20270320T100000', 'DTEND;TZID=Europe/Paris:20270320T113000'];
+const TEN_IN_PARIS = [
+  'DTSTART;TZID=Europe/Paris:20270320T100000',
+  'DTEND;TZID=Europe/Paris:20270320T113000',
+];
 const WEEKLY = ['UID:tour', ...TEN_IN_PARIS, 'RRULE:FREQ=WEEKLY;COUNT=3'];
 const OUTLOOK_PARIS = [
-  'BEGIN:VTIMEZONE', 'TZID:Romance Standard Time',
-  'BEGIN:STANDARD', 'DTSTART:16010101T030000', 'TZOFFSETFROM:+0200', 'TZOFFSETTO:+0100', 'RRULE:FREQ=YEARLY;INTERVAL=1;BYDAY=-1SU;BYMONTH=10', 'END:STANDARD',
-  'BEGIN:DAYLIGHT', 'DTSTART:16010101T020000', 'TZOFFSETFROM:+0100', 'TZOFFSETTO:+0200', 'RRULE:FREQ=YEARLY;INTERVAL=1;BYDAY=-1SU;BYMONTH=3', 'END:DAYLIGHT',
+  'BEGIN:VTIMEZONE',
+  'TZID:Romance Standard Time',
+  'BEGIN:STANDARD',
+  'DTSTART:16010101T030000',
+  'TZOFFSETFROM:+0200',
+  'TZOFFSETTO:+0100',
+  'RRULE:FREQ=YEARLY;INTERVAL=1;BYDAY=-1SU;BYMONTH=10',
+  'END:STANDARD',
+  'BEGIN:DAYLIGHT',
+  'DTSTART:16010101T020000',
+  'TZOFFSETFROM:+0100',
+  'TZOFFSETTO:+0200',
+  'RRULE:FREQ=YEARLY;INTERVAL=1;BYDAY=-1SU;BYMONTH=3',
+  'END:DAYLIGHT',
   'END:VTIMEZONE',
 ];
 
@@ -30,23 +51,41 @@ describe('iCalendar', () => {
   });
 
   test('UNTIL includes its own instant', async () => {
-    expect(await starts([...TEN_IN_PARIS, 'RRULE:FREQ=WEEKLY;UNTIL=20270403T080000Z'])).toEqual(acrossTheChange);
+    expect(await starts([...TEN_IN_PARIS, 'RRULE:FREQ=WEEKLY;UNTIL=20270403T080000Z'])).toEqual(
+      acrossTheChange,
+    );
   });
 
   test('dates are taken out and added, in whichever zone they are written', async () => {
-    expect(await starts([...WEEKLY, 'EXDATE:20270327T090000Z', 'EXDATE;VALUE=DATE:20270320', 'RDATE:20270501T120000Z'])).toEqual([
-      '2027-04-03T08:00:00Z', '2027-05-01T12:00:00Z',
-    ]);
+    expect(
+      await starts([
+        ...WEEKLY,
+        'EXDATE:20270327T090000Z',
+        'EXDATE;VALUE=DATE:20270320',
+        'RDATE:20270501T120000Z',
+      ]),
+    ).toEqual(['2027-04-03T08:00:00Z', '2027-05-01T12:00:00Z']);
   });
 
   test('a moved date keeps its key, a cancelled one says so, and the latest revision wins', async () => {
-    const moved = (sequence, day) => ['UID:tour', `SEQUENCE:${sequence}`, 'RECURRENCE-ID:20270327T090000Z', `DTSTART:202703${day}T140000Z`];
-    const cancelled = ['UID:tour', 'RECURRENCE-ID;TZID=Europe/Paris:20270403T100000', 'STATUS:CANCELLED'];
+    const moved = (sequence, day) => [
+      'UID:tour',
+      `SEQUENCE:${sequence}`,
+      'RECURRENCE-ID:20270327T090000Z',
+      `DTSTART:202703${day}T140000Z`,
+    ];
+    const cancelled = [
+      'UID:tour',
+      'RECURRENCE-ID;TZID=Europe/Paris:20270403T100000',
+      'STATUS:CANCELLED',
+    ];
     const before = await read(aCalendar(WEEKLY));
     const after = await read(aCalendar(moved(2, 29), moved(1, 28), cancelled, WEEKLY));
     expect(after.events.map(({ key }) => key)).toEqual(before.events.map(({ key }) => key));
     expect(after.events.map(({ start, cancelled }) => [start, cancelled])).toEqual([
-      ['2027-03-20T09:00:00Z', false], ['2027-03-29T14:00:00Z', false], ['2027-04-03T08:00:00Z', true],
+      ['2027-03-20T09:00:00Z', false],
+      ['2027-03-29T14:00:00Z', false],
+      ['2027-04-03T08:00:00Z', true],
     ]);
   });
 
@@ -57,7 +96,9 @@ describe('iCalendar', () => {
     [['DTSTART;VALUE=DATE:20270918', 'DTEND;VALUE=DATE:20270920'], '2027-09-20T00:00:00'],
     [['DTSTART;VALUE=DATE:20270918', 'DURATION:P2D'], '2027-09-20T00:00:00'],
   ])('%j lasts whole days until %s', async (lines, end) => {
-    expect((await read(aCalendar(lines))).events).toMatchObject([{ start: '2027-09-18T00:00:00', end, allDay: true }]);
+    expect((await read(aCalendar(lines))).events).toMatchObject([
+      { start: '2027-09-18T00:00:00', end, allDay: true },
+    ]);
   });
 
   test('an endless daily tour that began long ago gives the two years to come', async () => {
@@ -66,13 +107,38 @@ describe('iCalendar', () => {
   });
 
   test('an exhibition that opens daily is one line', async () => {
-    const { events } = await read(aCalendar(['SUMMARY:Exposition Viollet-le-Duc', ...TEN_IN_PARIS, 'RRULE:FREQ=DAILY;COUNT=30']));
-    expect(events).toMatchObject([{ type: 'exhibition', start: '2027-03-20T00:00:00', end: '2027-04-19T00:00:00', allDay: true }]);
+    const { events } = await read(
+      aCalendar([
+        'SUMMARY:Exposition Viollet-le-Duc',
+        ...TEN_IN_PARIS,
+        'RRULE:FREQ=DAILY;COUNT=30',
+      ]),
+    );
+    expect(events).toMatchObject([
+      {
+        type: 'exhibition',
+        start: '2027-03-20T00:00:00',
+        end: '2027-04-19T00:00:00',
+        allDay: true,
+      },
+    ]);
   });
 
   test('only a web link is kept, and the venue is read from LOCATION and GEO', async () => {
-    const { events } = await read(aCalendar([...TEN_IN_PARIS, 'URL:javascript:alert(1)', 'LOCATION:Basilique\\, Vézelay', 'GEO:47.46;3.74']));
-    expect(events).toMatchObject([{ bookingUrl: null, venue: { name: 'Basilique', address: 'Vézelay', position: { lat: 47.46, lng: 3.74 } } }]);
+    const { events } = await read(
+      aCalendar([
+        ...TEN_IN_PARIS,
+        'URL:javascript:alert(1)',
+        'LOCATION:Basilique\\, Vézelay',
+        'GEO:47.46;3.74',
+      ]),
+    );
+    expect(events).toMatchObject([
+      {
+        bookingUrl: null,
+        venue: { name: 'Basilique', address: 'Vézelay', position: { lat: 47.46, lng: 3.74 } },
+      },
+    ]);
   });
 
   test.each([
@@ -89,7 +155,9 @@ describe('iCalendar', () => {
   });
 
   test('a rule that no day satisfies ends', async () => {
-    expect(await starts([...TEN_IN_PARIS, 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'])).toEqual(['2027-03-20T09:00:00Z']);
+    expect(await starts([...TEN_IN_PARIS, 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'])).toEqual([
+      '2027-03-20T09:00:00Z',
+    ]);
   });
 
   test('a byte-order mark changes nothing, and another encoding is named as the cause', async () => {
@@ -101,10 +169,24 @@ describe('iCalendar', () => {
 
 describe('OpenAgenda', () => {
   test('each timing is a date, with its booking link and state', async () => {
-    const timings = ['05', '12'].map((day) => ({ begin: `2027-06-${day}T20:00:00+0200`, end: `2027-06-${day}T22:00:00+02:00` }));
-    const registration = [{ type: 'phone', value: '0102030405' }, { type: 'link', value: 'https://tickets.example/1' }];
-    const { events } = await read({ events: [anAgendaEvent(1, { timings, registration, status: 6 })] });
-    expect(events).toMatchObject(['05', '12'].map((day) => ({ start: `2027-06-${day}T18:00:00.000Z`, bookingUrl: 'https://tickets.example/1', cancelled: true })));
+    const timings = ['05', '12'].map((day) => ({
+      begin: `2027-06-${day}T20:00:00+0200`,
+      end: `2027-06-${day}T22:00:00+02:00`,
+    }));
+    const registration = [
+      { type: 'phone', value: '0102030405' },
+      { type: 'link', value: 'https://tickets.example/1' },
+    ];
+    const { events } = await read({
+      events: [anAgendaEvent(1, { timings, registration, status: 6 })],
+    });
+    expect(events).toMatchObject(
+      ['05', '12'].map((day) => ({
+        start: `2027-06-${day}T18:00:00.000Z`,
+        bookingUrl: 'https://tickets.example/1',
+        cancelled: true,
+      })),
+    );
   });
 
   test.each([
@@ -115,21 +197,50 @@ describe('OpenAgenda', () => {
     [{ timings: [{ begin: 'soon', end: 'later' }] }, 'invalid_date'],
     [{ uid: null }, 'invalid_event'],
   ])('%j is skipped as %s', async (fields, reason) => {
-    expect(await read([anAgendaEvent(1, fields)])).toEqual({ events: [], skipped: [{ row: 1, reason }] });
+    expect(await read([anAgendaEvent(1, fields)])).toEqual({
+      events: [],
+      skipped: [{ row: 1, reason }],
+    });
   });
 });
 
-test.each(['', '<!doctype html>', '{"events": [', '{"type":"FeatureCollection"}', aCalendar(WEEKLY).slice(0, 90)])('%j is refused as unreadable', async (content) => {
+test.each([
+  '',
+  '<!doctype html>',
+  '{"events": [',
+  '{"type":"FeatureCollection"}',
+  aCalendar(WEEKLY).slice(0, 90),
+])('%j is refused as unreadable', async (content) => {
   await expect(read(content)).rejects.toMatchObject({ code: 'feed_unreadable' });
 });
 
 test('a damaged file gives sound events or a clear refusal', async () => {
-  const samples = [aCalendar(OUTLOOK_PARIS, [...WEEKLY, 'EXDATE:20270327T090000Z', 'GEO:47;3'], ['DTSTART;TZID=Romance Standard Time:20270320T100000', 'DURATION:PT1H']), JSON.stringify([anAgendaEvent(1)])];
+  const samples = [
+    aCalendar(
+      OUTLOOK_PARIS,
+      [...WEEKLY, 'EXDATE:20270327T090000Z', 'GEO:47;3'],
+      ['DTSTART;TZID=Romance Standard Time:20270320T100000', 'DURATION:PT1H'],
+    ),
+    JSON.stringify([anAgendaEvent(1)]),
+  ];
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...samples), fc.nat(900), fc.nat(6), fc.string({ maxLength: 4 }), async (sample, at, cut, noise) => {
-      const outcome = await read(sample.slice(0, at) + noise + sample.slice(at + cut)).catch((error) => error);
-      expect(outcome instanceof Problem || outcome.events.every(({ start, end, title }) => title && Date.parse(start) <= Date.parse(end))).toBe(true);
-    }),
+    fc.asyncProperty(
+      fc.constantFrom(...samples),
+      fc.nat(900),
+      fc.nat(6),
+      fc.string({ maxLength: 4 }),
+      async (sample, at, cut, noise) => {
+        const outcome = await read(sample.slice(0, at) + noise + sample.slice(at + cut)).catch(
+          (error) => error,
+        );
+        expect(
+          outcome instanceof Problem ||
+            outcome.events.every(
+              ({ start, end, title }) => title && Date.parse(start) <= Date.parse(end),
+            ),
+        ).toBe(true);
+      },
+    ),
     { seed: 7, numRuns: 300 },
   );
 });

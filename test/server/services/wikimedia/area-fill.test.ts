@@ -23,7 +23,8 @@ async function start(env = {}) {
 const look = async (cell = CELL) => (await server.visitor.get(`/api/area-fills/${cell}`)).json();
 const places = () => server.db.selectFrom('places').selectAll().orderBy('name').execute();
 const detailOf = async ({ id }) => (await server.visitor.get(`/api/places/${id}`)).json();
-const importCell = (options = {}) => importArea(server.ctx, [CELL], { say: () => undefined, ...options });
+const importCell = (options = {}) =>
+  importArea(server.ctx, [CELL], { say: () => undefined, ...options });
 
 test('the first look at an area brings its heritage, with texts, photo and credits', async () => {
   await start({ HERITAGE_OPERATOR_EMAIL: 'patrimoine@example.org' });
@@ -33,25 +34,52 @@ test('the first look at an area brings its heritage, with texts, photo and credi
 
   const [basilica, fountain, gate, ...others] = await Promise.all((await places()).map(detailOf));
   expect(others).toEqual([]);
-  expect(basilica).toMatchObject({ name: 'Basilique de Vézelay', nameEn: 'Vézelay Abbey', commune: 'Vézelay', countryCode: 'FR', status: 'identified' });
+  expect(basilica).toMatchObject({
+    name: 'Basilique de Vézelay',
+    nameEn: 'Vézelay Abbey',
+    commune: 'Vézelay',
+    countryCode: 'FR',
+    status: 'identified',
+  });
   expect(basilica.content.find(({ locale }) => locale === 'en')).toMatchObject({
     history: 'A Romanesque abbey church on a hilltop.',
     use: 'Type: church building.',
     meaning: 'Dedicated to: Mary Magdalene.',
-    credits: { history: { licence: 'CC BY-SA 4.0', sourceUrl: 'https://en.wikipedia.org/wiki/V%C3%A9zelay_Abbey' }, use: { source: 'Wikidata' } },
+    credits: {
+      history: {
+        licence: 'CC BY-SA 4.0',
+        sourceUrl: 'https://en.wikipedia.org/wiki/V%C3%A9zelay_Abbey',
+      },
+      use: { source: 'Wikidata' },
+    },
   });
-  expect(basilica.photos).toMatchObject([{ credit: { author: 'Zoé Martin', licence: 'CC BY-SA 4.0', source: 'Wikimedia Commons' } }]);
-  expect((await server.visitor.get(basilica.coverPhotoUrl)).headers['content-type']).toBe('image/jpeg');
-  expect(fountain.content.map(({ history }) => history).sort()).toEqual(['Date of origin: 12th century.', 'Une source au pied de la colline.']);
+  expect(basilica.photos).toMatchObject([
+    { credit: { author: 'Zoé Martin', licence: 'CC BY-SA 4.0', source: 'Wikimedia Commons' } },
+  ]);
+  expect((await server.visitor.get(basilica.coverPhotoUrl)).headers['content-type']).toBe(
+    'image/jpeg',
+  );
+  expect(fountain.content.map(({ history }) => history).sort()).toEqual([
+    'Date of origin: 12th century.',
+    'Une source au pied de la colline.',
+  ]);
   expect([fountain.photos, gate.name, gate.photos]).toEqual([[], 'Neues Tor', []]);
 
-  expect(wiki.requests.every(({ headers }) => headers['user-agent'].includes('patrimoine@example.org'))).toBe(true);
-  expect(wiki.requests[0].url.searchParams.get('query')).toMatch(/Point\(3\.7 47\.45\).*Point\(3\.75 47\.5\)/);
+  expect(
+    wiki.requests.every(({ headers }) => headers['user-agent'].includes('patrimoine@example.org')),
+  ).toBe(true);
+  expect(wiki.requests[0].url.searchParams.get('query')).toMatch(
+    /Point\(3\.7 47\.45\).*Point\(3\.75 47\.5\)/,
+  );
 });
 
 test('a close look for nearby places starts the fill too, and an area is asked about once', async () => {
   await start();
-  await Promise.all([look(), look(), server.visitor.get(`/api/places?lat=${VEZELAY.lat}&lng=${VEZELAY.lng}&radius=300`)]);
+  await Promise.all([
+    look(),
+    look(),
+    server.visitor.get(`/api/places?lat=${VEZELAY.lat}&lng=${VEZELAY.lng}&radius=300`),
+  ]);
   await server.runJobs();
   server.clock.advance({ days: 30 });
   await look();
@@ -80,7 +108,10 @@ test('nothing is sent until Retry-After has passed', async () => {
 
 test('an answer cut short and a server error are tried again', async () => {
   await start();
-  wiki.faults.push(() => '{"results":{"bindings":[{"item":', (response) => void response.writeHead(502).end());
+  wiki.faults.push(
+    () => '{"results":{"bindings":[{"item":',
+    (response) => void response.writeHead(502).end(),
+  );
   expect(await importCell()).toEqual({ created: 3, updated: 0, unchanged: 0, skipped: [] });
   expect(await importCell()).toEqual({ created: 0, updated: 0, unchanged: 3, skipped: [] });
 });
@@ -88,7 +119,18 @@ test('an answer cut short and a server error are tried again', async () => {
 test("an item's Mérimée reference enriches that place and corrects a site's centre", async () => {
   await start();
   const point = { lat: 47.48, lng: 3.76, quality: 'centre' };
-  await importPlaces(server.ctx, [{ row: 1, name: 'Ancienne abbaye', references: [{ scheme: 'merimee', reference: 'PA00000001' }], point }], { source: 'merimee' });
+  await importPlaces(
+    server.ctx,
+    [
+      {
+        row: 1,
+        name: 'Ancienne abbaye',
+        references: [{ scheme: 'merimee', reference: 'PA00000001' }],
+        point,
+      },
+    ],
+    { source: 'merimee' },
+  );
   const [{ id }] = await places();
   expect(await importCell()).toMatchObject({ created: 2, updated: 1 });
   expect(await detailOf({ id })).toMatchObject({ ...VEZELAY, nameEn: 'Vézelay Abbey' });
@@ -96,7 +138,9 @@ test("an item's Mérimée reference enriches that place and corrects a site's ce
 
 test('the daily and disk budgets hold, and an empty area counts as filled', async () => {
   await start({ HERITAGE_WIKIDATA_CELLS_PER_DAY: '2', HERITAGE_COMMONS_DISK_MB: '0' });
-  expect([await look(), await look('1000_1000'), await look('1000_1001')].map(({ filling }) => filling)).toEqual([true, true, false]);
+  expect(
+    [await look(), await look('1000_1000'), await look('1000_1001')].map(({ filling }) => filling),
+  ).toEqual([true, true, false]);
   await server.runJobs();
   expect(await look('1000_1000')).toEqual({ filling: false, revision: 1 });
   expect((await places()).map(({ coverPhotoId }) => coverPhotoId)).toEqual([null, null, null]);
