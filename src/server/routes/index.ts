@@ -14,6 +14,7 @@ import { placeDetailRoutes } from './place-detail.routes';
 import { reviewRoutes } from './review.routes';
 import { safetyRoutes } from './safety.routes';
 import { serverInfoRoutes } from './server-info.routes';
+import { sharedPageRoutes } from './shared-page.routes';
 
 export const routes: readonly Route[] = [
   // One line a file, in alphabetical order.
@@ -32,4 +33,5 @@ export const routes: readonly Route[] = [
   ...reviewRoutes,
   ...safetyRoutes,
   ...serverInfoRoutes,
+  ...sharedPageRoutes,
 ];

@@ -14,7 +14,7 @@ import { placeName } from '../../../utils/place-name';
 import { LanguageService } from '../../services/language.service';
 import { SpeechService } from '../../services/speech.service';
 import { type Phrase, toPhrases } from '../../utils/speech';
-import { tellStory } from '../../utils/story';
+import { tellStory } from '../../../utils/story';
 
 /** Reads the place aloud, each section in the language that it is written in. */
 @Component({

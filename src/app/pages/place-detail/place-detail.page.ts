@@ -1,7 +1,9 @@
 import {
+  afterRenderEffect,
   ChangeDetectionStrategy,
   Component,
   computed,
+  DOCUMENT,
   effect,
   type ElementRef,
   inject,
@@ -14,6 +16,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { arrowBack, chatbubbleOutline, shareOutline } from 'ionicons/icons';
+import { SHARED_PAGE_ID } from '../../../models/shared-page.model';
 import { placeName } from '../../../utils/place-name';
 import { referenceUrl } from '../../../utils/reference-url';
 import { EventRowComponent } from '../../components/event-row/event-row.component';
@@ -92,6 +95,10 @@ export class PlaceDetailPage {
   });
 
   constructor() {
+    const sharedPage = inject(DOCUMENT).getElementById(SHARED_PAGE_ID);
+    afterRenderEffect(() => {
+      if (!this.detail.loading()) sharedPage?.remove();
+    });
     effect(() => {
       if (this.onShow() && this.name()) this.titles.set(this.name());
     });

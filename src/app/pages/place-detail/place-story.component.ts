@@ -7,7 +7,7 @@ import type { ContentSection } from '../../../models/content.model';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { CreditComponent } from '../../components/credit/credit.component';
 import { LanguageService } from '../../services/language.service';
-import { haveSameSource, tellStory } from '../../utils/story';
+import { haveSameSource, tellStory } from '../../../utils/story';
 import { typeset } from '../../utils/typography';
 
 /** Past this, a section is folded, so that events and comments stay within reach. */

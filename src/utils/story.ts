@@ -3,8 +3,8 @@ import {
   type ContentSection,
   type PlaceContent,
   type SectionCredit,
-} from '../../models/content.model';
-import type { Locale } from '../../models/locale.model';
+} from '../models/content.model';
+import type { Locale } from '../models/locale.model';
 
 export interface StorySection {
   readonly section: ContentSection;
