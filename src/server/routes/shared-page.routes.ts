@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { idSchema } from '../../models/common.schema';
 import { LOCALES, type Locale } from '../../models/locale.model';
 import { anyone } from '../guards/session.guards';
-import { readRobots, readSharedPage, readSitemap, readSitemapIndex } from '../services/shared-page.service';
+import {
+  readRobots,
+  readSharedPage,
+  readSitemap,
+  readSitemapIndex,
+} from '../services/shared-page.service';
 import { defineRoute } from './define-route';
 
 const XML = 'application/xml; charset=utf-8';
@@ -22,7 +27,10 @@ export const sharedPageRoutes = [
       const locale = (new Negotiator(request).language([...LOCALES]) ?? 'en') as Locale;
       const { status, html } = await readSharedPage(ctx, params.id, locale);
       reply.code(status).type('text/html; charset=utf-8');
-      reply.headers({ 'cache-control': status === 200 ? 'public, max-age=0, s-maxage=10' : 'no-store', vary: 'Accept-Language' });
+      reply.headers({
+        'cache-control': status === 200 ? 'public, max-age=0, s-maxage=10' : 'no-store',
+        vary: 'Accept-Language',
+      });
       return html;
     },
   }),

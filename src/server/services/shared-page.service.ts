@@ -37,7 +37,10 @@ export function readRobots({ settings }: Needs<'settings'>): string {
   return `User-agent: *\nDisallow: /api/area-fills/\nSitemap: ${settings.publicUrl}/sitemap.xml\n`;
 }
 
-export async function readSitemapIndex({ db, settings }: Needs<'db' | 'settings'>): Promise<string> {
+export async function readSitemapIndex({
+  db,
+  settings,
+}: Needs<'db' | 'settings'>): Promise<string> {
   const starts = await findSitemapStarts(db);
   const files = starts.map((from, index) => {
     const before = starts[index + 1];
@@ -46,12 +49,21 @@ export async function readSitemapIndex({ db, settings }: Needs<'db' | 'settings'
   return sitemap('sitemapindex', 'sitemap', files);
 }
 
-export async function readSitemap({ db, settings }: Needs<'db' | 'settings'>, range: { from: string; before?: string }): Promise<string> {
+export async function readSitemap(
+  { db, settings }: Needs<'db' | 'settings'>,
+  range: { from: string; before?: string },
+): Promise<string> {
   const ids = await findSitemapIds(db, range.from, range.before);
-  return sitemap('urlset', 'url', ids.map((id) => `${settings.publicUrl}/places/${id}`));
+  return sitemap(
+    'urlset',
+    'url',
+    ids.map((id) => `${settings.publicUrl}/places/${id}`),
+  );
 }
 
 function sitemap(root: string, entry: string, addresses: readonly string[]): string {
-  const entries = addresses.map((address) => `<${entry}><loc>${escape(address)}</loc></${entry}>\n`);
+  const entries = addresses.map(
+    (address) => `<${entry}><loc>${escape(address)}</loc></${entry}>\n`,
+  );
   return `<?xml version="1.0" encoding="UTF-8"?>\n<${root} xmlns="${SITEMAP_NAMESPACE}">\n${entries.join('')}</${root}>\n`;
 }

@@ -37,7 +37,12 @@ const STYLE = `#${SHARED_PAGE_ID}{position:fixed;inset:0;z-index:1000;overflow:a
 #${SHARED_PAGE_ID} .hd-stack{padding:24px 16px}`;
 
 /** The app's page with a place written into it, for link previews, search engines and slow networks. */
-export function renderSharedPage(indexHtml: string, place: PlaceDetail, locale: Locale, origin: string): string {
+export function renderSharedPage(
+  indexHtml: string,
+  place: PlaceDetail,
+  locale: Locale,
+  origin: string,
+): string {
   const name = placeName(place, locale);
   const story = tellStory(place.content, locale).filter(({ paragraphs }) => paragraphs.length > 0);
   // Functions, since a replacement string would give meaning to a "$" in someone's text.
@@ -48,12 +53,30 @@ export function renderSharedPage(indexHtml: string, place: PlaceDetail, locale: 
     .replace(/<title>.*?<\/title>/s, () => head(place, name, story, locale, origin));
 }
 
-function head(place: PlaceDetail, name: string, story: readonly StorySection[], locale: Locale, origin: string): string {
+function head(
+  place: PlaceDetail,
+  name: string,
+  story: readonly StorySection[],
+  locale: Locale,
+  origin: string,
+): string {
   const title = [name, place.commune].filter(Boolean).join(', ');
-  const description = shorten(place.description || (story[0]?.paragraphs[0] ?? WORDS[locale].invitation), SUMMARY_LENGTH);
+  const description = shorten(
+    place.description || (story[0]?.paragraphs[0] ?? WORDS[locale].invitation),
+    SUMMARY_LENGTH,
+  );
   const url = `${origin}/places/${place.id}`;
-  const image = place.coverPhotoUrl ? origin + resizedPhotoUrl(place.coverPhotoUrl, 'medium') : undefined;
-  const openGraph = { type: 'website', site_name: SITE_NAME, title, description, url, ...(image && { image }) };
+  const image = place.coverPhotoUrl
+    ? origin + resizedPhotoUrl(place.coverPhotoUrl, 'medium')
+    : undefined;
+  const openGraph = {
+    type: 'website',
+    site_name: SITE_NAME,
+    title,
+    description,
+    url,
+    ...(image && { image }),
+  };
   const structured = {
     '@context': 'https://schema.org',
     '@type': 'LandmarksOrHistoricalBuildings',
@@ -68,14 +91,21 @@ function head(place: PlaceDetail, name: string, story: readonly StorySection[], 
     `<meta name="description" content="${escape(description)}">`,
     `<link rel="canonical" href="${escape(url)}">`,
     place.inReview ? '<meta name="robots" content="noindex">' : '',
-    ...Object.entries(openGraph).map(([key, value]) => `<meta property="og:${key}" content="${escape(value)}">`),
+    ...Object.entries(openGraph).map(
+      ([key, value]) => `<meta property="og:${key}" content="${escape(value)}">`,
+    ),
     `<meta name="twitter:card" content="${image ? 'summary_large_image' : 'summary'}">`,
     `<script type="application/ld+json">${JSON.stringify(structured).replaceAll('<', '\\u003c')}</script>`,
     `<style>${STYLE}</style>`,
   ].join('');
 }
 
-function article(place: PlaceDetail, name: string, story: readonly StorySection[], locale: Locale): string {
+function article(
+  place: PlaceDetail,
+  name: string,
+  story: readonly StorySection[],
+  locale: Locale,
+): string {
   const words = WORDS[locale];
   const [photo] = place.photos;
   const paragraph = (text: string): string => `<p>${escape(text)}</p>`;
@@ -99,7 +129,14 @@ function article(place: PlaceDetail, name: string, story: readonly StorySection[
 
 function creditLine(label: string | undefined, credit: Credit = {}): string {
   const link = (text?: string, url?: string): string =>
-    text && url && /^https?:/.test(url) ? `<a href="${escape(url)}">${escape(text)}</a>` : escape(text ?? '');
-  const parts = [link(label), link(credit.author), link(credit.source, credit.sourceUrl), link(credit.licence, credit.licenceUrl)];
+    text && url && /^https?:/.test(url)
+      ? `<a href="${escape(url)}">${escape(text)}</a>`
+      : escape(text ?? '');
+  const parts = [
+    link(label),
+    link(credit.author),
+    link(credit.source, credit.sourceUrl),
+    link(credit.licence, credit.licenceUrl),
+  ];
   return `<p class="hd-caption">${parts.filter(Boolean).join(' · ')}</p>`;
 }
