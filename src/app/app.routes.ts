@@ -47,6 +47,8 @@ export const routes: Routes = [
   // Offline
 
   // Staff
+  { path: 'workspace', loadChildren: () => import('./pages/workspace/workspace.routes') },
+  { path: 'admin', loadChildren: () => import('./pages/admin/admin.routes') },
 
   // About
 

@@ -5,6 +5,7 @@ import { DISCOVERY_PROBLEMS } from './problems/discovery.problems';
 import { MODERATION_PROBLEMS } from './problems/moderation.problems';
 import { EVENT_FEED_PROBLEMS } from './problems/event-feed.problems';
 import { PHOTO_PROBLEMS } from './problems/photo.problems';
+import { STAFF_PROBLEMS } from './problems/staff.problems';
 
 /** Every stable error code, with the HTTP status that carries it. */
 export const PROBLEM_STATUS = {
@@ -15,6 +16,7 @@ export const PROBLEM_STATUS = {
   ...MODERATION_PROBLEMS,
   ...EVENT_FEED_PROBLEMS,
   ...PHOTO_PROBLEMS,
+  ...STAFF_PROBLEMS,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { Command, Option } from 'commander';
 import manifest from '../../package.json';
 import { ROLES, type Role } from '../models/user.model';
+import type { GrantOptions } from './commands/grant.command';
 import { isOutage } from './utils/failure-kind';
 import { Problem } from './utils/problem';
 import { UsageError } from './utils/usage-error';
@@ -47,6 +48,16 @@ program
   .option('--replace', 'erase what the database holds')
   .action(async (folder: string, options: { replace?: boolean }) =>
     (await import('./commands/restore.command')).restore(folder, options),
+  );
+
+program
+  .command('grant')
+  .description('give an account a role: admin unless told otherwise')
+  .argument('<account>', 'its e-mail address or id; its owner must have signed in once')
+  .addOption(new Option('--role <role>', 'the role to give').choices(ROLES))
+  .option('--territory <name-or-id...>', "a professional's territories")
+  .action(async (account: string, options: GrantOptions) =>
+    (await import('./commands/grant.command')).grant(account, options),
   );
 
 try {

@@ -1,6 +1,7 @@
 import { canCertify, canManage } from '../../utils/rights';
 import type { Account } from '../models/account.model';
 import { requirePlace } from '../services/places.service';
+import { requireTerritories } from '../services/territories.service';
 import { Problem } from '../utils/problem';
 import { accountHolder, refuseSuspended, type Guard } from './session.guards';
 
@@ -34,3 +35,14 @@ export const placeStaff = atPlace(staff, canManage);
 
 /** A professional of the territory that holds the place `:id`. Admins do not certify. */
 export const placeProfessional = atPlace(professional, canCertify);
+
+/** An admin, or a professional who may act in the territory `:id`. */
+export const territoryStaff: Guard<Account, { id: string }> = async (request) => {
+  const user = await staff(request);
+  const territoryId = request.params.id;
+  if (!canManage(user, { territoryId })) {
+    throw new Problem('outside_territory', 'This territory is not one of yours.');
+  }
+  await requireTerritories(request.ctx.db, [territoryId]);
+  return user;
+};

@@ -1,5 +1,7 @@
+import { adminRoutes } from './admin.routes';
 import { areaFillRoutes } from './area-fill.routes';
 import { campaignRoutes } from './campaigns.routes';
+import { certifiedRoutes } from './certified.routes';
 import { collectionRoutes } from './collection.routes';
 import { commentRoutes } from './comment.routes';
 import { contributionRoutes } from './contribution.routes';
@@ -11,15 +13,19 @@ import { identificationRoutes } from './identification.routes';
 import { meRoutes } from './me.routes';
 import { photoRoutes } from './photo.routes';
 import { placeDetailRoutes } from './place-detail.routes';
+import { programmeRoutes } from './programme.routes';
 import { reviewRoutes } from './review.routes';
 import { safetyRoutes } from './safety.routes';
 import { serverInfoRoutes } from './server-info.routes';
 import { sharedPageRoutes } from './shared-page.routes';
+import { territoryRoutes } from './territories.routes';
 
 export const routes: readonly Route[] = [
   // One line a file, in alphabetical order.
+  ...adminRoutes,
   ...areaFillRoutes,
   ...campaignRoutes,
+  ...certifiedRoutes,
   ...collectionRoutes,
   ...commentRoutes,
   ...contributionRoutes,
@@ -30,8 +36,10 @@ export const routes: readonly Route[] = [
   ...meRoutes,
   ...photoRoutes,
   ...placeDetailRoutes,
+  ...programmeRoutes,
   ...reviewRoutes,
   ...safetyRoutes,
   ...serverInfoRoutes,
   ...sharedPageRoutes,
+  ...territoryRoutes,
 ];

@@ -3,6 +3,8 @@ import places from './020-places';
 import activity from './030-activity';
 import programme from './040-programme';
 import requests from './100-requests';
+import territories from './110-territories';
+import certified from './120-certified';
 import map from './210-map';
 import search from './220-search';
 import calendars from './230-calendars';
@@ -20,6 +22,8 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '030-activity': activity,
   '040-programme': programme,
   '100-requests': requests,
+  '110-territories': territories,
+  '120-certified': certified,
   '210-map': map,
   '220-search': search,
   '230-calendars': calendars,

@@ -1,3 +1,4 @@
+import type { Circle } from '../../../models/map.model';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Locale } from '../../../models/locale.model';
 import type { MemberStatus } from '../../../models/points.model';
@@ -25,6 +26,7 @@ export interface AccountTables {
     id: Generated<string>;
     name: string;
     boundary: unknown;
+    circle: Circle | null;
     areaM2: GeneratedAlways<number>;
     createdAt: Instant;
   };

@@ -4,6 +4,7 @@ import type { CalendarTables } from './calendars.tables';
 import type { GeocodingTables } from './geocoding.tables';
 import type { ModerationTables } from './moderation.tables';
 import type { EventFeedTables } from './event-feeds.tables';
+import type { CertifiedTables } from './certified.tables';
 import type { PlaceTables } from './places.tables';
 import type { ProgrammeTables } from './programme.tables';
 import type { RequestTables } from './request.tables';
@@ -17,6 +18,7 @@ export interface Tables
     CalendarTables,
     GeocodingTables,
     ModerationTables,
+    CertifiedTables,
     PlaceTables,
     ProgrammeTables,
     RequestTables,

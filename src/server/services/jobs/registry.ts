@@ -6,6 +6,7 @@ import { sweepPhotosJob } from '../operations/sweep-photos.job';
 import { removePhotoFilesJob } from '../photo.service';
 import { fillAreaJob } from '../wikimedia/area-fill.service';
 import { commonsPhotosJob } from '../wikimedia/commons-photos.service';
+import { reassignPlacesJob } from '../territories.service';
 import { forgetRequestsJob } from './forget-requests.job';
 import type { Job } from './job';
 
@@ -20,6 +21,7 @@ export const jobs: readonly Job<unknown>[] = [
   forgetRequestsJob,
   refreshFeedJob,
   refreshFeedsJob,
+  reassignPlacesJob,
   removePhotoFilesJob,
   sweepPhotosJob,
 ];

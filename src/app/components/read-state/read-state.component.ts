@@ -1,0 +1,39 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { TranslatePipe } from '@ngx-translate/core';
+import { ProblemService } from '../../services/problem.service';
+import type { Read } from '../../services/read';
+import { StateComponent } from '../state/state.component';
+
+/** Stands in for a read that has nothing to show, and warns when what it shows may be old. */
+@Component({
+  selector: 'hd-read-state',
+  imports: [StateComponent, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (read().loading()) {
+      <hd-state state="loading" [skeleton]="skeleton()" />
+    } @else if (read().failed(); as failure) {
+      <hd-state
+        [state]="read().offline() ? 'offline' : 'failed'"
+        [message]="failure.kind === 'refused' ? (problems.key(failure) | translate) : undefined"
+        (retry)="read().reload()"
+      />
+    } @else if (read().storedAt() !== null) {
+      <p class="hd-note caution" role="status">{{ 'workspace.stale' | translate }}</p>
+    }
+  `,
+  styles: `
+    :host {
+      display: contents;
+    }
+    p {
+      margin-block: 8px;
+    }
+  `,
+})
+export class ReadStateComponent {
+  protected readonly problems = inject(ProblemService);
+
+  readonly read = input.required<Omit<Read<unknown>, 'update'>>();
+  readonly skeleton = input<'rows' | 'text'>('rows');
+}

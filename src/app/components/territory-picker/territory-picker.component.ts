@@ -1,0 +1,51 @@
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { TranslatePipe } from '@ngx-translate/core';
+import { SheetService } from '../../services/sheet.service';
+import { TerritoriesService } from '../../services/territories.service';
+import { LoadMoreComponent } from '../read-state/load-more.component';
+import { ReadStateComponent } from '../read-state/read-state.component';
+import { SearchBoxComponent } from '../search-box/search-box.component';
+import { SheetComponent } from '../sheet/sheet.component';
+
+/** A sheet that closes with the chosen `Territory`. */
+@Component({
+  selector: 'hd-territory-picker',
+  imports: [
+    LoadMoreComponent,
+    ReadStateComponent,
+    SearchBoxComponent,
+    SheetComponent,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <hd-sheet [heading]="'workspace.territory.choose' | translate">
+      <hd-search-box
+        [label]="'workspace.territory.search' | translate"
+        (searched)="text.set($event)"
+      />
+      <hd-read-state [read]="found" />
+      <ul class="hd-list">
+        @for (territory of found.items(); track territory.id) {
+          <li>
+            <button type="button" class="hd-row" (click)="sheets.close(territory)">
+              <span class="grow">
+                <span class="hd-name">{{ territory.name }}</span>
+                <span class="hd-caption">{{ territory.parentName }}</span>
+              </span>
+            </button>
+          </li>
+        }
+      </ul>
+      @if (found.value()?.items?.length === 0) {
+        <p class="hd-row hd-soft" role="status">{{ 'workspace.territory.noMatch' | translate }}</p>
+      }
+      <hd-load-more [list]="found" />
+    </hd-sheet>
+  `,
+})
+export class TerritoryPickerComponent {
+  protected readonly sheets = inject(SheetService);
+  protected readonly text = signal('');
+  protected readonly found = inject(TerritoriesService).search(this.text);
+}

@@ -1,0 +1,71 @@
+<nav class="rail" [attr.aria-label]="'workspace.sections' | translate">
+  @for (group of groups(); track group.label) {
+    <p class="hd-eyebrow">{{ group.label | translate }}</p>
+    @for (entry of group.entries; track entry.path) {
+      <ng-container [ngTemplateOutlet]="link" [ngTemplateOutletContext]="{ entry }" />
+    }
+  }
+</nav>
+
+<div class="sheet">
+  <hd-page layout="wide" back="/profile" [heading]="heading()">
+    <ng-container ngProjectAs="[hdActions]"><ng-content select="[hdActions]" /></ng-container>
+    <nav hdToolbar class="sections" [attr.aria-label]="'workspace.sections' | translate">
+      @for (group of groups(); track group.label) {
+        @for (entry of group.entries; track entry.path) {
+          <ng-container [ngTemplateOutlet]="link" [ngTemplateOutletContext]="{ entry }" />
+        }
+      }
+    </nav>
+
+    @let territory = workspace.territory();
+    @if (scoped() && territory) {
+      <div class="territory">
+        @if (hasChoice()) {
+          <button
+            type="button"
+            class="hd-row"
+            aria-haspopup="dialog"
+            [attr.aria-label]="'workspace.territory.change' | translate: { name: territory.name }"
+            (click)="chooseTerritory()"
+          >
+            <span class="hd-title">{{ territory.name }}</span>
+            <ion-icon [icon]="icons.choose" aria-hidden="true" />
+          </button>
+        } @else {
+          <p class="hd-row hd-title">{{ territory.name }}</p>
+        }
+      </div>
+    }
+    @if (!scoped() || territory) {
+      <ng-content />
+    } @else if (workspace.territories.value()?.items?.length === 0) {
+      <hd-state
+        state="empty"
+        [icon]="icons.territory"
+        [heading]="'workspace.territory.none' | translate"
+        [message]="'workspace.territory.' + (isAdmin() ? 'createOne' : 'askForOne') | translate"
+      >
+        @if (isAdmin()) {
+          <a class="hd-button primary" routerLink="/admin/territories/new">{{
+            'admin.territories.new' | translate
+          }}</a>
+        }
+      </hd-state>
+    } @else {
+      <hd-read-state [read]="workspace.territories" />
+    }
+    <ng-container ngProjectAs="[hdFooter]"><ng-content select="[hdFooter]" /></ng-container>
+  </hd-page>
+</div>
+
+<ng-template #link let-entry="entry">
+  <a
+    class="entry"
+    [href]="entry.path"
+    [attr.aria-current]="isCurrent(entry.path) ? 'page' : null"
+    (click)="open($event, entry.path)"
+  >
+    <ion-icon [icon]="entry.icon" aria-hidden="true" />{{ entry.label | translate }}
+  </a>
+</ng-template>

@@ -1,0 +1,28 @@
+import {
+  businessOutline,
+  calendarOutline,
+  mapOutline,
+  peopleOutline,
+  statsChartOutline,
+  trophyOutline,
+} from 'ionicons/icons';
+
+export interface WorkspaceEntry {
+  readonly path: string;
+  /** A translation key. */
+  readonly label: string;
+  readonly icon: string;
+}
+
+/** For professionals and admins. */
+export const WORKSPACE_ENTRIES: readonly WorkspaceEntry[] = [
+  { path: '/workspace/overview', label: 'workspace.overview.title', icon: statsChartOutline },
+  { path: '/workspace/places', label: 'workspace.places.title', icon: businessOutline },
+  { path: '/workspace/events', label: 'workspace.events.title', icon: calendarOutline },
+];
+
+export const ADMIN_ENTRIES: readonly WorkspaceEntry[] = [
+  { path: '/admin/users', label: 'admin.users.title', icon: peopleOutline },
+  { path: '/admin/territories', label: 'admin.territories.title', icon: mapOutline },
+  { path: '/admin/statuses', label: 'admin.statuses.title', icon: trophyOutline },
+];

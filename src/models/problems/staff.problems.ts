@@ -1,0 +1,18 @@
+export const STAFF_PROBLEMS = {
+  boundary_unreadable: 400,
+  boundary_without_area: 400,
+  boundary_not_wgs84: 400,
+  boundary_open_ring: 400,
+  boundary_too_wide: 400,
+  boundary_crosses_itself: 400,
+  boundary_too_detailed: 413,
+  territory_not_found: 404,
+  user_not_found: 404,
+  last_admin: 409,
+  edit_conflict: 409,
+  nothing_to_publish: 400,
+  event_ends_first: 400,
+  event_in_the_past: 400,
+  too_many_occurrences: 400,
+  no_occurrence: 400,
+} as const;

@@ -1,0 +1,19 @@
+import type { Role } from '../../models/user.model';
+import { grantRoleByName } from '../services/roles.service';
+import { UsageError } from '../utils/usage-error';
+import { withContext } from './open-context';
+
+export interface GrantOptions {
+  readonly role?: Role;
+  readonly territory?: readonly string[];
+}
+
+export async function grant(account: string, options: GrantOptions): Promise<void> {
+  const { territory = [], role = territory.length > 0 ? 'professional' : 'admin' } = options;
+  if (role !== 'professional' && territory.length > 0) {
+    throw new UsageError('Only a professional has territories.');
+  }
+  const user = await withContext((ctx) => grantRoleByName(ctx, account, role, territory));
+  const where = user.territories.map(({ name }) => name).join(', ');
+  console.log(`${user.displayName} (${user.id}) is now ${role}${where && ` for ${where}`}.`);
+}

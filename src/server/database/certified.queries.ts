@@ -1,0 +1,96 @@
+import { sql, type Insertable } from 'kysely';
+import type { CertifiedTexts, ContentRevision } from '../../models/certified.model';
+import type { PlaceContent } from '../../models/content.model';
+import type { Locale } from '../../models/locale.model';
+import type { Db } from './connection';
+import type { Tables } from './tables';
+
+export interface DraftRow {
+  readonly version: number;
+  readonly texts: CertifiedTexts | null;
+  readonly editorName: string | null;
+  readonly savedAt: string;
+}
+
+export function findDraft(db: Db, placeId: string): Promise<DraftRow | undefined> {
+  return db
+    .selectFrom('contentDrafts')
+    .leftJoin('users', 'users.id', 'editorId')
+    .select(['version', 'texts', 'savedAt', 'users.displayName as editorName'])
+    .where('placeId', '=', placeId)
+    .executeTakeFirst();
+}
+
+export async function putDraft(db: Db, draft: Insertable<Tables['contentDrafts']>): Promise<void> {
+  await db
+    .insertInto('contentDrafts')
+    .values(draft)
+    .onConflict((conflict) => conflict.column('placeId').doUpdateSet(draft))
+    .execute();
+}
+
+export function findContents(db: Db, placeId: string): Promise<PlaceContent[]> {
+  return db.selectFrom('placeContents').selectAll().where('placeId', '=', placeId).execute();
+}
+
+/** Sets aside the uncertified text that it replaces. */
+export async function putCertified(db: Db, content: PlaceContent): Promise<void> {
+  await sql`
+    insert into displaced_contents
+    select place_id, locale, to_jsonb(c) - 'author_id', author_id from place_contents c
+    where place_id = ${content.placeId} and locale = ${content.locale} and not certified
+    on conflict (place_id, locale) do update set content = excluded.content, author_id = excluded.author_id
+  `.execute(db);
+  await db
+    .insertInto('placeContents')
+    .values(content)
+    .onConflict((conflict) => conflict.columns(['placeId', 'locale']).doUpdateSet(content))
+    .execute();
+}
+
+/** Brings back the text that was set aside, if there was any. */
+export async function removeCertified(db: Db, placeId: string, locale: Locale): Promise<void> {
+  await db
+    .deleteFrom('placeContents')
+    .where((eb) => eb.and({ placeId, locale }))
+    .execute();
+  await sql`
+    with displaced as (
+      delete from displaced_contents where place_id = ${placeId} and locale = ${locale} returning *
+    )
+    insert into place_contents
+    select restored.* from displaced, jsonb_populate_record(
+      null::place_contents, content || jsonb_build_object('place_id', place_id, 'author_id', author_id)
+    ) restored
+  `.execute(db);
+}
+
+export async function insertRevision(
+  db: Db,
+  revision: Omit<Insertable<Tables['contentRevisions']>, 'number'>,
+): Promise<void> {
+  const number = sql<number>`(
+    select coalesce(max(number), 0) + 1 from content_revisions where place_id = ${revision.placeId})`;
+  await db
+    .insertInto('contentRevisions')
+    .values({ ...revision, number })
+    .execute();
+}
+
+/** Newest first, from the revision numbered `from`. */
+export function findRevisions(
+  db: Db,
+  placeId: string,
+  { from = Number.MAX_SAFE_INTEGER, limit }: { from?: number; limit: number },
+): Promise<ContentRevision[]> {
+  return db
+    .selectFrom('contentRevisions as r')
+    .leftJoin('users', 'users.id', 'r.authorId')
+    .select(['number', 'texts', 'authorityName', 'restores', 'r.createdAt'])
+    .select('users.displayName as authorName')
+    .where('placeId', '=', placeId)
+    .where('number', '<=', sql<number>`${from}::bigint`)
+    .orderBy('number', 'desc')
+    .limit(limit)
+    .execute();
+}

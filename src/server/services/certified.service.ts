@@ -1,0 +1,189 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  NO_TEXTS,
+  type CertifiedState,
+  type CertifiedTexts,
+  type ContentRevision,
+  type Sections,
+} from '../../models/certified.model';
+import {
+  CONTENT_SECTIONS,
+  type PlaceContent,
+  type SectionCredits,
+} from '../../models/content.model';
+import { LOCALES } from '../../models/locale.model';
+import type { Page } from '../../models/page.model';
+import type { User } from '../../models/user.model';
+import { hasText, sectionsOf, writtenLocales } from '../../utils/certified-texts';
+import { findAuthorityName } from '../database/authority.queries';
+import * as queries from '../database/certified.queries';
+import type { Db } from '../database/connection';
+import { updatePlace, type PlaceRow } from '../database/places.queries';
+import { inTransaction } from '../database/transaction';
+import { toPage } from '../utils/paging';
+import { Problem } from '../utils/problem';
+import type { Needs } from './context';
+import { promotePlace } from './place-status.service';
+import { requirePlace } from './places.service';
+
+const REVISIONS_PER_PAGE = 10;
+
+/** Who edits which place, and from which version. */
+export interface Edit {
+  readonly user: User;
+  readonly placeId: string;
+  readonly version: number;
+}
+
+interface Session {
+  readonly db: Db;
+  readonly user: User;
+  readonly place: PlaceRow;
+  readonly at: Date;
+}
+
+type Ctx = Needs<'db' | 'clock'>;
+
+export async function describeCertified(
+  { db }: Needs<'db'>,
+  user: User,
+  placeId: string,
+): Promise<CertifiedState> {
+  const place = await requirePlace(db, placeId, { includeHidden: true });
+  // The version is read first: should the text change meanwhile, the next write is refused.
+  const row = await queries.findDraft(db, place.id);
+  return {
+    version: row?.version ?? 0,
+    draft: row?.texts ? { ...row, texts: row.texts } : null,
+    content: await queries.findContents(db, place.id),
+    authorityName: await authorityOf(db, user, place),
+  };
+}
+
+/** `null` discards the draft. */
+export function saveDraft(
+  ctx: Ctx,
+  edit: Edit,
+  texts: CertifiedTexts | null,
+): Promise<CertifiedState> {
+  return nextVersion(ctx, edit, () => Promise.resolve(texts));
+}
+
+export function publishTexts(ctx: Ctx, edit: Edit, texts: CertifiedTexts): Promise<CertifiedState> {
+  if (writtenLocales(texts).length === 0) {
+    throw new Problem('nothing_to_publish', 'Write at least one section, in either language.');
+  }
+  return nextVersion(ctx, edit, (session) => publish(session, texts).then(() => null));
+}
+
+export function withdrawTexts(ctx: Ctx, edit: Edit): Promise<CertifiedState> {
+  return nextVersion(ctx, edit, async (session, draft) => {
+    if (session.place.status !== 'certified') {
+      throw new Problem('invalid_transition', 'This place is not certified.');
+    }
+    await publish(session, NO_TEXTS);
+    return draft;
+  });
+}
+
+/** Publishes an earlier revision again, as a new one. A draft in progress stays. */
+export function restoreRevision(ctx: Ctx, edit: Edit, number: number): Promise<CertifiedState> {
+  return nextVersion(ctx, edit, async (session, draft) => {
+    const { db, place } = session;
+    const [revision] = await queries.findRevisions(db, place.id, { from: number, limit: 1 });
+    if (revision?.number !== number) throw new Problem('not_found', `No revision ${number}.`);
+    await publish(session, revision.texts, number);
+    return draft;
+  });
+}
+
+export async function listRevisions(
+  { db }: Needs<'db'>,
+  placeId: string,
+  from: number | undefined,
+): Promise<Page<ContentRevision>> {
+  const { id } = await requirePlace(db, placeId, { includeHidden: true });
+  const rows = await queries.findRevisions(db, id, { from, limit: REVISIONS_PER_PAGE + 1 });
+  return toPage(rows, REVISIONS_PER_PAGE, ({ number }) => number - 1);
+}
+
+/** Applies a change unless someone else got there first. `change` returns the draft to keep. */
+function nextVersion(
+  ctx: Ctx,
+  { user, placeId, version }: Edit,
+  change: (session: Session, draft: CertifiedTexts | null) => Promise<CertifiedTexts | null>,
+): Promise<CertifiedState> {
+  return inTransaction(ctx.db, async (db) => {
+    const place = await requirePlace(db, placeId, { lock: true, includeHidden: true });
+    const current = await queries.findDraft(db, place.id);
+    if ((current?.version ?? 0) !== version) {
+      throw new Problem(
+        'edit_conflict',
+        'Someone else has changed this text since you opened it.',
+        {
+          editorName: current?.editorName ?? null,
+        },
+      );
+    }
+    const at = ctx.clock.now();
+    const texts = await change({ db, user, place, at }, current?.texts ?? null);
+    const saved = { placeId: place.id, version: version + 1, editorId: user.id, savedAt: at };
+    await queries.putDraft(db, { ...saved, texts });
+    return describeCertified({ db }, user, place.id);
+  });
+}
+
+async function publish(
+  { db, user, place, at }: Session,
+  texts: CertifiedTexts,
+  restores: number | null = null,
+): Promise<void> {
+  if (place.status === 'hidden') {
+    throw new Problem('invalid_transition', 'This place is hidden. Restore it first.');
+  }
+  const authorityName = await authorityOf(db, user, place);
+  const signed = { placeId: place.id, authorId: user.id, authorityName };
+  const contents = await queries.findContents(db, place.id);
+  for (const locale of LOCALES) {
+    const sections = texts[locale];
+    const current = contents.find((content) => content.locale === locale);
+    if (!hasText(sections)) {
+      if (current?.certified) await queries.removeCertified(db, place.id, locale);
+    } else if (!current?.certified || !isDeepStrictEqual(sectionsOf(current), sections)) {
+      const credits = creditsFor(sections, current, authorityName);
+      const content = { ...signed, ...sections, locale, credits, updatedAt: at.toISOString() };
+      await queries.putCertified(db, { ...content, certified: true });
+    }
+  }
+  await queries.insertRevision(db, { ...signed, texts, restores, createdAt: at });
+  if (writtenLocales(texts).length > 0) await promotePlace(db, place, 'certified', at);
+  else if (place.status === 'certified') await updatePlace(db, place, { status: 'identified' });
+}
+
+/** Certifying a quoted text does not make it the authority's own: its licence still asks for credit. */
+function creditsFor(
+  sections: Sections,
+  current: PlaceContent | undefined,
+  author: string,
+): SectionCredits {
+  const written = CONTENT_SECTIONS.filter((section) => sections[section] !== '');
+  return Object.fromEntries(
+    written.map((section) => {
+      const credit = current?.credits[section];
+      const quoted = credit?.origin === 'imported' && quotes(sections[section], current?.[section]);
+      return [section, quoted ? credit : { origin: 'authority', author }];
+    }),
+  );
+}
+
+/** Whether any whole sentence of the source survives. */
+function quotes(text: string, source = ''): boolean {
+  const sentences = source.split(/(?<=[.!?])\s+/).filter((sentence) => sentence.length >= 40);
+  return text === source || sentences.some((sentence) => text.includes(sentence));
+}
+
+async function authorityOf(db: Db, user: User, place: PlaceRow): Promise<string> {
+  const name = await findAuthorityName(db, user.id, place.territoryId);
+  if (!name) throw new Problem('outside_territory', 'This place is outside your territories.');
+  return name;
+}
