@@ -16,6 +16,7 @@ import { placeDetailRoutes } from './place-detail.routes';
 import { programmeRoutes } from './programme.routes';
 import { reviewRoutes } from './review.routes';
 import { safetyRoutes } from './safety.routes';
+import { samplePhotoRoutes } from './sample-photo.routes';
 import { serverInfoRoutes } from './server-info.routes';
 import { sharedPageRoutes } from './shared-page.routes';
 import { territoryRoutes } from './territories.routes';
@@ -39,6 +40,7 @@ export const routes: readonly Route[] = [
   ...programmeRoutes,
   ...reviewRoutes,
   ...safetyRoutes,
+  ...samplePhotoRoutes,
   ...serverInfoRoutes,
   ...sharedPageRoutes,
   ...territoryRoutes,

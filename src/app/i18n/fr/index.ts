@@ -2,6 +2,7 @@ import { mergeDeep, type TranslationObject } from '@ngx-translate/core';
 import common from './common.json';
 import places from './places.json';
 import profile from './profile.json';
+import recognition from './recognition.json';
 import session from './session.json';
 import offline from './offline.json';
 import explore from './explore.json';
@@ -16,6 +17,7 @@ const areas = [
   common,
   places,
   profile,
+  recognition,
   session,
   offline,
   explore,

@@ -14,6 +14,7 @@ import geocoding from './410-geocoding';
 import photoFiles from './800-photo-files';
 import eventFeeds from './900-event-feeds';
 import wikimedia from './910-wikimedia';
+import demo from './600-demo';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -30,6 +31,7 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '300-place-imports': placeImports,
   '400-moderation': moderation,
   '410-geocoding': geocoding,
+  '600-demo': demo,
   '800-photo-files': photoFiles,
   '900-event-feeds': eventFeeds,
   '910-wikimedia': wikimedia,

@@ -5,6 +5,7 @@ import type { GeocodingTables } from './geocoding.tables';
 import type { ModerationTables } from './moderation.tables';
 import type { EventFeedTables } from './event-feeds.tables';
 import type { CertifiedTables } from './certified.tables';
+import type { DemoTables } from './demo.tables';
 import type { PlaceTables } from './places.tables';
 import type { ProgrammeTables } from './programme.tables';
 import type { RequestTables } from './request.tables';
@@ -19,6 +20,7 @@ export interface Tables
     GeocodingTables,
     ModerationTables,
     CertifiedTables,
+    DemoTables,
     PlaceTables,
     ProgrammeTables,
     RequestTables,

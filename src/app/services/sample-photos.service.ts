@@ -1,0 +1,36 @@
+import { Injectable, inject } from '@angular/core';
+import type { Page } from '../../models/page.model';
+import type { SamplePhoto } from '../../models/sample-photo.model';
+import type { CapturedPhoto } from '../models/captured-photo.model';
+import { ApiService } from './api.service';
+import { ConfigService } from './config.service';
+import { read } from './read';
+
+/** The demo's drawings, which let someone at a desk try Identify as if they stood in Arles. */
+@Injectable({ providedIn: 'root' })
+export class SamplePhotosService {
+  private readonly api = inject(ApiService);
+  private readonly config = inject(ConfigService).config;
+
+  readonly samples = read({
+    request: () => (this.config()?.demo ? true : undefined),
+    load: async (_, signal) =>
+      (await this.api.getPublic<Page<SamplePhoto>>('/api/sample-photos', { signal })).items,
+  }).value;
+
+  /** The sample as a gallery photo that knows where it was taken. */
+  async capture({ url, lat, lng }: SamplePhoto): Promise<CapturedPhoto> {
+    const blob = await this.api.download(url, { open: true });
+    const bitmap = await createImageBitmap(blob);
+    const { width, height } = bitmap;
+    bitmap.close();
+    return {
+      blob,
+      width,
+      height,
+      takenAt: new Date().toISOString(),
+      source: 'gallery',
+      position: { lat, lng, source: 'photo' },
+    };
+  }
+}
