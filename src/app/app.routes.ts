@@ -10,6 +10,11 @@ const tabRoutes: Routes = [
   // Collection
 
   // Identify
+  {
+    path: 'identify',
+    title: 'identify.title',
+    loadComponent: () => import('./pages/identify/identify.page').then((m) => m.IdentifyPage),
+  },
 
   // Campaigns
 

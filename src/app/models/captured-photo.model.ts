@@ -23,3 +23,8 @@ export class CaptureError extends Error {
     super(`The photo could not be taken: ${reason}`, options);
   }
 }
+
+/** The translation key that tells a member what went wrong, and what to do instead. */
+export function captureMessage(error: unknown): string {
+  return `capture.${error instanceof CaptureError ? error.reason : 'unreadable'}`;
+}

@@ -1,0 +1,65 @@
+@let doubt = position().doubt;
+@if (doubt) {
+  <p class="hd-note caution" role="status">
+    <ion-icon [icon]="icons.warningOutline" aria-hidden="true" />
+    <span>
+      {{
+        'identify.doubt.' + doubt
+          | translate: { accuracy: (position().accuracyM ?? 0 | distance: locale()) }
+      }}
+    </span>
+  </p>
+}
+
+@if (rows().length > 0) {
+  <section aria-labelledby="candidates-heading">
+    <div role="status">
+      <h2 id="candidates-heading" class="hd-heading">
+        {{ 'identify.choose' | translate: { count: rows().length } }}
+      </h2>
+      <p class="hd-caption">{{ 'identify.within' | translate: { count: rows().length } }}</p>
+    </div>
+    <ul class="hd-list">
+      @for (row of rows(); track row.place.id) {
+        <li>
+          <hd-place-row
+            [place]="row.place"
+            [distanceM]="row.place.distanceM"
+            [link]="false"
+            (chosen)="chosen.emit(row.place)"
+          >
+            {{
+              (row.direction ? 'compassPoint.' + row.direction : 'identify.rightHere') | translate
+            }}
+            @if (row.direction) {
+              <ion-icon
+                hdEnd
+                class="arrow"
+                aria-hidden="true"
+                [icon]="icons.arrowUp"
+                [style.rotate.deg]="row.bearingDegrees"
+              />
+            }
+          </hd-place-row>
+        </li>
+      }
+    </ul>
+  </section>
+} @else if (!doubt) {
+  <div class="hd-stack tight" role="status">
+    <h2 class="hd-heading">{{ 'identify.nothing.heading' | translate }}</h2>
+    <p class="hd-soft">{{ 'identify.nothing.message' | translate }}</p>
+  </div>
+}
+
+@if (further().length > 0) {
+  <section class="hd-section" aria-labelledby="further-heading">
+    <h2 id="further-heading" class="hd-eyebrow">{{ 'identify.further.heading' | translate }}</h2>
+    <p class="hd-caption">{{ 'identify.further.message' | translate }}</p>
+    <ul class="hd-list">
+      @for (place of further(); track place.id) {
+        <li><hd-place-row [place]="place" [distanceM]="place.distanceM" /></li>
+      }
+    </ul>
+  </section>
+}

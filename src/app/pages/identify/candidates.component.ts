@@ -1,0 +1,53 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import { arrowUp, warningOutline } from 'ionicons/icons';
+import type { NearbyPlace } from '../../../models/place.model';
+import { courseBetween } from '../../../utils/distance';
+import { PlaceRowComponent } from '../../components/place-row/place-row.component';
+import type { CapturedPhoto } from '../../models/captured-photo.model';
+import type { PhotoPosition } from '../../models/position.model';
+import { DistancePipe } from '../../pipes/distance.pipe';
+import { LanguageService } from '../../services/language.service';
+import { compassPoint } from '../../utils/compass';
+
+/** Nearer than this, a direction says more about the position's error than about the place. */
+const NO_DIRECTION_METERS = 5;
+
+@Component({
+  selector: 'hd-candidates',
+  imports: [DistancePipe, IonIcon, PlaceRowComponent, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './candidates.component.html',
+  styles: `
+    :host {
+      display: grid;
+      grid-template-columns: minmax(0, 1fr);
+      gap: 8px;
+    }
+    .arrow {
+      color: var(--hd-accent);
+      font-size: 1.125rem;
+    }
+    .hd-section {
+      margin-top: 16px;
+    }
+  `,
+})
+export class CandidatesComponent {
+  readonly photo = input.required<CapturedPhoto>();
+  readonly position = input.required<PhotoPosition>();
+  readonly candidates = input.required<readonly NearbyPlace[]>();
+  readonly further = input.required<readonly NearbyPlace[]>();
+  readonly chosen = output<NearbyPlace>();
+
+  protected readonly locale = inject(LanguageService).locale;
+  protected readonly icons = { arrowUp, warningOutline };
+  protected readonly rows = computed(() =>
+    this.candidates().map((place) => {
+      const { bearingDegrees } = courseBetween(this.position(), place);
+      const direction = place.distanceM < NO_DIRECTION_METERS ? null : compassPoint(bearingDegrees);
+      return { place, bearingDegrees, direction };
+    }),
+  );
+}

@@ -1,0 +1,164 @@
+@let shown = sighting();
+<hd-page [heading]="'identify.title' | translate" layout="wide">
+  @if (shown) {
+    <button
+      hdActions
+      type="button"
+      class="hd-icon-button"
+      [attr.aria-label]="'identify.close' | translate"
+      (click)="sightings.close()"
+    >
+      <ion-icon [icon]="icons.close" aria-hidden="true" />
+    </button>
+  }
+
+  @if (captureError(); as message) {
+    <p class="hd-note danger" role="alert">{{ message | translate }}</p>
+  }
+
+  @if (!shown) {
+    <hd-viewfinder
+      [busy]="capturing()"
+      (sampled)="sightings.begin($event)"
+      (reopened)="reopen($event)"
+    />
+  } @else {
+    <div class="sighting" [attr.data-step]="step()">
+      <hd-sighting-photo
+        [sighting]="shown"
+        [candidates]="step() === 'choose' ? (surroundings.value()?.candidates ?? []) : []"
+        [movable]="step() !== 'pin'"
+        (move)="placePin()"
+      />
+      <div class="hd-stack">
+        @switch (step()) {
+          @case ('locating') {
+            <p class="hd-heading" role="status">{{ 'identify.locating' | translate }}</p>
+            <hd-state state="loading" />
+          }
+          @case ('loading') {
+            <hd-state state="loading" />
+          }
+          @case ('where') {
+            <div class="hd-stack tight" role="status">
+              <h2 class="hd-heading">{{ 'identify.where.heading' | translate }}</h2>
+              <p class="hd-soft">{{ 'identify.where.message' | translate }}</p>
+            </div>
+          }
+          @case ('pin') {
+            <div class="hd-stack tight" role="status">
+              <h2 class="hd-heading">{{ 'identify.pin.heading' | translate }}</h2>
+              @if (!pinning()) {
+                <p class="hd-soft">
+                  {{
+                    (device.permission() === 'denied'
+                      ? 'identify.pin.denied'
+                      : 'identify.pin.noFix'
+                    ) | translate
+                  }}
+                </p>
+              }
+            </div>
+            <hd-pin-picker [(position)]="pin" [near]="device.fix()" />
+          }
+          @case ('offline') {
+            @if (shown.queuedId) {
+              <hd-state
+                state="empty"
+                [icon]="icons.cloudOfflineOutline"
+                [heading]="'identify.offline.heading' | translate"
+                [message]="'identify.offline.message' | translate"
+              >
+                <button type="button" class="hd-button small" (click)="surroundings.reload()">
+                  {{ 'common.retry' | translate }}
+                </button>
+              </hd-state>
+            } @else {
+              <hd-state state="offline" (retry)="surroundings.reload()" />
+            }
+          }
+          @case ('failed') {
+            <hd-state state="failed" (retry)="surroundings.reload()" />
+          }
+          @case ('choose') {
+            @let around = surroundings.value();
+            @if (around && shown.position) {
+              <hd-candidates
+                [photo]="shown.photo"
+                [position]="shown.position"
+                [candidates]="around.candidates"
+                [further]="around.further"
+                (chosen)="choose($event)"
+              />
+            }
+          }
+        }
+      </div>
+    </div>
+  }
+
+  <div hdFooter class="hd-actions">
+    @switch (step()) {
+      @case ('start') {
+        <button type="button" class="hd-button" (click)="capture('gallery')">
+          <ion-icon [icon]="icons.imagesOutline" aria-hidden="true" />
+          {{ 'capture.gallery' | translate }}
+        </button>
+        <button type="button" class="hd-button primary" (click)="capture('camera')">
+          <ion-icon [icon]="icons.camera" aria-hidden="true" />
+          {{ 'capture.camera' | translate }}
+        </button>
+      }
+      @case ('locating') {
+        <button type="button" class="hd-button" (click)="placePin()">
+          {{ 'identify.placePin' | translate }}
+        </button>
+      }
+      @case ('where') {
+        <button type="button" class="hd-button" (click)="placePin()">
+          {{ 'identify.placePin' | translate }}
+        </button>
+        <button type="button" class="hd-button primary" (click)="useHere()">
+          {{ 'identify.where.here' | translate }}
+        </button>
+      }
+      @case ('pin') {
+        @let pinned = pin();
+        @if (pinning()) {
+          <button type="button" class="hd-button" (click)="pinning.set(false)">
+            {{ 'common.cancel' | translate }}
+          </button>
+        }
+        <button
+          type="button"
+          class="hd-button primary"
+          [disabled]="!pinned"
+          (click)="pinned && confirmPin(pinned)"
+        >
+          {{ 'identify.pin.confirm' | translate }}
+        </button>
+      }
+      @default {
+        <button type="button" class="hd-button" (click)="capture('camera')">
+          <ion-icon [icon]="icons.camera" aria-hidden="true" />
+          {{ 'identify.again' | translate }}
+        </button>
+        @if (position()?.doubt) {
+          <button type="button" class="hd-button primary" (click)="placePin()">
+            {{ 'identify.placePin' | translate }}
+          </button>
+        } @else {
+          <button
+            type="button"
+            class="hd-button"
+            [class.primary]="surroundings.value()?.candidates?.length === 0"
+            (click)="addUnlisted()"
+          >
+            <ion-icon [icon]="icons.add" aria-hidden="true" />
+            {{ 'identify.notListed' | translate }}
+          </button>
+        }
+      }
+    }
+  </div>
+</hd-page>

@@ -1,0 +1,46 @@
+<div class="plate" [class.busy]="busy()" aria-hidden="true">
+  <div class="arch">
+    <hd-emblem kind="cathedral" />
+  </div>
+  <div class="arch side left"><hd-emblem kind="statue" /></div>
+  <div class="arch side right"><hd-emblem kind="doorway" /></div>
+  <span class="corners"></span>
+</div>
+
+<div class="words">
+  <div class="hd-stack tight lead">
+    <h2 class="hd-heading">{{ 'identify.start.heading' | translate }}</h2>
+    <p class="hd-soft">{{ 'identify.start.message' | translate }}</p>
+    <p class="hd-caption desk">{{ 'identify.start.drop' | translate }}</p>
+    <p class="hd-visually-hidden" role="status">
+      {{ busy() ? ('capture.preparing' | translate) : '' }}
+    </p>
+  </div>
+
+  @if (waiting().length > 0) {
+    <section aria-labelledby="waiting-heading">
+      <h2 id="waiting-heading" class="hd-eyebrow">
+        {{ 'identify.waiting.heading' | translate: { count: waiting().length } }}
+      </h2>
+      <ul class="hd-list">
+        @for (action of waiting(); track action.id) {
+          <li>
+            <button type="button" class="hd-row" (click)="reopened.emit(action.id)">
+              <ion-icon [icon]="icons.timeOutline" aria-hidden="true" />
+              <span class="grow">
+                <span>{{ 'identify.waiting.' + action.state | translate }}</span>
+                <span class="hd-caption">{{ action.createdAt | ago: locale() }}</span>
+              </span>
+              <ion-icon [icon]="icons.chevronForward" aria-hidden="true" />
+            </button>
+          </li>
+        }
+      </ul>
+    </section>
+  }
+
+  <p class="hd-caption private">
+    <ion-icon [icon]="icons.lockClosedOutline" aria-hidden="true" />
+    {{ 'identify.start.private' | translate }}
+  </p>
+</div>

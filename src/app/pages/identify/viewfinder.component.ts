@@ -1,0 +1,31 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import { chevronForward, lockClosedOutline, timeOutline } from 'ionicons/icons';
+import { EmblemComponent } from '../../components/place-thumb/emblem.component';
+import type { CapturedPhoto } from '../../models/captured-photo.model';
+import { AgoPipe } from '../../pipes/ago.pipe';
+import { LanguageService } from '../../services/language.service';
+import { QueueService } from '../../services/queue/queue.service';
+
+/** Identify before there is a photo. */
+@Component({
+  selector: 'hd-viewfinder',
+  imports: [AgoPipe, EmblemComponent, IonIcon, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './viewfinder.component.html',
+  styleUrl: './viewfinder.component.css',
+})
+export class ViewfinderComponent {
+  private readonly queue = inject(QueueService);
+
+  readonly busy = input(false);
+  readonly sampled = output<CapturedPhoto>();
+  readonly reopened = output<string>();
+
+  protected readonly locale = inject(LanguageService).locale;
+  protected readonly icons = { chevronForward, lockClosedOutline, timeOutline };
+  protected readonly waiting = computed(() =>
+    this.queue.actions().filter(({ kind }) => kind === 'identification'),
+  );
+}

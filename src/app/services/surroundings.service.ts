@@ -1,0 +1,36 @@
+import { Injectable, inject } from '@angular/core';
+import { NEARBY_MAX_RADIUS_METERS } from '../../models/map.model';
+import type { Page } from '../../models/page.model';
+import type { NearbyPlace } from '../../models/place.model';
+import type { Position } from '../../models/position.model';
+import type { Surroundings } from '../models/sighting.model';
+import { ApiService } from './api.service';
+import { PlaceListsService } from './place-lists.service';
+import { read, type Read } from './read';
+
+const FURTHER_PLACES_SHOWN = 5;
+
+@Injectable({ providedIn: 'root' })
+export class SurroundingsService {
+  private readonly api = inject(ApiService);
+  private readonly lists = inject(PlaceListsService);
+
+  /** What stands around a position. Call it where `inject` works. */
+  around(position: () => Position | undefined): Read<Surroundings> {
+    return read({
+      request: () => {
+        const at = position();
+        return at && { lat: at.lat, lng: at.lng };
+      },
+      load: (center, signal) => this.load(center, signal),
+    });
+  }
+
+  private async load(center: Position, signal: AbortSignal): Promise<Surroundings> {
+    const options = { query: { ...center }, signal };
+    const { items } = await this.api.getPublic<Page<NearbyPlace>>('/api/candidates', options);
+    if (items.length > 0) return { candidates: items, further: [] };
+    const request = { center, radiusM: NEARBY_MAX_RADIUS_METERS, limit: FURTHER_PLACES_SHOWN };
+    return { candidates: [], further: await this.lists.nearby(request, signal) };
+  }
+}
