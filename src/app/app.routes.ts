@@ -6,6 +6,11 @@ const tabRoutes: Routes = [
   { path: '', pathMatch: 'full', redirectTo: 'explore' },
 
   // Explore
+  {
+    path: 'explore',
+    title: 'explore.title',
+    loadComponent: () => import('./pages/explore/explore.page').then((m) => m.ExplorePage),
+  },
 
   // Collection
 

@@ -31,4 +31,7 @@ export const calendarFeedSchema = z.object({
 
 export const calendarParamsSchema = z.object({ token: z.string().regex(/^[\w-]{32}$/) });
 
-export const eventFileQuerySchema = z.object({ locale: z.enum(LOCALES).default('fr') });
+export const eventFileQuerySchema = z.object({
+  locale: z.enum(LOCALES).default('fr'),
+  remind: z.stringbool().optional().describe('Adds an alarm the day before'),
+});

@@ -9,6 +9,7 @@ export const NEARBY_DEFAULT_RADIUS_METERS = 2000;
 /** Half the equator: no place is further. */
 export const NEARBY_MAX_RADIUS_METERS = 20_040_000;
 export const PLACE_LIST_LIMIT = { nearby: 50, search: 20, max: 500 } as const;
+export const NEXT_NEARBY = { radiusM: 100_000, limit: 3 } as const;
 export const SEARCH_MAX_LENGTH = 200;
 
 /** `west` is greater than `east` when the box crosses the antimeridian. */
@@ -28,6 +29,11 @@ export interface TileAddress {
   readonly z: number;
   readonly x: number;
   readonly y: number;
+}
+
+/** `distanceM` is from the position that was asked about, when there was one. */
+export interface ListedPlace extends Place {
+  readonly distanceM?: number | null;
 }
 
 export type MapPlace = Pick<Place, 'id' | 'name' | 'kind' | 'lat' | 'lng'> &

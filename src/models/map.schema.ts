@@ -34,7 +34,7 @@ export const placeListQuerySchema = z.object({
 export type PlaceListQuery = z.output<typeof placeListQuerySchema>;
 
 export const placeListSchema = z.object({
-  items: z.array(placeSchema.extend({ distanceM: z.number().optional() })),
+  items: z.array(placeSchema.extend({ distanceM: z.number().nullish() })),
 });
 
 export const highlightsQuerySchema = z

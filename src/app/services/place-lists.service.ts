@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
-import type { Circle } from '../../models/map.model';
+import type { Circle, ListedPlace } from '../../models/map.model';
 import type { Page } from '../../models/page.model';
-import type { NearbyPlace, Place, PlaceCategory } from '../../models/place.model';
+import type { NearbyPlace, PlaceCategory } from '../../models/place.model';
 import type { Position } from '../../models/position.model';
 import { ApiService } from './api.service';
 
@@ -21,14 +21,17 @@ export interface NearbyRequest extends Circle {
 export class PlaceListsService {
   private readonly api = inject(ApiService);
 
-  async search({ near, ...query }: SearchRequest, signal: AbortSignal): Promise<readonly Place[]> {
+  async search(
+    { near, ...query }: SearchRequest,
+    signal?: AbortSignal,
+  ): Promise<readonly ListedPlace[]> {
     const options = { query: { ...query, ...near }, signal };
-    return (await this.api.getPublic<Page<Place>>('/api/places', options)).items;
+    return (await this.api.getPublic<Page<ListedPlace>>('/api/places', options)).items;
   }
 
   async nearby(
     { center: { lat, lng }, radiusM, ...filter }: NearbyRequest,
-    signal: AbortSignal,
+    signal?: AbortSignal,
   ): Promise<readonly NearbyPlace[]> {
     const options = { query: { lat, lng, radius: radiusM, ...filter }, signal };
     return (await this.api.getPublic<Page<NearbyPlace>>('/api/places', options)).items;

@@ -7,12 +7,12 @@ import {
   type MapMarker,
   type MapView,
 } from '../models/map-view.model';
+import { worldMeters } from './map-framing';
 
 /** Markers keep this far apart, so that each is a full target for a thumb. */
 const MARKER_SPACING = { x: 50, y: 56 } as const;
 /** A pin stands on its point, where a disc is centred on it. */
 const PIN_RISE_PX = 26;
-const EQUATOR_METERS = 40_075_017;
 const NAME_BOX = { width: 112, height: 32 } as const;
 
 interface Group extends Position {
@@ -128,16 +128,16 @@ export type MarkerOutcome =
 export function openMarker(marker: MapMarker, zoom: number): MarkerOutcome {
   const center = { lat: marker.lat, lng: marker.lng };
   const origin = toWorld(center);
-  const worldMeters = EQUATOR_METERS * Math.cos((center.lat * Math.PI) / 180);
+  const sideM = worldMeters(center);
   const metersTo = (position: Position): number => {
     const { x, y } = toWorld(position);
-    return Math.hypot(x - origin.x, y - origin.y) * worldMeters;
+    return Math.hypot(x - origin.x, y - origin.y) * sideM;
   };
   const radiusM = Math.max(
     marker.places.reduce((most, place) => Math.max(most, metersTo(place)), 0),
     ...marker.clusters.map((cluster) => metersTo(cluster) + (cluster.spreadM ?? Infinity)),
   );
-  const partingZoom = Math.ceil(Math.log2((MARKER_SPACING.y * worldMeters) / 256 / radiusM));
+  const partingZoom = Math.ceil(Math.log2((MARKER_SPACING.y * sideM) / 256 / radiusM));
   if (zoom < MAP_ZOOM.max && partingZoom <= MAP_ZOOM.max) {
     return { view: { center, zoom: Math.max(zoom + 2, partingZoom + 1) } };
   }

@@ -37,21 +37,24 @@ function listRead(query: string): ReturnType<typeof jsonRead> {
 }
 
 // The index orders by distance on a sphere, up to 0.6 % off the ellipsoid's: hence the margins.
-const nearby = listRead(/* sql */ `
+const nearbyWhere = (condition: string): string => /* sql */ `
   select ${PLACE_FIELDS}, round(distance * 100) / 100 as "distanceM"
   from (
     select * from places
     where geography_at(lat, lng) && _st_expand(geography_at($1, $2), $3::float8 * 1.01)
       and status <> 'hidden'
-      and (listed_at is not null or $7 or discoverer_id = $6)
-      and (parent_id is null or $8)
-      and ($5::text[] is null or category = any ($5))
+      and ${condition}
     order by geography_at(lat, lng) <-> geography_at($1, $2)
     fetch first ($4::integer + 2 + $4 / 25) rows with ties
   ) closest, st_distance(geography_at(lat, lng), geography_at($1, $2)) distance
   where distance <= $3
   order by distance, parent_id is not null, name collate "C", id
-  limit $4`);
+  limit $4`;
+
+const nearby = listRead(
+  nearbyWhere(/* sql */ `(listed_at is not null or $7 or discoverer_id = $6)
+    and (parent_id is null or $8) and ($5::text[] is null or category = any ($5))`),
+);
 
 /** `{items}` as JSON text, nearest first. Places on one point keep one order. */
 export function nearbyPlacesJson(db: Db, filter: NearbyFilter): Promise<string> {
@@ -71,8 +74,22 @@ export async function findNearbyPlaces(db: Db, filter: NearbyFilter): Promise<Ne
   return (JSON.parse(await nearbyPlacesJson(db, filter)) as { items: NearbyPlace[] }).items;
 }
 
+const undiscovered = listRead(
+  nearbyWhere(/* sql */ `on_map and id <> $5 and ($6::text is null or (
+    discoverer_id is distinct from $6 and id not in (select place_id from discoveries where user_id = $6)))`),
+);
+
+/** The nearest other places that the viewer has neither added nor photographed. */
+export function undiscoveredPlacesJson(
+  db: Db,
+  from: Position & { id: string },
+  { radiusM, limit, viewerId }: Pick<NearbyFilter, 'radiusM' | 'limit' | 'viewerId'>,
+): Promise<string> {
+  return undiscovered(db, [from.lat, from.lng, radiusM, limit, from.id, viewerId]);
+}
+
 const search = listRead(/* sql */ `
-  select place.*
+  select place.*, round(st_distance(geography_at(lat, lng), geography_at($4, $5)) * 100) / 100 as "distanceM"
   from unnest(search_places($1, $2, $3, geography_at($4, $5), $6)) with ordinality best (place_id, rank),
     lateral (select ${PLACE_FIELDS} from places where id = place_id offset 0) place
   order by rank`);

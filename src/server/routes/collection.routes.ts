@@ -105,6 +105,6 @@ export const collectionRoutes = [
     params: idParamsSchema,
     query: eventFileQuerySchema,
     handle: async ({ ctx, params, query, reply }) =>
-      asFile(reply, 'event.ics', ICALENDAR, await exportEvent(ctx, params.id, query.locale)),
+      asFile(reply, 'event.ics', ICALENDAR, await exportEvent(ctx, params.id, query)),
   }),
 ];

@@ -1,3 +1,4 @@
+import { idParamsSchema } from '../../models/common.schema';
 import {
   highlightsQuerySchema,
   mapTileSchema,
@@ -9,6 +10,7 @@ import {
 import { anyone, signedIn, viewer } from '../guards/session.guards';
 import {
   listHighlights,
+  listNextNearby,
   listOwnPlacesInReview,
   listPlaces,
   readMapTile,
@@ -32,6 +34,16 @@ export const exploreRoutes = [
       await noticeSearch(ctx, query);
       return listPlaces(ctx, query, user?.id);
     },
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/api/places/:id/next',
+    summary: 'The places nearest to one, among those that the caller has not discovered',
+    guard: viewer,
+    params: idParamsSchema,
+    response: placeListSchema,
+    cacheSeconds: CACHE_SECONDS,
+    handle: ({ ctx, params, user }) => listNextNearby(ctx, params.id, user?.id),
   }),
   defineRoute({
     method: 'GET',

@@ -63,9 +63,9 @@ export async function readFeed({ db, clock, settings }: Parts, token: string): P
 export async function exportEvent(
   { db, clock, settings }: Parts,
   eventId: string,
-  locale: Locale,
+  options: { locale: Locale; remind?: boolean },
 ): Promise<string> {
   const entry = await findCalendarEntry(db, eventId);
   if (!entry) throw new Problem('not_found', `There is no event ${eventId}.`);
-  return toICalendar([entry], { locale, publicUrl: settings.publicUrl, now: clock.now() });
+  return toICalendar([entry], { ...options, publicUrl: settings.publicUrl, now: clock.now() });
 }

@@ -1,6 +1,7 @@
 import {
   MAP_HIGHLIGHTS,
   NEARBY_DEFAULT_RADIUS_METERS,
+  NEXT_NEARBY,
   PLACE_LIST_LIMIT,
   type Bounds,
   type TileAddress,
@@ -16,9 +17,11 @@ import {
   nearbyPlacesJson,
   placesInReviewJson,
   searchPlacesJson,
+  undiscoveredPlacesJson,
   type NearbyFilter,
 } from '../database/place-lists.queries';
 import { Problem } from '../utils/problem';
+import { requirePlace } from './places.service';
 
 // The functions that give a string give JSON text, which a route sends on untouched.
 
@@ -75,4 +78,12 @@ export function listHighlights(
 /** The shared map leaves these out, so their discoverer's app draws them over it. */
 export function listOwnPlacesInReview({ db }: { db: Db }, userId: string): Promise<string> {
   return placesInReviewJson(db, userId, PLACE_LIST_LIMIT.max);
+}
+
+export async function listNextNearby(
+  { db }: { db: Db },
+  placeId: string,
+  viewerId?: string,
+): Promise<string> {
+  return undiscoveredPlacesJson(db, await requirePlace(db, placeId), { ...NEXT_NEARBY, viewerId });
 }

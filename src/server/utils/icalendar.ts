@@ -1,19 +1,27 @@
-import ical, { ICalEventStatus, type ICalCalendarData, type ICalEventData } from 'ical-generator';
+import ical, {
+  ICalAlarmType,
+  ICalEventStatus,
+  type ICalCalendarData,
+  type ICalEventData,
+} from 'ical-generator';
 import { Temporal } from 'temporal-polyfill';
 import type { Locale } from '../../models/locale.model';
 import { placeName } from '../../utils/place-name';
+import { reminderLeadSeconds } from '../../utils/reminder';
 import type { CalendarEntry } from '../models/calendar-entry.model';
 
 interface CalendarOptions extends Pick<ICalCalendarData, 'name' | 'ttl'> {
   readonly locale: Locale;
   readonly publicUrl: string;
   readonly now: Date;
+  /** Adds an alarm the day before. */
+  readonly remind?: boolean;
 }
 
 /** Timed events are instants in UTC; all-day ones are the venue's dates, which no zone moves. */
 export function toICalendar(
   entries: readonly CalendarEntry[],
-  { locale, publicUrl, now, ...feed }: CalendarOptions,
+  { locale, publicUrl, now, remind, ...feed }: CalendarOptions,
 ): string {
   const events = entries.map((entry): ICalEventData => {
     const page = `${publicUrl}/places/${entry.placeId}`;
@@ -28,6 +36,7 @@ export function toICalendar(
       description: [entry.bookingUrl, page].filter(Boolean).join('\n'),
       location: { title: oneLine(venue.join(', ')), geo: { lat: entry.lat, lon: entry.lng } },
       url: page,
+      alarms: remind ? [{ type: ICalAlarmType.display, trigger: reminderLeadSeconds(entry) }] : [],
       status: entry.cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     };
   });

@@ -1,0 +1,39 @@
+@let shown = event();
+@if (!shown.cancelled) {
+  <a
+    class="hd-button plain small"
+    [href]="apps.eventFileUrl(shown.id)"
+    [attr.aria-label]="'eventActions.addTo' | translate: { title: shown.title }"
+  >
+    <ion-icon [icon]="icons.calendarOutline" aria-hidden="true" />
+    {{ 'eventActions.calendar' | translate }}
+  </a>
+  @if (canRemind()) {
+    @let label = 'eventActions.remindOf' | translate: { title: shown.title };
+    @if (reminders) {
+      @let set = reminders.isSet(shown.id);
+      <button
+        type="button"
+        class="hd-icon-button"
+        [attr.aria-label]="label"
+        [attr.aria-pressed]="set"
+        (click)="toggleReminder(reminders)"
+      >
+        <ion-icon
+          [icon]="set ? icons.notifications : icons.notificationsOutline"
+          aria-hidden="true"
+        />
+      </button>
+    } @else {
+      <a
+        class="hd-icon-button"
+        [href]="apps.eventFileUrl(shown.id, { remind: true })"
+        [title]="label"
+        [attr.aria-label]="label"
+        (click)="toasts.show('eventActions.reminderFile')"
+      >
+        <ion-icon [icon]="icons.notificationsOutline" aria-hidden="true" />
+      </a>
+    }
+  }
+}

@@ -1,0 +1,102 @@
+@let shown = list();
+<div class="top" data-grip>
+  <h2 class="hd-heading">
+    {{ shown ? ('explore.heading.' + shown.mode | translate) : ('explore.title' | translate) }}
+  </h2>
+  <p class="hd-caption" role="status">
+    @if (shown && !shown.more && (shown.mode === 'search' || shown.mode === 'spot')) {
+      {{ 'common.places' | translate: { count: shown.places.length } }}
+    }
+  </p>
+  @if (explore.spot()) {
+    <button
+      type="button"
+      class="hd-icon-button"
+      [attr.aria-label]="'explore.backToList' | translate"
+      (click)="explore.spot.set(undefined)"
+    >
+      <ion-icon [icon]="icons.close" aria-hidden="true" />
+    </button>
+  }
+  <button
+    type="button"
+    class="hd-icon-button toggle"
+    [attr.aria-label]="(stop() === 'full' ? 'explore.collapse' : 'explore.expand') | translate"
+    (click)="toggle()"
+  >
+    <ion-icon [icon]="stop() === 'full' ? icons.mapOutline : icons.chevronUp" aria-hidden="true" />
+  </button>
+</div>
+
+<div
+  #scroller
+  class="scroller"
+  [attr.aria-busy]="explore.list.refreshing()"
+  (focusin)="stop() === 'peek' && stop.set('half')"
+  (focusout)="pointed.emit(undefined)"
+  (mouseleave)="pointed.emit(undefined)"
+>
+  <ng-content />
+  @if (!shown) {
+    @if (explore.list.failed()) {
+      <hd-state
+        [state]="explore.list.offline() ? 'offline' : 'failed'"
+        (retry)="explore.refresh()"
+      />
+    } @else {
+      <hd-state state="loading" />
+    }
+  } @else if (shown.places.length === 0) {
+    @let topic = shown.mode === 'search' ? 'explore.noMatch' : 'explore.nothing';
+    <hd-state
+      state="empty"
+      [icon]="shown.mode === 'search' ? icons.searchOutline : undefined"
+      [heading]="topic + '.heading' | translate"
+      [message]="topic + '.message' | translate"
+    >
+      @if (explore.category()) {
+        <button type="button" class="hd-button" (click)="explore.category.set(undefined)">
+          {{ 'explore.showAll' | translate }}
+        </button>
+      } @else {
+        <a class="hd-button" routerLink="/add-place">{{ 'explore.add' | translate }}</a>
+      }
+    </hd-state>
+  } @else if (shown.mode === 'highlights') {
+    <ul class="arcade">
+      @for (place of shown.places; track place.id) {
+        <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
+          <a [routerLink]="['/places', place.id]">
+            <hd-place-thumb [place]="place" />
+            <span class="name">{{ place | placeName: locale() }}</span>
+            <span class="hd-eyebrow">{{
+              place.commune || (place.countryCode | country: locale())
+            }}</span>
+          </a>
+        </li>
+      }
+    </ul>
+  } @else {
+    <ul class="hd-list">
+      @for (place of shown.places; track place.id) {
+        <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
+          <hd-place-row [place]="place" [distanceM]="fromVisitor() ? place.distanceM : null">
+            @if (explore.inReviewIds().has(place.id)) {
+              <span class="hd-badge caution">{{ 'explore.inReview' | translate }}</span>
+            } @else if (place.address) {
+              {{ place.address }}
+            }
+          </hd-place-row>
+        </li>
+      }
+    </ul>
+    <div class="hd-actions">
+      @if (shown.more) {
+        <button type="button" class="hd-button" (click)="explore.showMore()">
+          {{ 'common.more' | translate }}
+        </button>
+      }
+      <a class="hd-button plain" routerLink="/add-place">{{ 'explore.add' | translate }}</a>
+    </div>
+  }
+</div>

@@ -1,0 +1,56 @@
+import type { CollectedPlace } from '../../models/collection.model';
+import type { PlaceEvent } from '../../models/event.model';
+import type { Locale } from '../../models/locale.model';
+import { placeName } from '../../utils/place-name';
+import { formatCountry } from './format';
+
+export interface PlaceGroup<Item> {
+  /** The region, or the country where there is none. Empty when neither is known. */
+  readonly name: string;
+  /** Of the whole group, even when only its first places are given. */
+  readonly count: number;
+  readonly places: readonly Item[];
+}
+
+/** A stored copy may be days old, so what has ended since is dropped here. */
+export function upcomingEvents(events: readonly PlaceEvent[], now: number): PlaceEvent[] {
+  return events.filter(({ endsAt }) => Date.parse(endsAt) > now);
+}
+
+/** Groups and their places in the alphabetical order of the language, the unnamed group last. */
+export function groupByRegion<Item extends CollectedPlace>(
+  places: readonly Item[],
+  locale: Locale,
+): PlaceGroup<Item>[] {
+  const collator = new Intl.Collator(locale, { numeric: true });
+  const countries = new Map<string, string>();
+  const groups = new Map<string, Item[]>();
+  for (const place of places) {
+    const { region, countryCode } = place;
+    if (!countries.has(countryCode)) countries.set(countryCode, formatCountry(countryCode, locale));
+    const name = region || (countries.get(countryCode) ?? '');
+    const group = groups.get(name) ?? [];
+    group.push(place);
+    groups.set(name, group);
+  }
+  return [...groups]
+    .sort(([a], [b]) => Number(!a) - Number(!b) || collator.compare(a, b))
+    .map(([name, members]) => ({
+      name,
+      count: members.length,
+      places: members.sort((a, b) => collator.compare(placeName(a, locale), placeName(b, locale))),
+    }));
+}
+
+/** The groups that hold the first so many places. */
+export function firstRows<Item>(
+  groups: readonly PlaceGroup<Item>[],
+  rows: number,
+): PlaceGroup<Item>[] {
+  let left = rows;
+  return groups.flatMap((group) => {
+    const places = group.places.slice(0, left);
+    left -= places.length;
+    return places.length > 0 ? [{ ...group, places }] : [];
+  });
+}
