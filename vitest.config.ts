@@ -9,7 +9,10 @@ export default defineConfig({
   cacheDir: '.cache/vite',
   test: {
     include: ['test/**/*.test.ts'],
-    exclude: hasSharedData ? [] : ['**/*.data.test.ts'],
+    exclude: [
+...(hasSharedData ? [] : ['**/*.data.test.ts']),
+// `npm test` installs this S3 server where it can.
+...(process.env['GARAGE_PATH'] ? [] : ['**/*.s3.test.ts'])],
     environment: 'node',
     globalSetup: 'test/support/global-setup.ts',
     env: { HERITAGE_OFFLINE: '1' },

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
-import { attempt, cannotInstall, installFromDebian } from '../bin/launcher/installers.js';
+import { join } from 'node:path';
+import { attempt, cachedPrograms, cannotInstall, installFromConda, installFromDebian } from '../bin/launcher/installers.js';
 import { findOnPath, runQuietly, say } from '../bin/launcher/processes.js';
 
 export const PLAYWRIGHT = 'node_modules/@playwright/test/cli.js';
@@ -24,6 +25,15 @@ export async function ensureChromium() {
     });
   }
   process.env.CHROMIUM_PATH = found;
+}
+
+/** Points GARAGE_PATH at Garage, an S3 server. Without it, the tests that need one are left out. */
+export async function ensureS3Server() {
+  if (process.env.GARAGE_PATH) return;
+  const folder = cachedPrograms('garage') ?? (await installFromConda('garage', ['garage=2']));
+  const program = folder ? join(folder, 'garage') : findOnPath('garage');
+  if (program) process.env.GARAGE_PATH = program;
+  else say('Garage is not installed, so nothing will run against a real S3 server');
 }
 
 async function findChromium() {

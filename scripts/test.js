@@ -4,7 +4,7 @@ import { launch } from '../bin/launcher/launch.js';
 import { ensurePostgres } from '../bin/launcher/postgres.js';
 import { ROOT, run, SetupError, wasInterrupted } from '../bin/launcher/processes.js';
 import { ensurePackages } from './packages.js';
-import { ensureChromium, PLAYWRIGHT } from './test-tools.js';
+import { ensureChromium, ensureS3Server, PLAYWRIGHT } from './test-tools.js';
 
 const REPORTS = join(ROOT, '.cache/reports');
 
@@ -60,6 +60,7 @@ await launch(async (names) => {
 
   await ensurePackages();
   if (chosen.has('build')) await ensurePostgres(join(ROOT, '.cache/test-cluster'));
+  if (chosen.has('unit')) await ensureS3Server();
   if (chosen.has('browser')) await ensureChromium();
   rmSync(REPORTS, { recursive: true, force: true });
 

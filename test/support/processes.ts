@@ -52,7 +52,7 @@ export function startProcess(
   cwd = tmpdir(),
 ): Running {
   const inherited = Object.entries(process.env).filter(
-    ([name]) => !/^(DATABASE_URL|AWS_|COGNITO_|HERITAGE_(?!POSTGRES_BIN|CACHE_DIR))/.test(name),
+    ([name]) => !/^(DATABASE_URL|AWS_|S3_|COGNITO_|HERITAGE_(?!POSTGRES_BIN|CACHE_DIR))/.test(name),
   );
   const child = spawn(program, args, {
     cwd,
@@ -75,9 +75,13 @@ export function startProcess(
   };
 }
 
+export function startBuiltProcess(args: readonly string[], env: Environment): Running {
+  return startProcess([process.execPath, BUILT_CLI, ...args], env);
+}
+
 /** Runs a command of the built command line to its end. */
 export async function runBuiltCli(args: readonly string[], env: Environment) {
-  const { child } = startProcess([process.execPath, BUILT_CLI, ...args], env);
+  const { child } = startBuiltProcess(args, env);
   const printed = { stdout: '', stderr: '' };
   child.stdout?.on('data', (text) => (printed.stdout += text));
   child.stderr?.on('data', (text) => (printed.stderr += text));
