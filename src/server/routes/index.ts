@@ -5,6 +5,7 @@ import { certifiedRoutes } from './certified.routes';
 import { collectionRoutes } from './collection.routes';
 import { commentRoutes } from './comment.routes';
 import { contributionRoutes } from './contribution.routes';
+import { appLinksRoutes } from './app-links.routes';
 import type { Route } from './define-route';
 import { discoveryRoutes } from './discovery.routes';
 import { eventFeedRoutes } from './event-feeds.routes';
@@ -23,6 +24,7 @@ import { territoryRoutes } from './territories.routes';
 
 export const routes: readonly Route[] = [
   // One line a file, in alphabetical order.
+  ...appLinksRoutes,
   ...adminRoutes,
   ...areaFillRoutes,
   ...campaignRoutes,
