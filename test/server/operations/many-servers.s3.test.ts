@@ -73,7 +73,9 @@ describe('two servers on one database and one bucket', () => {
   it('keep one photo when both receive the same upload, and both serve it', async () => {
     const upload = { token: await tokenOf('twin'), key: 'once', file: await aJpeg() };
     const answers = await Promise.all(
-      [first, second, first, second].map(async ({ url }) => (await call(`${url}/api/photos`, upload)).json()),
+      [first, second, first, second].map(async ({ url }) =>
+        (await call(`${url}/api/photos`, upload)).json(),
+      ),
     );
     const { id, storagePath } = answers[0];
     expect(answers.map((answer) => answer.id)).toEqual([id, id, id, id]);
@@ -95,24 +97,34 @@ describe('two servers on one database and one bucket', () => {
       .where('key', 'not in', ['', ...before.map(({ key }) => key)])
       .execute();
     const answers = await Promise.all(
-      [first, second, first, second, first, second].map(({ url }) => call(`${url}/api/photos`, upload)),
+      [first, second, first, second, first, second].map(({ url }) =>
+        call(`${url}/api/photos`, upload),
+      ),
     );
     expect(answers.map(({ status }) => status).sort()).toEqual([201, 201, 201, 429, 429, 429]);
   });
 
   it('leave background work to the workers, who do it between them', async () => {
     const token = await tokenOf('leaving');
-    const photo = await (await call(`${first.url}/api/photos`, { token, file: await aJpeg() })).json();
-    const deletion = await call(`${second.url}/api/me`, { method: 'DELETE', token });
+    const photo = await (
+      await call(`${first.url}/api/photos`, { token, file: await aJpeg() })
+    ).json();
+    const deletion = await call(`${second.url}/api/photos/${photo.id}`, {
+      method: 'DELETE',
+      token,
+    });
     expect(deletion.ok).toBe(true);
     expect((await (await call(`${first.url}/api/health`)).json()).pendingJobs).toBeGreaterThan(0);
     expect(await bucket().get(photo.storagePath)).not.toBeNull();
 
     const port = String(await freePort());
-    const start = () => startBuiltProcess(['serve'], { ...env, HERITAGE_ROLE: 'worker', PORT: port });
+    const start = () =>
+      startBuiltProcess(['serve'], { ...env, HERITAGE_ROLE: 'worker', PORT: port });
     const workers = [start(), start()];
     running.push(...workers);
-    await until('the workers', () => workers.every((worker) => worker.output().includes('"ready"')));
+    await until('the workers', () =>
+      workers.every((worker) => worker.output().includes('"ready"')),
+    );
     await until('the file to go', async () => (await bucket().get(photo.storagePath)) === null);
     await expect(call(`http://127.0.0.1:${port}/api/health`)).rejects.toThrow('fetch failed');
     expect(await Promise.all(workers.map((worker) => worker.stop()))).toEqual([0, 0]);
@@ -132,7 +144,9 @@ describe('two servers on one database and one bucket', () => {
   it('give probes and metrics on the monitoring port alone, by route and not by address', async () => {
     expect((await call(`${monitoring}/ready`)).status).toBe(200);
     const metrics = await (await call(`${monitoring}/metrics`)).text();
-    expect(metrics).toContain('heritage_request_seconds_count{method="GET",route="/api/places/:id",status="200"} 1');
+    expect(metrics).toContain(
+      'heritage_request_seconds_count{method="GET",route="/api/places/:id",status="200"} 1',
+    );
     expect(metrics).toContain('heritage_database_up 1');
     expect(await (await call(`${first.url}/metrics`)).text()).not.toContain('heritage_');
   });
@@ -142,14 +156,24 @@ describe('two servers on one database and one bucket', () => {
     const body = JSON.stringify({ text: 'Sent while the server was stopping.' });
     const slow = request(`${second.url}/api/places/${place.id}/comments`, {
       method: 'POST',
-      headers: { authorization: `Bearer ${await tokenOf('slow')}`, 'content-type': 'application/json' },
+      headers: {
+        authorization: `Bearer ${await tokenOf('slow')}`,
+        'content-type': 'application/json',
+      },
     });
-    const status = new Promise((resolve) => slow.on('response', (answer) => resolve(answer.resume().statusCode)));
+    const status = new Promise((resolve) =>
+      slow.on('response', (answer) => resolve(answer.resume().statusCode)),
+    );
     await new Promise((resolve) => slow.write(body.slice(0, 5), resolve));
 
     const exited = second.stop();
     await until('a 503', async () => (await call(`${second.url}/api/health`)).status === 503);
-    await until('the port to close', () => call(`${second.url}/api/health`).then(() => false, () => true));
+    await until('the port to close', () =>
+      call(`${second.url}/api/health`).then(
+        () => false,
+        () => true,
+      ),
+    );
     slow.end(body.slice(5));
     expect(await status).toBe(201);
     expect(await exited).toBe(0);
