@@ -39,6 +39,8 @@
     </section>
   }
 
+  <hd-sample-photos (picked)="sampled.emit($event)" />
+
   <p class="hd-caption private">
     <ion-icon [icon]="icons.lockClosedOutline" aria-hidden="true" />
     {{ 'identify.start.private' | translate }}

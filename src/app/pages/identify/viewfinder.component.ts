@@ -3,6 +3,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { chevronForward, lockClosedOutline, timeOutline } from 'ionicons/icons';
 import { EmblemComponent } from '../../components/place-thumb/emblem.component';
+import { SamplePhotosComponent } from '../../components/sample-photos/sample-photos.component';
 import type { CapturedPhoto } from '../../models/captured-photo.model';
 import { AgoPipe } from '../../pipes/ago.pipe';
 import { LanguageService } from '../../services/language.service';
@@ -11,7 +12,7 @@ import { QueueService } from '../../services/queue/queue.service';
 /** Identify before there is a photo. */
 @Component({
   selector: 'hd-viewfinder',
-  imports: [AgoPipe, EmblemComponent, IonIcon, TranslatePipe],
+  imports: [AgoPipe, EmblemComponent, IonIcon, SamplePhotosComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './viewfinder.component.html',
   styleUrl: './viewfinder.component.css',
