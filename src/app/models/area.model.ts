@@ -1,4 +1,5 @@
 import type { Bounds } from '../../models/map.model';
+import type { Place } from '../../models/place.model';
 
 export interface AreaChoice {
   readonly name: string;
@@ -17,3 +18,13 @@ export interface Area extends AreaChoice {
   /** In milliseconds since the epoch. */
   readonly storedAt: number;
 }
+
+/** A place's line in its area's index. Its whole page is in the file of that batch. */
+export interface AreaEntry {
+  readonly place: Place;
+  readonly searchText: string;
+  readonly batch: number;
+}
+
+export const AREA_INDEX_FILE = 'index';
+export const AREA_BATCH_PREFIX = 'pages-';

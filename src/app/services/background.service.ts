@@ -1,31 +1,30 @@
-import { Injectable, effect, inject, untracked } from '@angular/core';
+import { Injectable, Injector, effect, inject, untracked } from '@angular/core';
 import { Router } from '@angular/router';
 import { App } from '@capacitor/app';
+import { Capacitor } from '@capacitor/core';
 import { throttleTime } from 'rxjs';
 import type { QueuedAction } from '../models/queued-action.model';
-import { scopeOf } from '../utils/storage-scope';
-import { AccountService } from './account.service';
 import { CaptureRecoveryService } from './capture-recovery.service';
 import { CollectionService } from './collection.service';
 import { ConnectivityService } from './connectivity.service';
 import { PageStoreService } from './offline/page-store.service';
 import { ProblemService } from './problem.service';
 import { SenderService } from './queue/sender.service';
-import { RecordStoreService } from './record-store.service';
 import { SessionService } from './session.service';
 import { ToastService } from './toast.service';
 
 const NOT_SENT_URL = '/profile/not-sent';
+/** Long enough for the first screen to have had the network to itself. */
+const CHORES_DELAY_MS = 2500;
 const QUIET_AFTER_STORAGE_TOAST_MS = 60_000;
 
 /** What goes on whichever screen is open: sending, refreshing, and telling the member about it. */
 @Injectable({ providedIn: 'root' })
 export class BackgroundService {
-  private readonly account = inject(AccountService);
   private readonly collection = inject(CollectionService);
   private readonly connectivity = inject(ConnectivityService);
   private readonly problems = inject(ProblemService);
-  private readonly records = inject(RecordStoreService);
+  private readonly injector = inject(Injector);
   private readonly router = inject(Router);
   private readonly sender = inject(SenderService);
   private readonly session = inject(SessionService);
@@ -51,7 +50,25 @@ export class BackgroundService {
       .subscribe((outcome) => {
         this.toasts.show(`storage.${outcome}`);
       });
-    void this.account.ready.then(() => this.records.sweep(scopeOf(this.account.id())));
+    if (Capacitor.isNativePlatform()) void this.startOnPhone();
+    setTimeout(() => void this.startChores(), CHORES_DELAY_MS);
+  }
+
+  private async startOnPhone(): Promise<void> {
+    const [{ DeepLinkService }, { NativeShellService }] = await Promise.all([
+      import('./deep-link.service'),
+      import('./native-shell.service'),
+    ]);
+    await Promise.all([
+      this.injector.get(DeepLinkService).listen(),
+      this.injector.get(NativeShellService).start(),
+    ]);
+  }
+
+  private async startChores(): Promise<void> {
+    // A first visit that loses its network this early has no chores to do.
+    const loaded = await import('./offline/chores').catch(() => undefined);
+    await loaded?.startChores(this.injector);
   }
 
   private announce({ id, kind, state, failure }: QueuedAction): void {

@@ -7,6 +7,7 @@ import { overlayComments, unsentPlace, type MaybeUnsent } from '../utils/pending
 import { placeIdOf } from '../utils/queue-order';
 import { AccountService } from './account.service';
 import { ApiService } from './api.service';
+import { AreaPlacesService } from './offline/area-places.service';
 import { CacheService } from './offline/cache.service';
 import { commentsFile, ignoreFullDevice, PageStoreService } from './offline/page-store.service';
 import { PictureService } from './offline/picture.service';
@@ -26,6 +27,7 @@ const COMMENTS_KEPT = 200;
 export class PlaceReadService {
   private readonly account = inject(AccountService);
   private readonly api = inject(ApiService);
+  private readonly areas = inject(AreaPlacesService);
   private readonly cache = inject(CacheService);
   private readonly pages = inject(PageStoreService);
   private readonly pictures = inject(PictureService);
@@ -44,11 +46,12 @@ export class PlaceReadService {
       copy: {
         load: async (placeId) => {
           const stored = await this.pages.read(placeId);
-          if (stored) void this.pages.noteViewed(placeId).catch(ignoreFullDevice);
+          if (!stored) return this.areas.page(placeId);
+          void this.pages.noteViewed(placeId).catch(ignoreFullDevice);
           return stored;
         },
         save: (placeId, page) => (page.unsent ? Promise.resolve() : this.keep(placeId, page)),
-        drop: (placeId) => this.pages.remove(placeId),
+        drop: (placeId) => this.pages.remove(placeId).then(() => this.areas.forget(placeId)),
       },
     });
     const subscription = this.queue.sent$.subscribe((action) => {

@@ -1,0 +1,76 @@
+@let item = action();
+<span class="niche">
+  @if (summary().photoUrls[0]; as url) {
+    <img [hdPicture]="url" alt="" />
+  } @else {
+    <ion-icon [icon]="icon()" aria-hidden="true" />
+  }
+</span>
+
+<div class="what">
+  <p class="hd-eyebrow">
+    {{ 'notSent.kinds.' + item.kind | translate }} · {{ item.createdAt | ago: locale() }}
+  </p>
+  <h3 class="hd-name">{{ summary().name || ('notSent.unidentified' | translate) }}</h3>
+  @if (summary().text; as text) {
+    <blockquote>{{ text }}</blockquote>
+  }
+
+  @switch (item.state) {
+    @case ('pending') {
+      @if (waitsFor(); as kind) {
+        <p class="hd-caption">{{ 'notSent.waitsFor.' + kind | translate }}</p>
+      } @else if (item.attempts > 0) {
+        <p class="hd-caption">
+          {{ 'notSent.attempts' | translate: { attempts: item.attempts, max: maxAttempts } }}
+        </p>
+      } @else if (item.kind === 'identification') {
+        <p class="hd-caption">{{ 'notSent.willIdentify' | translate }}</p>
+      }
+    }
+    @case ('question') {
+      <p class="why caution">{{ 'notSent.questions.' + item.kind | translate }}</p>
+    }
+    @default {
+      @if (item.failure; as failure) {
+        <p class="why danger">{{ problems.keyOf(failure) | translate: failure.problem }}</p>
+      }
+    }
+  }
+
+  @if (duplicates().length > 0) {
+    <ul class="hd-list hd-panel">
+      @for (place of duplicates(); track place.id) {
+        <li>
+          <hd-place-row
+            [place]="place"
+            [distanceM]="place.distanceM"
+            [link]="false"
+            (chosen)="queue.chooseExistingPlace(item.id, place)"
+          />
+        </li>
+      }
+    </ul>
+  }
+
+  <div class="hd-cluster">
+    @if (item.state === 'question') {
+      @if (item.kind === 'identification') {
+        <a class="hd-button small" routerLink="/identify" [queryParams]="{ queued: item.id }">
+          {{ 'notSent.choose' | translate }}
+        </a>
+      } @else {
+        <button type="button" class="hd-button small" (click)="queue.confirmNewPlace(item.id)">
+          {{ 'notSent.addAnyway' | translate }}
+        </button>
+      }
+    } @else if (item.state !== 'pending') {
+      <button type="button" class="hd-button small" (click)="queue.retry(item.id)">
+        {{ 'notSent.retry' | translate }}
+      </button>
+    }
+    <button type="button" class="hd-button plain small" (click)="discard()">
+      {{ 'notSent.discard.action' | translate }}
+    </button>
+  </div>
+</div>

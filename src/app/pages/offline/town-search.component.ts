@@ -1,0 +1,91 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { FormControl, ReactiveFormsModule } from '@angular/forms';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import { downloadOutline } from 'ionicons/icons';
+import { debounceTime, map } from 'rxjs';
+import { SEARCH_MAX_LENGTH } from '../../../models/map.model';
+import type { Town } from '../../../models/offline.model';
+import type { Page } from '../../../models/page.model';
+import { FieldComponent } from '../../components/field/field.component';
+import { CountryPipe } from '../../pipes/country.pipe';
+import { ApiService } from '../../services/api.service';
+import { LanguageService } from '../../services/language.service';
+import { AreaOfferService } from '../../services/offline/area-offer.service';
+import { ProblemService } from '../../services/problem.service';
+import { read } from '../../services/read';
+
+const TYPING_PAUSE_MS = 200;
+
+@Component({
+  selector: 'hd-town-search',
+  imports: [CountryPipe, FieldComponent, IonIcon, ReactiveFormsModule, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <hd-field [label]="'areas.town.label' | translate" [hint]="'areas.town.hint' | translate">
+      <input type="search" autocomplete="off" enterkeyhint="search" [formControl]="field" [attr.maxlength]="maxLength" />
+    </hd-field>
+    <div role="status">
+      @if (towns.failed(); as failure) {
+        <p class="hd-note caution">{{ problems.key(failure) | translate }}</p>
+      } @else if (towns.value()?.items?.length === 0) {
+        <p class="hd-note">{{ 'areas.town.none' | translate }}</p>
+      }
+    </div>
+    @if (towns.value()?.items?.length) {
+      <ul class="hd-list hd-panel">
+        @for (town of towns.value()?.items; track $index) {
+          <li>
+            <button type="button" class="hd-row" (click)="choose(town)">
+              <span class="grow">
+                <span class="hd-name">{{ town.name }}</span>
+                <span class="hd-caption">{{ town.region || (town.countryCode | country: locale()) }}</span>
+              </span>
+              <ion-icon [icon]="icon" aria-hidden="true" />
+            </button>
+          </li>
+        }
+      </ul>
+    }
+  `,
+  styles: `
+    :host {
+      display: block;
+      margin-bottom: 8px;
+    }
+    .hd-note,
+    ul {
+      margin-top: 8px;
+    }
+    ul {
+      padding-block: 0;
+    }
+  `,
+})
+export class TownSearchComponent {
+  protected readonly problems = inject(ProblemService);
+  private readonly api = inject(ApiService);
+  private readonly offers = inject(AreaOfferService);
+
+  protected readonly locale = inject(LanguageService).locale;
+  protected readonly field = new FormControl('', { nonNullable: true });
+  private readonly query = toSignal(
+    this.field.valueChanges.pipe(
+      debounceTime(TYPING_PAUSE_MS),
+      map((text) => text.trim() || undefined),
+    ),
+  );
+  protected readonly towns = read({
+    request: this.query,
+    load: (q, signal) => this.api.getPublic<Page<Town>>('/api/offline/towns', { query: { q }, signal }),
+    keepPrevious: true,
+  });
+  protected readonly maxLength = SEARCH_MAX_LENGTH;
+  protected readonly icon = downloadOutline;
+
+  protected choose(town: Town): void {
+    this.field.reset();
+    void this.offers.offer(town);
+  }
+}

@@ -1,0 +1,10 @@
+import { Pipe, type PipeTransform } from '@angular/core';
+import type { Locale } from '../../models/locale.model';
+import { formatBytes } from '../utils/format-bytes';
+
+@Pipe({ name: 'bytes' })
+export class BytesPipe implements PipeTransform {
+  transform(bytes: number, locale: Locale): string {
+    return formatBytes(bytes, locale);
+  }
+}

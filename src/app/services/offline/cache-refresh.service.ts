@@ -1,0 +1,104 @@
+import { Injectable, effect, inject, signal, untracked } from '@angular/core';
+import { PAGES_PER_REQUEST } from '../../../models/offline.model';
+import type { Page } from '../../../models/page.model';
+import type { PlaceDetail } from '../../../models/place-detail.model';
+import { coalesced, inBatches, inParallel } from '../../utils/async';
+import { isTemporary } from '../../utils/failure';
+import { AccountService } from '../account.service';
+import { ApiService } from '../api.service';
+import { CollectionService } from '../collection.service';
+import { ConnectivityService } from '../connectivity.service';
+import { TabsService } from '../tabs.service';
+import { AreaPlacesService } from './area-places.service';
+import { CacheService } from './cache.service';
+import { ignoreFullDevice, PageStoreService } from './page-store.service';
+import { PictureService } from './picture.service';
+
+/** When each page was last stored whole, photos included, by place id. */
+type Refreshed = Record<string, number>;
+
+const REFRESHED_FILE = 'refreshed';
+const FRESH_FOR_MS = 12 * 60 * 60_000;
+const PAGES_AT_ONCE = 3;
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
+/** Fetches the page and photos of every checked place unasked, and keeps stored pages current. */
+@Injectable({ providedIn: 'root' })
+export class CacheRefreshService {
+  private readonly account = inject(AccountService);
+  private readonly api = inject(ApiService);
+  private readonly areas = inject(AreaPlacesService);
+  private readonly cache = inject(CacheService);
+  private readonly collection = inject(CollectionService).read;
+  private readonly connectivity = inject(ConnectivityService);
+  private readonly pages = inject(PageStoreService);
+  private readonly pictures = inject(PictureService);
+  private readonly tabs = inject(TabsService);
+  private readonly ready = signal<ReadonlySet<string>>(new Set());
+
+  /** The places whose page and photos are all on the device. */
+  readonly readyIds = this.ready.asReadonly();
+
+  readonly refresh = coalesced(() =>
+    this.tabs.exclusively('cache-refresh', () => this.run()).catch((error: unknown) => {
+      // The next reconnection, or the next change to the collection, carries on from here.
+      if (!isTemporary(error)) ignoreFullDevice(error);
+    }),
+  );
+
+  constructor() {
+    effect(() => {
+      this.collection.value();
+      this.connectivity.online();
+      if (!this.collection.refreshing()) untracked(() => void this.refresh());
+    });
+  }
+
+  private async run(): Promise<void> {
+    await this.account.ready;
+    const accountId = this.account.id();
+    const checked = this.collection.value();
+    // Without the collection, nothing tells a page that must stay from one that may go.
+    if (accountId && !checked) return;
+    const viewed = await this.pages.viewedIds();
+    const wanted = new Set([...(checked ?? []).map(({ id }) => id), ...viewed]);
+    const stored = Object.entries((await this.cache.read<Refreshed>(REFRESHED_FILE))?.value ?? {});
+    const refreshed = new Map(stored.filter(([id]) => wanted.has(id)));
+    const record = async (): Promise<void> => {
+      await this.pages.withRoom(() => this.cache.write(REFRESHED_FILE, Object.fromEntries(refreshed)));
+      this.ready.set(new Set(refreshed.keys()));
+    };
+    this.ready.set(new Set(refreshed.keys()));
+    if (!this.connectivity.online()) return;
+
+    for (const [id] of stored) if (!wanted.has(id)) await this.pages.remove(id);
+    if (refreshed.size < stored.length) await record();
+
+    const isDue = (id: string): boolean =>
+      UUID.test(id) && Math.abs(Date.now() - (refreshed.get(id) ?? 0)) > FRESH_FOR_MS;
+    for (const ids of inBatches([...wanted].filter(isDue), PAGES_PER_REQUEST)) {
+      const query = { ids };
+      const { items } = await this.api.getPublic<Page<PlaceDetail>>('/api/offline/places', { query });
+      const isSameAccount = (): boolean => accountId === this.account.id();
+      await inParallel(items, PAGES_AT_ONCE, async (page) => {
+        if (isSameAccount()) await this.pages.save(page.id, page);
+      });
+      await inParallel(items, PAGES_AT_ONCE, async (page) => {
+        if (isSameAccount()) await this.pictures.keepFor(page);
+        refreshed.set(page.id, Date.now());
+      });
+      if (!isSameAccount()) return;
+      for (const id of ids.filter((asked) => !items.some((page) => page.id === asked))) {
+        await this.forget(id);
+        refreshed.delete(id);
+      }
+      await record();
+    }
+  }
+
+  private async forget(id: string): Promise<void> {
+    await this.pages.remove(id);
+    await this.pages.forgetViewed([id]);
+    await this.areas.forget(id);
+  }
+}

@@ -1,0 +1,3 @@
+export const OFFLINE_PROBLEMS = {
+  area_too_large: 422,
+} as const;

@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import type { Bounds } from '../../models/map.model';
+import type { Place } from '../../models/place.model';
+import type { Position } from '../../models/position.model';
+import type { Db } from './connection';
+
+export interface PlaceWeight {
+  readonly id: string;
+  readonly hasCover: boolean;
+  readonly textBytes: number;
+}
+
+export async function weighPlacesIn(db: Db, box: Bounds, limit: number): Promise<PlaceWeight[]> {
+  const { south, west, north, east } = box;
+  const { rows } = await sql<PlaceWeight>`
+    select id, cover_photo_id is not null as has_cover,
+      (select coalesce(sum(octet_length(history) + octet_length(use) + octet_length(meaning)), 0)
+       from place_contents where place_id = inside.id) as text_bytes
+    from (
+      select id, cover_photo_id from places
+      where on_map and lat between ${south} and ${north}
+        and ${west <= east ? sql`lng between ${west} and ${east}` : sql`(lng >= ${west} or lng <= ${east})`}
+      limit ${limit}
+    ) inside
+    order by id`.execute(db);
+  return rows;
+}
+
+/** Communes have no boundary here, and names repeat across France: nearness tells them apart. */
+export async function findCommunePositions(
+  db: Db,
+  { commune, lat, lng }: Pick<Place, 'commune' | 'lat' | 'lng'>,
+  { radiusM, limit }: { radiusM: number; limit: number },
+): Promise<Position[]> {
+  const { rows } = await sql<Position>`
+    select lat, lng from places
+    where on_map and commune = ${commune}
+      and st_dwithin(geography_at(lat, lng), geography_at(${lat}, ${lng}), ${radiusM}::float8, false)
+    limit ${limit}`.execute(db);
+  return rows;
+}
