@@ -1,4 +1,4 @@
-// Redraws every icon and splash screen of the two phone projects from public/icon.svg.
+// Redraws every icon and splash screen of the two phone projects, and the web app's icons, from public/icon.svg.
 import { mkdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import sharp from 'sharp';
@@ -47,4 +47,8 @@ for (const [name, background] of [
   ['splash-dark', '#17191d'],
 ]) {
   await draw(`${IOS}/Splash.imageset/${name}.png`, 2732, rounded(112), { share: 0.14, background });
+}
+
+for (const pixels of [192, 512]) {
+  await draw(`public/icons/icon-${pixels}.png`, pixels, ground + emblem);
 }

@@ -55,6 +55,16 @@ export const routes: Routes = [
   },
 
   // Offline
+  {
+    path: 'profile/offline',
+    title: 'offline.title',
+    loadComponent: () => import('./pages/offline/offline.page').then((m) => m.OfflinePage),
+  },
+  {
+    path: 'profile/not-sent',
+    title: 'notSent.title',
+    loadComponent: () => import('./pages/not-sent/not-sent.page').then((m) => m.NotSentPage),
+  },
 
   // Staff
   { path: 'workspace', loadChildren: () => import('./pages/workspace/workspace.routes') },

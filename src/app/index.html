@@ -13,6 +13,8 @@
     <meta name="theme-color" content="#17191d" media="(prefers-color-scheme: dark)" />
     <meta name="format-detection" content="telephone=no" />
     <meta name="heritage-server" content="" />
+    <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="icons/icon-192.png" />
     <link rel="icon" href="icon.svg" type="image/svg+xml" />
   </head>
   <body>

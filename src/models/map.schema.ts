@@ -37,18 +37,19 @@ export const placeListSchema = z.object({
   items: z.array(placeSchema.extend({ distanceM: z.number().nullish() })),
 });
 
-export const highlightsQuerySchema = z
+export const boundsQuerySchema = z
   .object({
     south: numeric(latSchema),
     west: longitude,
     north: numeric(latSchema),
     east: longitude,
-    category,
   })
   .refine(({ south, north }) => south <= north, {
     path: ['south'],
     error: 'must not be above north',
   });
+
+export const highlightsQuerySchema = boundsQuerySchema.safeExtend({ category });
 
 const tileNumber = numeric(z.number().int().min(0));
 

@@ -4,6 +4,7 @@ import { COMMON_PROBLEMS } from './problems/common.problems';
 import { DISCOVERY_PROBLEMS } from './problems/discovery.problems';
 import { MODERATION_PROBLEMS } from './problems/moderation.problems';
 import { EVENT_FEED_PROBLEMS } from './problems/event-feed.problems';
+import { OFFLINE_PROBLEMS } from './problems/offline.problems';
 import { PHOTO_PROBLEMS } from './problems/photo.problems';
 import { STAFF_PROBLEMS } from './problems/staff.problems';
 
@@ -15,6 +16,7 @@ export const PROBLEM_STATUS = {
   ...DISCOVERY_PROBLEMS,
   ...MODERATION_PROBLEMS,
   ...EVENT_FEED_PROBLEMS,
+  ...OFFLINE_PROBLEMS,
   ...PHOTO_PROBLEMS,
   ...STAFF_PROBLEMS,
 } as const;

@@ -12,6 +12,7 @@ import { eventFeedRoutes } from './event-feeds.routes';
 import { exploreRoutes } from './explore.routes';
 import { identificationRoutes } from './identification.routes';
 import { meRoutes } from './me.routes';
+import { offlineRoutes } from './offline.routes';
 import { photoRoutes } from './photo.routes';
 import { placeDetailRoutes } from './place-detail.routes';
 import { programmeRoutes } from './programme.routes';
@@ -37,6 +38,7 @@ export const routes: readonly Route[] = [
   ...exploreRoutes,
   ...identificationRoutes,
   ...meRoutes,
+  ...offlineRoutes,
   ...photoRoutes,
   ...placeDetailRoutes,
   ...programmeRoutes,
