@@ -1,0 +1,66 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { Place } from '../../../models/place.model';
+import type { Position } from '../../../models/position.model';
+import { canManage } from '../../../utils/rights';
+import { PlaceListsService } from '../../services/place-lists.service';
+import { read } from '../../services/read';
+import { SessionService } from '../../services/session.service';
+import { SheetService } from '../../services/sheet.service';
+import { settled } from '../../utils/settled';
+import { FieldComponent } from '../field/field.component';
+import { PlaceRowComponent } from '../place-row/place-row.component';
+import { ReadStateComponent } from '../read-state/read-state.component';
+import { SheetComponent } from '../sheet/sheet.component';
+
+const SEARCHED = 100;
+const SHOWN = 20;
+
+/** A sheet in which staff look for one of their places. It closes with the `Place`. */
+@Component({
+  selector: 'hd-place-chooser',
+  imports: [FieldComponent, PlaceRowComponent, ReadStateComponent, SheetComponent, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <hd-sheet [heading]="heading() | translate">
+      <hd-field [label]="'feeds.chooser.label' | translate">
+        <input #box type="search" autocomplete="off" maxlength="120" [value]="query()" (input)="query.set(box.value)" />
+      </hd-field>
+      <ul class="hd-list">
+        @for (place of places(); track place.id) {
+          <li><hd-place-row [place]="place" [link]="false" (chosen)="choose(place)" /></li>
+        }
+      </ul>
+      @if (found.value() && places().length === 0) {
+        <p class="hd-section hd-soft" role="status">{{ 'feeds.chooser.none' | translate }}</p>
+      }
+      <hd-read-state [read]="found" />
+    </hd-sheet>
+  `,
+})
+export class PlaceChooserComponent {
+  private readonly lists = inject(PlaceListsService);
+  private readonly me = inject(SessionService).me;
+  private readonly sheets = inject(SheetService);
+
+  /** A translation key. */
+  readonly heading = input.required<string>();
+  readonly near = input<Position>();
+  readonly suggestion = input('');
+
+  protected readonly query = linkedSignal(() => this.suggestion());
+  private readonly asked = settled(() => this.query().trim());
+  protected readonly found = read({
+    request: () => (this.asked() ? { q: this.asked(), near: this.near(), limit: SEARCHED } : undefined),
+    load: (request, signal) => this.lists.search(request, signal),
+    keepPrevious: true,
+  });
+  protected readonly places = computed(() => {
+    const me = this.me();
+    return (this.found.value() ?? []).filter((place) => me && canManage(me, place)).slice(0, SHOWN);
+  });
+
+  protected choose(place: Place): void {
+    void this.sheets.close(place);
+  }
+}

@@ -1,0 +1,71 @@
+import { ChangeDetectionStrategy, Component, inject, output, signal } from '@angular/core';
+import { FormControl, FormGroup, ReactiveFormsModule } from '@angular/forms';
+import { TranslatePipe } from '@ngx-translate/core';
+import { FEED_MAX_BYTES, type EventImportReport } from '../../../models/event-feed.model';
+import type { Place } from '../../../models/place.model';
+import { FieldComponent } from '../../components/field/field.component';
+import { PlaceChooserComponent } from '../../components/place-chooser/place-chooser.component';
+import { PlaceRowComponent } from '../../components/place-row/place-row.component';
+import { EventFeedsService } from '../../services/event-feeds.service';
+import { ProblemService } from '../../services/problem.service';
+import { SheetService } from '../../services/sheet.service';
+import { FeedReportComponent } from './feed-report.component';
+
+type SourceKind = 'address' | 'file';
+
+@Component({
+  selector: 'hd-feed-form',
+  imports: [FeedReportComponent, FieldComponent, PlaceRowComponent, ReactiveFormsModule, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './feed-form.component.html',
+})
+export class FeedFormComponent {
+  private readonly service = inject(EventFeedsService);
+  private readonly problems = inject(ProblemService);
+  private readonly sheets = inject(SheetService);
+
+  readonly added = output();
+
+  protected readonly kinds: readonly SourceKind[] = ['address', 'file'];
+  protected readonly kind = signal<SourceKind>('address');
+  protected readonly form = new FormGroup({ address: new FormControl('', { nonNullable: true }) });
+  protected readonly file = signal<File | undefined>(undefined);
+  protected readonly place = signal<Place | undefined>(undefined);
+  protected readonly working = signal(false);
+  /** A translation key. */
+  protected readonly fault = signal('');
+  protected readonly report = signal<EventImportReport | undefined>(undefined);
+
+  protected chooseKind(kind: SourceKind): void {
+    this.kind.set(kind);
+    this.file.set(undefined);
+    this.fault.set('');
+  }
+
+  protected async choosePlace(): Promise<void> {
+    const place = await this.sheets.open<Place>(PlaceChooserComponent, { heading: 'feeds.add.where' }, { size: 'tall' });
+    if (place) this.place.set(place);
+  }
+
+  protected async add(): Promise<void> {
+    const source = this.kind() === 'file' ? this.file() : this.form.getRawValue().address.trim();
+    this.report.set(undefined);
+    this.fault.set(faultOf(source));
+    if (!source || this.fault()) return;
+    this.working.set(true);
+    try {
+      this.report.set(await this.service.add(source, this.place()?.id));
+      this.form.reset();
+      this.added.emit();
+    } catch (error) {
+      this.fault.set(this.problems.key(error));
+    }
+    this.working.set(false);
+  }
+}
+
+function faultOf(source: string | File | undefined): string {
+  if (source === undefined) return 'feeds.add.fileMissing';
+  if (typeof source !== 'string') return source.size > FEED_MAX_BYTES ? 'problems.feed_too_large' : '';
+  return /^(https?|webcal):\/\/\S+$/i.test(source) ? '' : 'feeds.add.addressInvalid';
+}
