@@ -4,6 +4,7 @@ import {
   mapOutline,
   peopleOutline,
   statsChartOutline,
+  syncOutline,
   trophyOutline,
 } from 'ionicons/icons';
 
@@ -19,6 +20,7 @@ export const WORKSPACE_ENTRIES: readonly WorkspaceEntry[] = [
   { path: '/workspace/overview', label: 'workspace.overview.title', icon: statsChartOutline },
   { path: '/workspace/places', label: 'workspace.places.title', icon: businessOutline },
   { path: '/workspace/events', label: 'workspace.events.title', icon: calendarOutline },
+  { path: '/workspace/event-feeds', label: 'feeds.title', icon: syncOutline },
 ];
 
 export const ADMIN_ENTRIES: readonly WorkspaceEntry[] = [
