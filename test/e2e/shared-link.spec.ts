@@ -1,7 +1,10 @@
 import { expect, test } from '../support/browser';
 import { aContent, aPlace } from '../support/builders';
 
-test('a shared link tells the story before any script has loaded, then gives way to the app', async ({ page, db }) => {
+test('a shared link tells the story before any script has loaded, then gives way to the app', async ({
+  page,
+  db,
+}) => {
   const place = await aPlace(db);
   const { history } = await aContent(db, place);
   const scripts = Promise.withResolvers();

@@ -21,7 +21,10 @@ export class AreaFillService {
    * Follows the cell around a position, which is all that the server is told, and calls `landed`
    * whenever there is more to show. True until the first places are in. Call it where `inject` works.
    */
-  watch(position: () => Position | null | undefined, landed: (revision: number) => void): Signal<boolean> {
+  watch(
+    position: () => Position | null | undefined,
+    landed: (revision: number) => void,
+  ): Signal<boolean> {
     const awaited = signal(false);
     const cell = settled(
       computed(() => {

@@ -1,5 +1,10 @@
 import { inject, Injectable } from '@angular/core';
-import type { EventFeed, EventImportReport, FeedVenue, VenueState } from '../../models/event-feed.model';
+import type {
+  EventFeed,
+  EventImportReport,
+  FeedVenue,
+  VenueState,
+} from '../../models/event-feed.model';
 import type { Page } from '../../models/page.model';
 import { ApiService } from './api.service';
 
@@ -17,7 +22,10 @@ export class EventFeedsService {
   add(source: string | File, placeId?: string): Promise<EventImportReport> {
     return typeof source === 'string'
       ? this.api.post('/api/event-feeds', { url: source, placeId }, WHILE_READING)
-      : this.api.upload('/api/event-feeds/file', source, { ...WHILE_READING, fields: { name: source.name, placeId } });
+      : this.api.upload('/api/event-feeds/file', source, {
+          ...WHILE_READING,
+          fields: { name: source.name, placeId },
+        });
   }
 
   refresh({ id }: EventFeed): Promise<EventImportReport> {
@@ -28,7 +36,11 @@ export class EventFeedsService {
     return this.api.delete(`/api/event-feeds/${id}`);
   }
 
-  venues(state: VenueState, cursor: string | undefined, signal: AbortSignal): Promise<Page<FeedVenue>> {
+  venues(
+    state: VenueState,
+    cursor: string | undefined,
+    signal: AbortSignal,
+  ): Promise<Page<FeedVenue>> {
     return this.api.get('/api/event-venues', { query: { state, cursor }, signal });
   }
 

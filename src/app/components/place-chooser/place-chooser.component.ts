@@ -1,4 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+} from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Place } from '../../../models/place.model';
 import type { Position } from '../../../models/position.model';
@@ -24,7 +31,14 @@ const SHOWN = 20;
   template: `
     <hd-sheet [heading]="heading() | translate">
       <hd-field [label]="'feeds.chooser.label' | translate">
-        <input #box type="search" autocomplete="off" maxlength="120" [value]="query()" (input)="query.set(box.value)" />
+        <input
+          #box
+          type="search"
+          autocomplete="off"
+          maxlength="120"
+          [value]="query()"
+          (input)="query.set(box.value)"
+        />
       </hd-field>
       <ul class="hd-list">
         @for (place of places(); track place.id) {
@@ -51,7 +65,8 @@ export class PlaceChooserComponent {
   protected readonly query = linkedSignal(() => this.suggestion());
   private readonly asked = settled(() => this.query().trim());
   protected readonly found = read({
-    request: () => (this.asked() ? { q: this.asked(), near: this.near(), limit: SEARCHED } : undefined),
+    request: () =>
+      this.asked() ? { q: this.asked(), near: this.near(), limit: SEARCHED } : undefined,
     load: (request, signal) => this.lists.search(request, signal),
     keepPrevious: true,
   });

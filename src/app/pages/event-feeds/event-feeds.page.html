@@ -16,22 +16,35 @@
                 <h3 class="hd-name">{{ feed.placeName ?? feed.name }}</h3>
                 <p class="hd-caption">
                   {{ feed.url ?? (feed.placeName ? feed.name : ('feeds.add.file' | translate)) }} ·
-                  {{ 'feeds.sources.read' | translate: { when: (feed.refreshedAt | ago: locale()) } }}
+                  {{
+                    'feeds.sources.read' | translate: { when: (feed.refreshedAt | ago: locale()) }
+                  }}
                 </p>
               </div>
               @if (feed.failure) {
                 <p class="hd-note caution">
-                  {{ 'feeds.sources.failed' | translate }} {{ 'problems.' + feed.failure | translate }}
+                  {{ 'feeds.sources.failed' | translate }}
+                  {{ 'problems.' + feed.failure | translate }}
                 </p>
               }
               <hd-feed-report [report]="feed.report" />
               <div class="hd-cluster">
                 @if (feed.url) {
-                  <button type="button" class="hd-button small" [disabled]="busyId() === feed.id" (click)="refresh(feed)">
+                  <button
+                    type="button"
+                    class="hd-button small"
+                    [disabled]="busyId() === feed.id"
+                    (click)="refresh(feed)"
+                  >
                     {{ 'feeds.sources.refresh' | translate }}
                   </button>
                 }
-                <button type="button" class="hd-button small danger" [disabled]="busyId() === feed.id" (click)="remove(feed)">
+                <button
+                  type="button"
+                  class="hd-button small danger"
+                  [disabled]="busyId() === feed.id"
+                  (click)="remove(feed)"
+                >
                   {{ 'feeds.sources.remove' | translate }}
                 </button>
               </div>

@@ -16,7 +16,16 @@ import { FeedVenuesComponent } from './feed-venues.component';
 
 @Component({
   selector: 'hd-event-feeds',
-  imports: [AgoPipe, FeedFormComponent, FeedReportComponent, FeedVenuesComponent, MoreComponent, ReadStateComponent, TranslatePipe, WorkspaceComponent],
+  imports: [
+    AgoPipe,
+    FeedFormComponent,
+    FeedReportComponent,
+    FeedVenuesComponent,
+    MoreComponent,
+    ReadStateComponent,
+    TranslatePipe,
+    WorkspaceComponent,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './event-feeds.page.html',
   styles: `
@@ -42,7 +51,9 @@ export class EventFeedsPage {
   private readonly venues = viewChild(FeedVenuesComponent);
   protected readonly hours = FEED_REFRESH_HOURS;
   protected readonly busyId = signal<string | null>(null);
-  protected readonly feeds = readPages({ load: (_, cursor, signal) => this.service.feeds(cursor, signal) });
+  protected readonly feeds = readPages({
+    load: (_, cursor, signal) => this.service.feeds(cursor, signal),
+  });
 
   protected reload(): void {
     void this.feeds.reload();

@@ -9,12 +9,21 @@
 
   @let error = fault() ? (fault() | translate) : null;
   @if (kind() === 'address') {
-    <hd-field [label]="'feeds.add.addressLabel' | translate" [hint]="'feeds.add.addressHint' | translate" [error]="error">
+    <hd-field
+      [label]="'feeds.add.addressLabel' | translate"
+      [hint]="'feeds.add.addressHint' | translate"
+      [error]="error"
+    >
       <input type="url" autocomplete="off" maxlength="2000" formControlName="address" />
     </hd-field>
   } @else {
     <hd-field [label]="'feeds.add.fileLabel' | translate" [error]="error">
-      <input #picker type="file" accept=".ics,.ical,.json,text/calendar" (change)="file.set(picker.files?.[0])" />
+      <input
+        #picker
+        type="file"
+        accept=".ics,.ical,.json,text/calendar"
+        (change)="file.set(picker.files?.[0])"
+      />
     </hd-field>
   }
 
@@ -33,7 +42,10 @@
   </div>
 
   <button type="submit" class="hd-button primary" [disabled]="working()">
-    {{ 'feeds.add.' + (working() ? 'working' : kind() === 'file' ? 'import' : 'subscribe') | translate }}
+    {{
+      'feeds.add.' + (working() ? 'working' : kind() === 'file' ? 'import' : 'subscribe')
+        | translate
+    }}
   </button>
   <div role="status">
     @if (report(); as done) {

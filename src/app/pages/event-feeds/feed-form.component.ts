@@ -15,7 +15,13 @@ type SourceKind = 'address' | 'file';
 
 @Component({
   selector: 'hd-feed-form',
-  imports: [FeedReportComponent, FieldComponent, PlaceRowComponent, ReactiveFormsModule, TranslatePipe],
+  imports: [
+    FeedReportComponent,
+    FieldComponent,
+    PlaceRowComponent,
+    ReactiveFormsModule,
+    TranslatePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './feed-form.component.html',
 })
@@ -43,7 +49,11 @@ export class FeedFormComponent {
   }
 
   protected async choosePlace(): Promise<void> {
-    const place = await this.sheets.open<Place>(PlaceChooserComponent, { heading: 'feeds.add.where' }, { size: 'tall' });
+    const place = await this.sheets.open<Place>(
+      PlaceChooserComponent,
+      { heading: 'feeds.add.where' },
+      { size: 'tall' },
+    );
     if (place) this.place.set(place);
   }
 
@@ -66,6 +76,7 @@ export class FeedFormComponent {
 
 function faultOf(source: string | File | undefined): string {
   if (source === undefined) return 'feeds.add.fileMissing';
-  if (typeof source !== 'string') return source.size > FEED_MAX_BYTES ? 'problems.feed_too_large' : '';
+  if (typeof source !== 'string')
+    return source.size > FEED_MAX_BYTES ? 'problems.feed_too_large' : '';
   return /^(https?|webcal):\/\/\S+$/i.test(source) ? '' : 'feeds.add.addressInvalid';
 }

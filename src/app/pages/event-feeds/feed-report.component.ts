@@ -20,7 +20,13 @@ const SKIPPED_SHOWN = 100;
         <summary>{{ 'feeds.report.skipped' | translate: { count } }}</summary>
         <ul class="hd-caption">
           @for (event of skipped(); track event.row) {
-            <li>{{ 'feeds.report.row' | translate: { row: event.row, reason: ('feeds.reason.' + event.reason | translate) } }}</li>
+            <li>
+              {{
+                'feeds.report.row'
+                  | translate
+                    : { row: event.row, reason: ('feeds.reason.' + event.reason | translate) }
+              }}
+            </li>
           }
         </ul>
       </details>
@@ -36,6 +42,8 @@ const SKIPPED_SHOWN = 100;
 export class FeedReportComponent {
   readonly report = input.required<EventImportReport>();
 
-  protected readonly counts = computed(() => COUNTS.filter((name) => name === 'created' || this.report()[name] > 0));
+  protected readonly counts = computed(() =>
+    COUNTS.filter((name) => name === 'created' || this.report()[name] > 0),
+  );
   protected readonly skipped = computed(() => this.report().skipped.slice(0, SKIPPED_SHOWN));
 }

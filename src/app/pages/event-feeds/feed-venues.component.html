@@ -2,7 +2,12 @@
   <h2 class="hd-heading">{{ 'feeds.venues.heading' | translate }}</h2>
   <div class="hd-chips wrap">
     @for (option of states; track option) {
-      <button type="button" class="hd-chip" [attr.aria-pressed]="state() === option" (click)="state.set(option)">
+      <button
+        type="button"
+        class="hd-chip"
+        [attr.aria-pressed]="state() === option"
+        (click)="state.set(option)"
+      >
         {{ 'feeds.venues.state.' + option | translate }}
       </button>
     }
@@ -18,7 +23,11 @@
         <h3 class="hd-name">{{ venue.name || ('feeds.venues.unnamed' | translate) }}</h3>
         <p class="hd-caption">{{ venue.address || venue.feedName }}</p>
       </div>
-      <p>{{ 'feeds.venues.events' | translate: { count: venue.eventCount, title: venue.sampleTitle } }}</p>
+      <p>
+        {{
+          'feeds.venues.events' | translate: { count: venue.eventCount, title: venue.sampleTitle }
+        }}
+      </p>
       @if (venue.placeName; as name) {
         <p class="hd-soft">{{ 'feeds.venues.attachedTo' | translate: { name } }}</p>
       }
@@ -26,14 +35,23 @@
         <div>
           <p class="hd-eyebrow">{{ 'feeds.venues.question' | translate }}</p>
           @for (place of venue.suggestions; track place.id) {
-            <hd-place-row [place]="place" [distanceM]="place.distanceM" [link]="false" (chosen)="decide(venue, place.id)" />
+            <hd-place-row
+              [place]="place"
+              [distanceM]="place.distanceM"
+              [link]="false"
+              (chosen)="decide(venue, place.id)"
+            />
           }
         </div>
       }
       <div class="hd-cluster">
-        <button type="button" class="hd-button small" (click)="search(venue)">{{ 'feeds.venues.choose' | translate }}</button>
+        <button type="button" class="hd-button small" (click)="search(venue)">
+          {{ 'feeds.venues.choose' | translate }}
+        </button>
         @if (venue.state !== 'ignored') {
-          <button type="button" class="hd-button small plain" (click)="decide(venue, null)">{{ 'feeds.venues.ignore' | translate }}</button>
+          <button type="button" class="hd-button small plain" (click)="decide(venue, null)">
+            {{ 'feeds.venues.ignore' | translate }}
+          </button>
         }
       </div>
     </li>

@@ -40,7 +40,11 @@ export class FeedVenuesComponent {
   }
 
   protected async search(venue: FeedVenue): Promise<void> {
-    const inputs = { heading: 'feeds.venues.question', suggestion: venue.name, near: venue.suggestions[0] };
+    const inputs = {
+      heading: 'feeds.venues.question',
+      suggestion: venue.name,
+      near: venue.suggestions[0],
+    };
     const place = await this.sheets.open<Place>(PlaceChooserComponent, inputs, { size: 'tall' });
     if (place) await this.decide(venue, place.id);
   }

@@ -5,7 +5,11 @@ import { WORKSPACE_ENTRIES } from '../../models/workspace.model';
 
 const pages: Routes = [
   // One page an entry of WORKSPACE_ENTRIES.
-  { path: 'event-feeds', title: 'feeds.title', loadComponent: async () => (await import('../event-feeds/event-feeds.page')).EventFeedsPage },
+  {
+    path: 'event-feeds',
+    title: 'feeds.title',
+    loadComponent: async () => (await import('../event-feeds/event-feeds.page')).EventFeedsPage,
+  },
 ];
 
 export default [
