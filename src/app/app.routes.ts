@@ -24,6 +24,12 @@ const tabRoutes: Routes = [
   // Campaigns
 
   // Profile
+  {
+    path: 'profile',
+    pathMatch: 'full',
+    title: 'tabs.profile',
+    loadComponent: () => import('./pages/profile/profile.page').then((m) => m.ProfilePage),
+  },
 ];
 
 export const routes: Routes = [
@@ -47,6 +53,10 @@ export const routes: Routes = [
   // Campaign pages
 
   // Account
+  {
+    path: 'profile',
+    loadChildren: () => import('./pages/profile/profile.routes').then((m) => m.profileRoutes),
+  },
   {
     path: 'auth',
     title: 'signIn.title',

@@ -5,6 +5,7 @@ import { Capacitor } from '@capacitor/core';
 import { throttleTime } from 'rxjs';
 import type { QueuedAction } from '../models/queued-action.model';
 import { CaptureRecoveryService } from './capture-recovery.service';
+import { CelebrationService } from './celebration.service';
 import { CollectionService } from './collection.service';
 import { ConnectivityService } from './connectivity.service';
 import { PageStoreService } from './offline/page-store.service';
@@ -31,6 +32,7 @@ export class BackgroundService {
   private readonly toasts = inject(ToastService);
 
   constructor() {
+    inject(CelebrationService);
     void inject(CaptureRecoveryService).listen();
     effect(() => {
       if (this.connectivity.connected()) untracked(() => void this.session.refreshMe());

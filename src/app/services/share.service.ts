@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { Share } from '@capacitor/share';
+import { isCancellation } from '../utils/cancellation';
 import { ApiService } from './api.service';
 import { ConfigService } from './config.service';
 import { SheetService } from './sheet.service';
@@ -32,10 +33,7 @@ export class ShareService {
       await Share.share({ title, text: title, url, dialogTitle: title });
       return true;
     } catch (error) {
-      // Closing the sheet is an answer. Browsers call it an AbortError; phones, "Share canceled".
-      return (
-        error instanceof Error && (error.name === 'AbortError' || /cancel/i.test(error.message))
-      );
+      return isCancellation(error);
     }
   }
 }

@@ -81,6 +81,9 @@ body {
   margin-top: 1.5em;
 }
 
+.accent {
+  --tone: var(--hd-accent);
+}
 .good {
   --tone: var(--hd-good);
 }

@@ -4,6 +4,8 @@ export interface FieldError {
 }
 
 interface ValidatorErrors {
+  /** The translation key that a validator of our own gives. */
+  readonly message?: unknown;
   readonly required?: unknown;
   readonly email?: unknown;
   readonly minlength?: { readonly requiredLength: number };
@@ -15,7 +17,8 @@ interface ValidatorErrors {
 /** The message for the first of Angular's validators that failed. */
 export function describeFieldError(errors: ValidatorErrors | null): FieldError | undefined {
   if (!errors) return undefined;
-  const { required, email, minlength, maxlength, min, max } = errors;
+  const { message, required, email, minlength, maxlength, min, max } = errors;
+  if (typeof message === 'string') return { key: message };
   if (required) return { key: 'field.required' };
   if (email) return { key: 'field.email' };
   if (minlength) return { key: 'field.tooShort', params: { count: minlength.requiredLength } };

@@ -40,6 +40,13 @@ export function findThreadSlice(
         )
       )`,
     )
+    .$if(viewerId !== null, (query) =>
+      query.where(
+        sql<boolean>`not exists (
+          select from blocks where user_id = ${viewerId} and blocked_id = comments.author_id
+        )`,
+      ),
+    )
     .orderBy('comments.sequence')
     .limit(limit)
     .execute();
@@ -76,4 +83,12 @@ export async function eraseComments(db: Db, authorId: string, id?: string): Prom
     .where('authorId', '=', authorId)
     .where((eb) => eb.and(id === undefined ? {} : { id }))
     .execute();
+}
+
+export async function hasBlocked(db: Db, userId: string, blockedId: string): Promise<boolean> {
+  const { rows } =
+    await sql`select from blocks where user_id = ${userId} and blocked_id = ${blockedId}`.execute(
+      db,
+    );
+  return rows.length > 0;
 }

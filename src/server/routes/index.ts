@@ -15,6 +15,7 @@ import { meRoutes } from './me.routes';
 import { offlineRoutes } from './offline.routes';
 import { photoRoutes } from './photo.routes';
 import { placeDetailRoutes } from './place-detail.routes';
+import { profileRoutes } from './profile.routes';
 import { programmeRoutes } from './programme.routes';
 import { reviewRoutes } from './review.routes';
 import { safetyRoutes } from './safety.routes';
@@ -41,6 +42,7 @@ export const routes: readonly Route[] = [
   ...offlineRoutes,
   ...photoRoutes,
   ...placeDetailRoutes,
+  ...profileRoutes,
   ...programmeRoutes,
   ...reviewRoutes,
   ...safetyRoutes,

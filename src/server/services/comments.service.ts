@@ -9,6 +9,7 @@ import {
   eraseComments,
   findComment,
   findThreadSlice,
+  hasBlocked,
   insertComment,
 } from '../database/comments.queries';
 import type { Db } from '../database/connection';
@@ -16,6 +17,7 @@ import { inTransaction } from '../database/transaction';
 import { toPage } from '../utils/paging';
 import { Problem } from '../utils/problem';
 import type { Context, Needs } from './context';
+import { reviewComment } from './moderation/comment-review.service';
 import { notify } from './notices.service';
 import { requireReadablePlace } from './place-detail.service';
 import { requirePlace } from './places.service';
@@ -73,7 +75,7 @@ export function postComment(
 
     await awardPoints(tx, { userId: user.id, reason: 'comment', placeId: place.id }, createdAt);
     const repliedTo = parent?.authorId;
-    if (repliedTo && repliedTo !== user.id) {
+    if (repliedTo && repliedTo !== user.id && !(await hasBlocked(tx, repliedTo, user.id))) {
       await notify(
         tx,
         { userId: repliedTo, kind: 'reply', placeId: place.id, subjectId: row.id },
@@ -89,11 +91,14 @@ export function changeComment(
   ctx: Context,
   user: User,
   id: string,
-  { state }: CommentChange,
+  { state, reason }: CommentChange,
 ): Promise<PlaceComment> {
   return inTransaction(ctx.db, async (tx) => {
     const { authorId } = await requireComment(tx, id);
-    if (state === 'deleted' && authorId === user.id) {
+    if (state !== 'deleted') {
+      const decision = state === 'hidden' ? 'hide' : 'restore';
+      await reviewComment({ ...ctx, db: tx }, user, id, { decision, reason });
+    } else if (authorId === user.id) {
       await eraseComments(tx, user.id, id);
     } else {
       throw new Problem('forbidden', 'Only its author can delete a comment.');

@@ -11,6 +11,7 @@ import calendars from './230-calendars';
 import placeImports from './300-place-imports';
 import moderation from './400-moderation';
 import geocoding from './410-geocoding';
+import identityDeletions from './500-identity-deletions';
 import photoFiles from './800-photo-files';
 import eventFeeds from './900-event-feeds';
 import wikimedia from './910-wikimedia';
@@ -31,6 +32,7 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '300-place-imports': placeImports,
   '400-moderation': moderation,
   '410-geocoding': geocoding,
+  '500-identity-deletions': identityDeletions,
   '600-demo': demo,
   '800-photo-files': photoFiles,
   '900-event-feeds': eventFeeds,

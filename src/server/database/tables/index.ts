@@ -6,6 +6,7 @@ import type { ModerationTables } from './moderation.tables';
 import type { EventFeedTables } from './event-feeds.tables';
 import type { CertifiedTables } from './certified.tables';
 import type { DemoTables } from './demo.tables';
+import type { IdentityTables } from './identity.tables';
 import type { PlaceTables } from './places.tables';
 import type { ProgrammeTables } from './programme.tables';
 import type { RequestTables } from './request.tables';
@@ -21,6 +22,7 @@ export interface Tables
     ModerationTables,
     CertifiedTables,
     DemoTables,
+    IdentityTables,
     PlaceTables,
     ProgrammeTables,
     RequestTables,

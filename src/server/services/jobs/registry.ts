@@ -1,3 +1,4 @@
+import { deleteIdentitiesJob } from '../account-deletion.service';
 import { fillLocalitiesJob } from '../geocoding/geocoding.service';
 import { digestJob } from '../moderation/digest.service';
 import { releaseJob } from '../moderation/release.job';
@@ -12,6 +13,7 @@ import type { Job } from './job';
 
 /** Every job that a server works on. */
 export const jobs: readonly Job<unknown>[] = [
+  deleteIdentitiesJob,
   digestJob,
   fillLocalitiesJob,
   forgetRequestsJob,

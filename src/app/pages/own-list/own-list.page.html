@@ -1,0 +1,71 @@
+@let key = 'own.' + name();
+<hd-page [heading]="key + '.title' | translate" back="/profile">
+  @if (name() === 'points') {
+    <details>
+      <summary>{{ 'own.points.how' | translate }}</summary>
+      <ul class="hd-list">
+        @for (rule of rules; track rule.reason) {
+          <li class="hd-row">
+            <span class="grow">{{
+              'own.points.rule.' + rule.reason | translate: { count: paidComments }
+            }}</span>
+            <span class="gain">+{{ rule.points }}</span>
+          </li>
+        }
+      </ul>
+      <p class="hd-note">{{ 'own.points.once' | translate }}</p>
+    </details>
+  }
+  <hd-paged-list
+    [list]="list"
+    [empty]="key"
+    [skeleton]="name() === 'points' || name() === 'comments' ? 'text' : 'rows'"
+  >
+    <a class="hd-button primary" [routerLink]="firstStep()">{{ key + '.action' | translate }}</a>
+    <ng-template let-item>
+      @switch (name()) {
+        @case ('discoveries') {
+          <hd-place-row [place]="item">{{ item.discoveredAt | localDate: locale() }}</hd-place-row>
+        }
+        @case ('places') {
+          <hd-place-row [place]="item">
+            @if (item.status !== 'hidden') {
+              {{ (item.inReview ? 'own.places.inReview' : 'own.places.listed') | translate }}
+            }
+          </hd-place-row>
+        }
+        @default {
+          @let isComment = name() === 'comments';
+          <a
+            class="hd-row"
+            [routerLink]="
+              item.place &&
+              (isComment ? ['/places', item.place.id, 'comments'] : ['/places', item.place.id])
+            "
+          >
+            <span class="grow">
+              <span class="hd-eyebrow">
+                {{ isComment ? '' : ('own.points.reason.' + item.reason | translate) + ' · '
+                }}{{ item.at ?? item.createdAt | localDate: locale() : 'short' }}
+              </span>
+              <span class="hd-name">{{
+                item.place ? (item.place | placeName: locale()) : ('own.placeGone' | translate)
+              }}</span>
+              @if (isComment) {
+                <span class="text" dir="auto">{{ item.text }}</span>
+              }
+            </span>
+            @if (!isComment) {
+              <span class="gain">+{{ item.points }}</span>
+            }
+          </a>
+        }
+      }
+      @if (item.hiddenReason && (item.state ?? item.status) === 'hidden') {
+        <p class="hd-note caution">
+          {{ 'comments.hiddenBecause' | translate: { reason: item.hiddenReason } }}
+        </p>
+      }
+    </ng-template>
+  </hd-paged-list>
+</hd-page>

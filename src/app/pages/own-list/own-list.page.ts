@@ -1,0 +1,80 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { TranslatePipe } from '@ngx-translate/core';
+import { PAID_COMMENTS_PER_DAY, POINT_REASONS, POINTS } from '../../../models/points.model';
+import { PageComponent } from '../../components/page/page.component';
+import { PagedListComponent } from '../../components/paged-list/paged-list.component';
+import { PlaceRowComponent } from '../../components/place-row/place-row.component';
+import { LocalDatePipe } from '../../pipes/local-date.pipe';
+import { PlaceNamePipe } from '../../pipes/place-name.pipe';
+import { LanguageService } from '../../services/language.service';
+import { type OwnLists, ProfileService } from '../../services/profile.service';
+
+export type OwnListName = Exclude<keyof OwnLists, 'notices'>;
+
+/** Where to go to start each list. */
+const FIRST_STEPS: Readonly<Record<OwnListName, string>> = {
+  points: '/identify',
+  discoveries: '/identify',
+  places: '/add-place',
+  comments: '/explore',
+};
+
+/** A member's points, discoveries, places or comments, as the route says. */
+@Component({
+  selector: 'hd-own-list',
+  imports: [
+    LocalDatePipe,
+    PageComponent,
+    PagedListComponent,
+    PlaceNamePipe,
+    PlaceRowComponent,
+    RouterLink,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './own-list.page.html',
+  styles: `
+    .gain {
+      flex: none;
+      padding-top: 0.2em;
+      font: 500 1.375rem / 1 var(--hd-serif);
+    }
+    .hd-row:has(.hd-name) .grow > * + * {
+      margin-top: 3px;
+    }
+    .grow > .text {
+      display: -webkit-box;
+      overflow: hidden;
+      white-space: pre-line;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 4;
+    }
+    .hd-note {
+      display: block;
+      margin-bottom: 12px;
+    }
+    details {
+      margin-bottom: 8px;
+      border-bottom: 1px solid var(--hd-line);
+    }
+    summary {
+      padding-block: 0 14px;
+      font-weight: 600;
+    }
+  `,
+})
+export class OwnListPage {
+  protected readonly locale = inject(LanguageService).locale;
+
+  readonly name = input.required<OwnListName>();
+
+  protected readonly list = inject(ProfileService).list(this.name);
+  protected readonly firstStep = computed(() => FIRST_STEPS[this.name()]);
+  protected readonly rules = POINT_REASONS.map((reason) => ({ reason, points: POINTS[reason] }));
+  protected readonly paidComments = PAID_COMMENTS_PER_DAY;
+
+  ionViewWillEnter(): void {
+    if (!this.list.loading()) void this.list.reload();
+  }
+}

@@ -1,0 +1,3 @@
+export interface IdentityTables {
+  identityDeletions: { username: string };
+}
