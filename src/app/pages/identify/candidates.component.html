@@ -50,6 +50,7 @@
     <h2 class="hd-heading">{{ 'identify.nothing.heading' | translate }}</h2>
     <p class="hd-soft">{{ 'identify.nothing.message' | translate }}</p>
   </div>
+  <ng-content />
 }
 
 @if (further().length > 0) {

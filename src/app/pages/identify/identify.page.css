@@ -18,6 +18,26 @@ hd-sighting-photo {
   --photo-height: 96px;
 }
 
+hd-sample-photos:has(section) {
+  margin-top: 16px;
+}
+
+/* Two labelled buttons would take two rows, and a row of the list with them. */
+@media (width < 30rem) {
+  .hd-actions > .terse {
+    position: relative;
+    flex: 0 0 64px;
+    gap: 0;
+  }
+  .terse > span {
+    position: absolute;
+    width: 1px;
+    overflow: hidden;
+    clip-path: inset(50%);
+    white-space: nowrap;
+  }
+}
+
 @media (width >= 992px) {
   .sighting {
     grid-template-columns: minmax(0, 1fr) minmax(0, 1fr);

@@ -89,7 +89,9 @@
                 [candidates]="around.candidates"
                 [further]="around.further"
                 (chosen)="choose($event)"
-              />
+              >
+                <hd-sample-photos (picked)="sightings.begin($event)" />
+              </hd-candidates>
             }
           }
         }
@@ -100,9 +102,9 @@
   <div hdFooter class="hd-actions">
     @switch (step()) {
       @case ('start') {
-        <button type="button" class="hd-button" (click)="capture('gallery')">
+        <button type="button" class="hd-button terse" (click)="capture('gallery')">
           <ion-icon [icon]="icons.imagesOutline" aria-hidden="true" />
-          {{ 'capture.gallery' | translate }}
+          <span>{{ 'capture.gallery' | translate }}</span>
         </button>
         <button type="button" class="hd-button primary" (click)="capture('camera')">
           <ion-icon [icon]="icons.camera" aria-hidden="true" />
@@ -139,9 +141,9 @@
         </button>
       }
       @default {
-        <button type="button" class="hd-button" (click)="capture('camera')">
+        <button type="button" class="hd-button terse" (click)="capture('camera')">
           <ion-icon [icon]="icons.camera" aria-hidden="true" />
-          {{ 'identify.again' | translate }}
+          <span>{{ 'identify.again' | translate }}</span>
         </button>
         @if (position()?.doubt) {
           <button type="button" class="hd-button primary" (click)="placePin()">

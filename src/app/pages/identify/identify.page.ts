@@ -15,6 +15,7 @@ import { add, camera, close, cloudOfflineOutline, imagesOutline } from 'ionicons
 import type { Position } from '../../../models/position.model';
 import { PageComponent } from '../../components/page/page.component';
 import { PinPickerComponent } from '../../components/pin-picker/pin-picker.component';
+import { SamplePhotosComponent } from '../../components/sample-photos/sample-photos.component';
 import { StateComponent } from '../../components/state/state.component';
 import { captureMessage, type PhotoSource } from '../../models/captured-photo.model';
 import { ConnectivityService } from '../../services/connectivity.service';
@@ -39,6 +40,7 @@ type Step = 'start' | 'locating' | 'where' | 'pin' | 'loading' | 'offline' | 'fa
     IonIcon,
     PageComponent,
     PinPickerComponent,
+    SamplePhotosComponent,
     SightingPhotoComponent,
     StateComponent,
     TranslatePipe,

@@ -1,0 +1,32 @@
+import { expect, expectAccessible, givePhoto, test } from '../../support/browser';
+import { aMember, aPlace, metersFrom, VEZELAY } from '../../support/builders';
+
+test('2. a member 50 m from a place takes a photo, and finds it listed with its distance', async ({
+  page,
+  db,
+  signInAs,
+  standAt,
+}) => {
+  await aPlace(db, { name: 'Basilique Sainte-Marie-Madeleine' });
+  await aPlace(db, { name: 'Porte Neuve', ...metersFrom(VEZELAY, 250, 180) });
+  await aPlace(db, { name: 'Croix de la Cordelle', ...metersFrom(VEZELAY, 400) });
+  await signInAs(await aMember(db));
+  await standAt(metersFrom(VEZELAY, 50, 180));
+
+  await page.goto('/identify');
+  await expect(page.getByRole('heading', { name: 'What are you looking at?' })).toBeVisible();
+  await expectAccessible(page);
+  await givePhoto(page.getByRole('button', { name: 'Take a photo' }));
+
+  await expect(
+    page.getByRole('region', { name: 'Which one is it?' }).getByRole('button'),
+  ).toHaveText([
+    /Basilique Sainte-Marie-Madeleine\s*To the north\s*50\sm/,
+    /Porte Neuve\s*To the south\s*200\sm/,
+  ]);
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: /Basilique/ }).click();
+  await expect(page.getByRole('heading', { level: 1, name: /Basilique/ })).toBeVisible();
+  await expect(page.getByText('Discovery recorded: +10 points')).toBeVisible();
+});
