@@ -1,7 +1,5 @@
 /** Wikidata is asked about cells of this side, 5.5 km at most, and never about a position. */
 export const FILL_CELL_DEGREES = 0.05;
-/** A map this close shows a town. */
-export const FILL_MIN_ZOOM = 13;
 
 /** A cell's row from the south pole and its column from the antimeridian, as in `2777_3647`. */
 export type FillCell = `${number}_${number}`;

@@ -29,6 +29,7 @@ export async function startWikimediaStandIn({ turtle, extracts = {}, files = {} 
   const store = new Store();
   store.load(PREFIXES + turtle, { format: 'text/turtle' });
   const faults = [];
+  let held;
   const photo = await aJpeg();
 
   function sparql(query) {
@@ -77,11 +78,13 @@ export async function startWikimediaStandIn({ turtle, extracts = {}, files = {} 
     return { query: { pages: Object.fromEntries(pages) } };
   }
 
-  const server = await startLoopbackServer(({ pathname, searchParams }, response) => {
+  const server = await startLoopbackServer(async ({ pathname, searchParams }, response) => {
+    await held;
     if (faults.length > 0) return faults.shift()(response);
     const [, site] = pathname.split('/');
     const titles = searchParams.get('titles')?.split('|');
     if (site === 'sparql') return sparql(searchParams.get('query'));
+    if (site === 'tiles') return photo;
     if (site === 'thumb') return pathname.includes('Broken') ? 'not an image' : photo;
     return site === 'commons'
       ? imageInfo(titles)
@@ -89,12 +92,13 @@ export async function startWikimediaStandIn({ turtle, extracts = {}, files = {} 
   });
   const env = {
     HERITAGE_OFFLINE: '0',
+    HERITAGE_TILE_URL: `${server.url}/tiles/{z}/{x}/{y}`,
     HERITAGE_WIKIDATA_FILL: '1',
     HERITAGE_WIKIDATA_URL: server.url,
     HERITAGE_WIKIPEDIA_URL: `${server.url}/{lang}`,
     HERITAGE_COMMONS_URL: `${server.url}/commons`,
   };
-  return { ...server, faults, env };
+  return { ...server, faults, env, holdUntil: (promise) => void (held = promise) };
 }
 
 const FILE = 'http://commons.wikimedia.org/wiki/Special:FilePath/';

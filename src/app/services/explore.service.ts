@@ -9,11 +9,12 @@ import {
 import type { Page } from '../../models/page.model';
 import type { Place, PlaceCategory } from '../../models/place.model';
 import { isWithin, tilesCovering } from '../../utils/map-tiles';
-import type { FacedCluster, ShownView } from '../models/map-view.model';
+import { MAP_ZOOM, type FacedCluster, type ShownView } from '../models/map-view.model';
 import { isCentredOn, roundedBounds, roundedPosition } from '../utils/map-framing';
 import { withFaces } from '../utils/map-markers';
 import { settled } from '../utils/settled';
 import { ApiService } from './api.service';
+import { AreaFillService } from './area-fill.service';
 import { MapTilesService } from './map-tiles.service';
 import { type NearbyRequest, PlaceListsService, type SearchRequest } from './place-lists.service';
 import { PositionService } from './position.service';
@@ -100,6 +101,16 @@ export class ExploreService {
     load: (_id, abort) => this.api.get<Page<Place>>('/api/me/places-in-review', { signal: abort }),
   });
 
+  readonly filling = inject(AreaFillService).watch(
+    () => {
+      const view = this.view();
+      return view && view.zoom >= MAP_ZOOM.town ? view.center : undefined;
+    },
+    (revision) => {
+      this.refresh(revision);
+    },
+  );
+
   readonly inReviewIds = computed(() => new Set(this.inReview.value()?.items.map(({ id }) => id)));
 
   /** The best known come first, so that a group shows their picture. */
@@ -125,8 +136,8 @@ export class ExploreService {
     this.rows.update((rows) => Math.min(rows * 3, PLACE_LIST_LIMIT.max));
   }
 
-  refresh(): void {
-    this.map.forget();
+  refresh(revision?: number): void {
+    this.map.forget(revision);
     for (const part of [this.tiles, this.highlights, this.inReview, this.list]) void part.reload();
   }
 

@@ -12,6 +12,7 @@ const FRESH_MS = 60_000;
 export class MapTilesService {
   private readonly http = inject(HttpService);
   private readonly kept = new Map<string, { at: number; reply: Promise<unknown> }>();
+  private revision?: number;
 
   async tiles(addresses: readonly TileAddress[], category?: PlaceCategory): Promise<MapTile> {
     const tiles = await Promise.all(
@@ -27,7 +28,9 @@ export class MapTilesService {
     return (await this.get<Page<Place>>('/api/map/highlights', { ...box, category })).items;
   }
 
-  forget(): void {
+  /** A new `revision` also gets past the copy that a CDN holds. */
+  forget(revision?: number): void {
+    this.revision = revision;
     this.kept.clear();
   }
 
@@ -39,7 +42,11 @@ export class MapTilesService {
     const known = this.kept.get(key);
     if (known && Date.now() - known.at < FRESH_MS) return known.reply as Promise<Reply>;
 
-    const reply = this.http.json<Reply>({ method: 'GET', path, query });
+    const reply = this.http.json<Reply>({
+      method: 'GET',
+      path,
+      query: { ...query, revision: this.revision },
+    });
     reply.catch(() => this.kept.delete(key));
     this.kept.delete(key);
     this.kept.set(key, { at: Date.now(), reply });

@@ -37,6 +37,9 @@
   (mouseleave)="pointed.emit(undefined)"
 >
   <ng-content />
+  @if (explore.filling()) {
+    <p class="hd-note" role="status">{{ 'common.filling' | translate }}</p>
+  }
   @if (!shown) {
     @if (explore.list.failed()) {
       <hd-state

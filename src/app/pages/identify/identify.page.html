@@ -81,6 +81,9 @@
             <hd-state state="failed" (retry)="surroundings.reload()" />
           }
           @case ('choose') {
+            @if (filling()) {
+              <p class="hd-note" role="status">{{ 'common.filling' | translate }}</p>
+            }
             @let around = surroundings.value();
             @if (around && shown.position) {
               <hd-candidates

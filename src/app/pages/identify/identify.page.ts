@@ -18,6 +18,7 @@ import { PinPickerComponent } from '../../components/pin-picker/pin-picker.compo
 import { SamplePhotosComponent } from '../../components/sample-photos/sample-photos.component';
 import { StateComponent } from '../../components/state/state.component';
 import { captureMessage, type PhotoSource } from '../../models/captured-photo.model';
+import { AreaFillService } from '../../services/area-fill.service';
 import { ConnectivityService } from '../../services/connectivity.service';
 import { DiscoveryService, type ChosenPlace } from '../../services/discovery.service';
 import { PositionService } from '../../services/position.service';
@@ -65,6 +66,10 @@ export class IdentifyPage {
   private readonly photo = computed(() => this.sighting()?.photo);
   protected readonly position = computed(() => this.sighting()?.position);
   protected readonly surroundings = inject(SurroundingsService).around(this.position);
+  protected readonly filling = inject(AreaFillService).watch(
+    this.position,
+    () => void this.surroundings.reload(),
+  );
   /** A translation key: why the last photo could not be taken. */
   protected readonly captureError = signal<string | null>(null);
   protected readonly capturing = signal(false);
