@@ -50,13 +50,12 @@ export async function installFromDebian(packages) {
   await attempt(() => runQuietly(apt, ['install', '--yes', ...packages], { env }));
 }
 
+export const DOCKER_DEMO = 'docker run --rm --network host $(docker build --quiet --target demo .)';
+
 export function cannotInstall(what, commands) {
   const lines = Object.entries(commands).map(([system, line]) => `  ${system.padEnd(16)}${line}`);
   return new SetupError(
-    [
-      `${what} is missing and could not be installed. Run one of these, then try again:`,
-      ...lines,
-    ].join('\n'),
+    [`${what} is missing and could not be installed. Run one of these:`, ...lines].join('\n'),
   );
 }
 

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
-import { cachedPrograms, cannotInstall, installFromConda } from './installers.js';
+import { cachedPrograms, cannotInstall, DOCKER_DEMO, installFromConda } from './installers.js';
 import { outputOf, pathFolders, run, say, SetupError, stopWithParent } from './processes.js';
 
 /** Runs `main` on a Node.js that the project supports, starting this script again if need be. */
@@ -48,7 +48,7 @@ async function findOrInstallNode() {
   throw cannotInstall(`Node.js 24.15 or later (this is ${process.version})`, {
     nvm: 'nvm install 24',
     Homebrew: 'brew install node@24',
-    Docker: 'docker compose up',
+    Docker: DOCKER_DEMO,
   });
 }
 

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import {
   cachedPrograms,
   cannotInstall,
+  DOCKER_DEMO,
   installFromConda,
   installFromDebian,
 } from './installers.js';
@@ -38,7 +39,7 @@ export async function ensurePostgres(dataDir) {
     throw cannotInstall(`PostgreSQL ${wanted ?? `${OLDEST_VERSION} or later`} with PostGIS`, {
       'Debian, Ubuntu': 'sudo apt-get install postgresql postgresql-postgis',
       Homebrew: `brew install postgresql@${version} postgis`,
-      Docker: 'docker compose up',
+      Docker: DOCKER_DEMO,
     });
   }
   process.env.HERITAGE_POSTGRES_BIN = folder;
