@@ -6,7 +6,7 @@ import type { Position } from './position.model';
 
 /** Where rows come from, which decides whose word counts when two sources disagree. */
 export type PlaceSource =
-  'starter' | 'merimee' | 'merimee_geocoded' | 'palissy' | 'wikidata' | 'file';
+  'starter' | 'merimee' | 'merimee_geocoded' | 'palissy' | 'wikidata' | 'osm' | 'file';
 
 /** Public catalogues, in the order in which their references are tried. */
 export const REFERENCE_SCHEMES = ['merimee', 'palissy', 'wikidata', 'osm'] as const;

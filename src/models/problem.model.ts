@@ -6,6 +6,7 @@ import { MODERATION_PROBLEMS } from './problems/moderation.problems';
 import { EVENT_FEED_PROBLEMS } from './problems/event-feed.problems';
 import { OFFLINE_PROBLEMS } from './problems/offline.problems';
 import { PHOTO_PROBLEMS } from './problems/photo.problems';
+import { PLACE_IMPORT_PROBLEMS } from './problems/place-import.problems';
 import { STAFF_PROBLEMS } from './problems/staff.problems';
 
 /** Every stable error code, with the HTTP status that carries it. */
@@ -18,6 +19,7 @@ export const PROBLEM_STATUS = {
   ...EVENT_FEED_PROBLEMS,
   ...OFFLINE_PROBLEMS,
   ...PHOTO_PROBLEMS,
+  ...PLACE_IMPORT_PROBLEMS,
   ...STAFF_PROBLEMS,
 } as const;
 

@@ -1,8 +1,12 @@
 import { existsSync } from 'node:fs';
 import { Command, Option } from 'commander';
 import manifest from '../../package.json';
+import { LOCALES } from '../models/locale.model';
+import { EXPORT_FORMATS } from '../models/place-import.model';
 import { ROLES, type Role } from '../models/user.model';
 import type { GrantOptions } from './commands/grant.command';
+import type { ExportOptions } from './commands/export.command';
+import type { ImportPlacesOptions } from './commands/import-places.command';
 import { isOutage } from './utils/failure-kind';
 import { Problem } from './utils/problem';
 import { UsageError } from './utils/usage-error';
@@ -33,6 +37,60 @@ program
   .addOption(new Option('--role <role>', 'give the account this role').choices(ROLES))
   .action(async (name: string, options: { role?: Role }) =>
     (await import('./commands/token.command')).token(name, options),
+  );
+
+const importCommand = program.command('import').description('bring places or events in');
+
+importCommand
+  .command('places')
+  .description('add and update places; importing the same again changes nothing')
+  .argument('<source>', 'a CSV, Excel, ODS, GeoJSON or JSON file, or merimee, palissy, wikidata')
+  .option('--json', 'print the counts and the skipped rows as JSON')
+  .option('--dry-run', 'report what would happen, and save nothing')
+  .option(
+    '--column <header=field>',
+    'say what a column holds, or "ignore"; may be repeated',
+    (choice, earlier: string[] = []) => [...earlier, choice],
+  )
+  .addOption(
+    new Option('--axes <order>', 'settle a doubt about latitude and longitude').choices([
+      'as-written',
+      'swapped',
+    ]),
+  )
+  .option('--crs <code>', 'the projection, such as EPSG:3943; Lambert-93 needs none')
+  .option('--encoding <name>', 'such as windows-1252 or macintosh')
+  .option('--sheet <name>', "a workbook's sheet")
+  .addOption(new Option('--locale <language>', 'the language of the texts').choices(LOCALES))
+  .option('--credit <name>', 'who wrote the texts')
+  .option('--licence <name>', 'the licence of the texts')
+  .action(async (source: string, options: ImportPlacesOptions) =>
+    (await import('./commands/import-places.command')).importPlacesCommand(source, options),
+  );
+
+importCommand
+  .command('undo')
+  .description('take an import of places back, keeping what people have built on it')
+  .argument('<id>', 'as "import places" printed it')
+  .action(async (id: string) =>
+    (await import('./commands/import-undo.command')).importUndoCommand(id),
+  );
+
+program
+  .command('export')
+  .description('write the public places and their texts, in a form that imports back unchanged')
+  .argument('[file]', 'ending in .csv or .geojson; standard output when left out')
+  .addOption(
+    new Option('--format <format>', "instead of the file's ending").choices(EXPORT_FORMATS),
+  )
+  .option('--territory <name>', 'only this territory and those within it')
+  .addOption(
+    new Option('--locale <language>', 'the language of the Excel that will open the CSV')
+      .choices(LOCALES)
+      .default('fr'),
+  )
+  .action(async (file: string | undefined, options: ExportOptions) =>
+    (await import('./commands/export.command')).exportCommand(file, options),
   );
 
 program

@@ -18,6 +18,7 @@ export const SOURCE_TRUST: Readonly<
   Record<PlaceSource, Readonly<Record<'name' | 'point' | 'details' | 'text', number>>>
 > = {
   merimee_geocoded: { name: 20, point: 20, details: 20, text: 35 },
+  osm: { name: 30, point: 30, details: 30, text: 25 },
   wikidata: { name: 45, point: 35, details: 35, text: 38 },
   merimee: { name: 40, point: 40, details: 40, text: 40 },
   palissy: { name: 40, point: 40, details: 40, text: 40 },

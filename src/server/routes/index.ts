@@ -10,6 +10,7 @@ import type { Route } from './define-route';
 import { discoveryRoutes } from './discovery.routes';
 import { eventFeedRoutes } from './event-feeds.routes';
 import { exploreRoutes } from './explore.routes';
+import { placeImportRoutes } from './place-import.routes';
 import { identificationRoutes } from './identification.routes';
 import { meRoutes } from './me.routes';
 import { offlineRoutes } from './offline.routes';
@@ -37,6 +38,7 @@ export const routes: readonly Route[] = [
   ...discoveryRoutes,
   ...eventFeedRoutes,
   ...exploreRoutes,
+  ...placeImportRoutes,
   ...identificationRoutes,
   ...meRoutes,
   ...offlineRoutes,

@@ -9,7 +9,7 @@ const CONTENT_COLUMNS = sql`
   certified boolean, "authorId" text, "authorityName" text`;
 
 /** Selects a `CatalogueEntry` from `places p`. */
-const ENTRY = sql`
+export const ENTRY = sql`
   p.id, p.name, p.name_en, p.other_names, p.category, p.kind, p.lat, p.lng, p.description,
   p.address, p.commune, p.region, p.country_code, p.facts, p.opening_hours, p.wheelchair, p.website,
   p.parent_id, p.prominence, p.search_text, p.import_trust, p.status, p.edited_fields,

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { EntryChange } from '../../models/catalogue-entry.model';
 import type { Db } from '../connection';
 
@@ -12,4 +12,93 @@ export async function insertChanges(
     select ${importId}, * from json_to_recordset(${JSON.stringify(changes)})
       as given ("placeId" uuid, before jsonb, after jsonb)
   `.execute(tx);
+}
+
+/** With `territoryIds`, whoever undoes an import reaches only the places in them. */
+export interface UndoScope {
+  readonly importId: string;
+  readonly territoryIds?: readonly string[];
+}
+
+const inScope = ({ territoryIds }: UndoScope): RawBuilder<unknown> =>
+  territoryIds ? sql`p.territory_id = any (${territoryIds}::uuid[])` : sql`true`;
+
+/** Removes and returns the next changes that an import made to places it did not create. */
+export async function takeChanges(tx: Db, scope: UndoScope): Promise<EntryChange[]> {
+  const { rows } = await sql<EntryChange>`
+    delete from place_import_changes
+    where import_id = ${scope.importId} and place_id in (
+      select place_id from place_import_changes c join places p on p.id = c.place_id
+      where c.import_id = ${scope.importId} and p.import_id is distinct from c.import_id
+        and ${inScope(scope)}
+      limit 2000
+    )
+    returning place_id, before, after
+  `.execute(tx);
+  return rows;
+}
+
+export async function uncertifyPlaces(tx: Db, ids: readonly string[]): Promise<void> {
+  await sql`
+    update places p set status = 'identified'
+    where id = any (${ids}::uuid[]) and status = 'certified'
+      and not exists (select from place_contents where place_id = p.id and certified)
+  `.execute(tx);
+}
+
+/**
+ * Deletes the places that an import created, except those that anybody has built on: whatever
+ * refers to places is asked, so that a table added later is never overlooked.
+ */
+export async function deleteUnusedPlaces(tx: Db, scope: UndoScope): Promise<number> {
+  const { rows: links } = await sql<{ relation: string; field: string }>`
+    select conrelid::regclass::text as relation, attname as field
+    from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
+    where contype = 'f' and confrelid = 'places'::regclass
+      and conrelid::regclass::text not in ('place_references', 'place_contents', 'place_import_changes')
+  `.execute(tx);
+  const unlinked = links.map(
+    ({ relation, field }) =>
+      sql`not exists (select from ${sql.table(relation)} link where link.${sql.ref(field)} = p.id)`,
+  );
+  const unused = sql`
+    p.import_id = ${scope.importId} and ${inScope(scope)}
+    and status <> 'hidden' and edited_fields = '{}' and ${sql.join(unlinked, sql` and `)}
+    and not exists (
+      select from place_contents where place_id = p.id and updated_at <> p.created_at
+        and (author_id is not null or certified or credits @? '$.* ? (@.origin == "member")')
+    )
+    and not exists (
+      select from place_import_changes where place_id = p.id and import_id <> p.import_id
+    )
+    and not exists (
+      select from place_references where place_id = p.id and import_id is distinct from p.import_id
+    )`;
+  let removed = 0;
+  // Objects go first, which frees their buildings.
+  for (const level of [sql`parent_id is not null`, sql`parent_id is null`]) {
+    // The deletion looks again once the locks are held, and so sees a check made meanwhile.
+    await sql`select count(*) from (select from places p where ${level} and ${unused} for update) held`.execute(
+      tx,
+    );
+    const { numAffectedRows } =
+      await sql`delete from places p where ${level} and ${unused}`.execute(tx);
+    removed += Number(numAffectedRows);
+  }
+  return removed;
+}
+
+/** A place that it created and that stays keeps its references, or it would be doubled next time. */
+export async function deleteAddedReferences(tx: Db, scope: UndoScope): Promise<void> {
+  await sql`
+    delete from place_references r using places p
+    where r.import_id = ${scope.importId} and p.id = r.place_id
+      and p.import_id is distinct from r.import_id and ${inScope(scope)}
+  `.execute(tx);
+}
+
+export async function countCreatedPlaces(tx: Db, importId: string): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from places where import_id = ${importId}`.execute(tx);
+  return rows[0]?.count ?? 0;
 }

@@ -12,16 +12,18 @@ export async function skipFaultyRows(tx: Db, { inside }: { inside: boolean }): P
   `.execute(tx);
 }
 
-/** Both where a row points and where its place stands now must be within the professional's reach. */
-export async function skipOutsideTerritories(tx: Db, userId: string): Promise<void> {
+/** Both where a row points and where its place stands now must be in one of these territories. */
+export async function skipOutsideTerritories(
+  tx: Db,
+  territoryIds: readonly string[],
+): Promise<void> {
+  const outside = sql`= any (${territoryIds}::uuid[]) is not true`;
   await sql`
-    with reach as (select territory_id from territory_reach where user_id = ${userId})
     update import_outcomes o set outcome = 'outside_territory', place_id = null
     from import_rows r
     where r.n = o.n and o.outcome in ('new', 'match') and (
-      r.lat is not null and (territory_at(r.lat, r.lng) in (table reach)) is not true
-      or o.outcome = 'match'
-        and ((select territory_id from places where id = o.place_id) in (table reach)) is not true
+      r.lat is not null and territory_at(r.lat, r.lng) ${outside}
+      or o.outcome = 'match' and (select territory_id from places where id = o.place_id) ${outside}
     )
   `.execute(tx);
 }
@@ -113,7 +115,7 @@ export async function listPreviewedPlaces(
       select *, row_number() over (order by n) - 1 as rank, count(*) over () as total
       from import_outcomes where outcome in ('new', 'match')
     )
-    select r."row", r.name, r.category, coalesce(r.lat, p.lat) as lat, coalesce(r.lng, p.lng) as lng,
+    select r."row", r.name, r.kind, coalesce(r.lat, p.lat) as lat, coalesce(r.lng, p.lng) as lng,
       case
         when kept.outcome = 'new' then 'created'
         when kept.n = any (${updatedRows}::integer[]) then 'updated'

@@ -9,8 +9,9 @@ create table place_imports (
     ('previewing', 'ready', 'importing', 'done', 'undoing', 'undone', 'failed')),
   file bytea, -- held only until it is imported
   settings jsonb not null default '{}',
-  preview jsonb,
+  reading jsonb,
   summary jsonb,
+  rows jsonb, -- a bounded sample of the kept and of the skipped ones
   failure jsonb,
   undoing jsonb,
   created_at timestamptz not null

@@ -7,6 +7,7 @@ import type { EventFeedTables } from './event-feeds.tables';
 import type { CertifiedTables } from './certified.tables';
 import type { DemoTables } from './demo.tables';
 import type { IdentityTables } from './identity.tables';
+import type { PlaceImportTables } from './place-imports.tables';
 import type { PlaceTables } from './places.tables';
 import type { ProgrammeTables } from './programme.tables';
 import type { RequestTables } from './request.tables';
@@ -23,6 +24,7 @@ export interface Tables
     CertifiedTables,
     DemoTables,
     IdentityTables,
+    PlaceImportTables,
     PlaceTables,
     ProgrammeTables,
     RequestTables,

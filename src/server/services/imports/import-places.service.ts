@@ -29,8 +29,8 @@ export interface ImportProgress {
 export interface ImportOptions extends StagingOptions {
   /** Reports what would happen, and writes nothing. */
   readonly dryRun?: boolean;
-  /** Keeps the import within this professional's territories. */
-  readonly professionalId?: string;
+  /** Keeps the import within these territories. */
+  readonly territoryIds?: readonly string[];
   /** The entry of the history under which to keep what undoing it needs. */
   readonly importId?: string;
   readonly onProgress?: (progress: ImportProgress) => void;
@@ -58,7 +58,7 @@ export function importPlaces(
 
     onProgress?.({ step: 'matching', rows: rowsRead });
     if (!dryRun) await lockCatalogue(tx);
-    await matchRows(tx, staged, options.professionalId);
+    await matchRows(tx, staged, options.territoryIds);
     const { created, matched } = await countOutcomes(tx);
 
     onProgress?.({ step: 'saving', rows: rowsRead });

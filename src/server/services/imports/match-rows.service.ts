@@ -40,7 +40,7 @@ const LARGE_FILE_ROWS = 5000;
 export async function matchRows(
   tx: Db,
   staged: StagingSummary,
-  professionalId: string | undefined,
+  territoryIds: readonly string[] | undefined,
 ): Promise<void> {
   await analyzeStaging(tx);
   await findRepeats(tx);
@@ -54,11 +54,11 @@ export async function matchRows(
 
   await skipHiddenPlaces(tx);
   await skipFaultyRows(tx, { inside: false });
-  if (professionalId) await skipOutsideTerritories(tx, professionalId);
+  if (territoryIds) await skipOutsideTerritories(tx, territoryIds);
   if (staged.hasParents) {
     await placeInParents(tx);
     await skipFaultyRows(tx, { inside: true });
-    if (professionalId) await skipOutsideTerritories(tx, professionalId);
+    if (territoryIds) await skipOutsideTerritories(tx, territoryIds);
   }
   await settleRepeats(tx);
 }

@@ -9,6 +9,7 @@ import { fillAreaJob } from '../wikimedia/area-fill.service';
 import { commonsPhotosJob } from '../wikimedia/commons-photos.service';
 import { reassignPlacesJob } from '../territories.service';
 import { forgetRequestsJob } from './forget-requests.job';
+import { placeImportJobs } from '../imports/place-import.jobs';
 import type { Job } from './job';
 
 /** Every job that a server works on. */
@@ -21,6 +22,7 @@ export const jobs: readonly Job<unknown>[] = [
   commonsPhotosJob,
   fillAreaJob,
   forgetRequestsJob,
+  ...placeImportJobs,
   refreshFeedJob,
   refreshFeedsJob,
   reassignPlacesJob,

@@ -5,6 +5,7 @@ import { geonamesSettings } from './geonames.settings';
 import { eventFeedSettings } from './event-feed.settings';
 import { httpSettings } from './http.settings';
 import { mailSettings } from './mail.settings';
+import { nationalBaseSettings } from './national-base.settings';
 import { operatorSettings } from './operator.settings';
 import { phoneSettings } from './phone.settings';
 import { processSettings } from './process.settings';
@@ -20,6 +21,7 @@ const PIECES = [
   eventFeedSettings,
   httpSettings,
   mailSettings,
+  nationalBaseSettings,
   operatorSettings,
   phoneSettings,
   processSettings,

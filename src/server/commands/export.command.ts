@@ -1,0 +1,48 @@
+import { createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { Locale } from '../../models/locale.model';
+import type { ExportFormat } from '../../models/place-import.model';
+import { exportPlaces, territoryNamed } from '../services/imports/export-places.service';
+import { UsageError } from '../utils/usage-error';
+import { withContext } from './open-context';
+
+export interface ExportOptions {
+  readonly format?: ExportFormat;
+  readonly territory?: string;
+  readonly locale: Locale;
+}
+
+export function exportCommand(
+  file: string | undefined,
+  { format, territory, locale }: ExportOptions,
+): Promise<void> {
+  return withContext(async (ctx) => {
+    const places = await exportPlaces(ctx, {
+      format: format ?? (/json$/i.test(file ?? '') ? 'geojson' : 'csv'),
+      locale,
+      territoryId: territory === undefined ? undefined : await territoryNamed(ctx, territory),
+    });
+    try {
+      await (file ? writeWhole(places, file) : pipeline(places, process.stdout, { end: false }));
+    } catch (cause) {
+      const { code, syscall, message } = cause as NodeJS.ErrnoException;
+      // "| head" closes the pipe on purpose.
+      if (code === 'EPIPE') return;
+      throw syscall ? new UsageError(`Cannot write ${file}: ${message}`, { cause }) : cause;
+    }
+  });
+}
+
+/** An export that fails leaves neither half a file nor a former one cut. */
+async function writeWhole(content: Readable, file: string): Promise<void> {
+  const partial = `${file}.partial`;
+  try {
+    await pipeline(content, createWriteStream(partial));
+    await rename(partial, file);
+    console.error(`Wrote ${file}`);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}

@@ -1,0 +1,86 @@
+import { open } from 'node:fs/promises';
+import { basename } from 'node:path';
+import {
+  IMPORT_FIELDS,
+  type ColumnChoices,
+  type ReadingSettings,
+} from '../../models/import-columns.model';
+import type { ImportReport } from '../../models/place-import.model';
+import type { SourceBytes } from '../models/source-table.model';
+import { importSource } from '../services/imports/import-source.service';
+import { NATIONAL_BASES, openNationalBase } from '../services/imports/national-bases.service';
+import { readSource } from '../services/imports/read-source.service';
+import { describeColumns, describeReport, OBSTACLES } from '../utils/imports/import-wording';
+import { UsageError } from '../utils/usage-error';
+import { createProgressBar } from './import-progress';
+import { withContext } from './open-context';
+
+export interface ImportPlacesOptions extends Omit<ReadingSettings, 'columns' | 'axes'> {
+  readonly json?: boolean;
+  readonly dryRun?: boolean;
+  readonly column?: readonly string[];
+  readonly axes?: 'as-written' | 'swapped';
+}
+
+export async function importPlacesCommand(
+  source: string,
+  { json, dryRun, column, axes, ...given }: ImportPlacesOptions,
+): Promise<void> {
+  const base = NATIONAL_BASES.find((name) => name === source);
+  const settings: ReadingSettings = {
+    ...given,
+    columns: readChoices(column ?? []),
+    axes: axes === 'as-written' ? 'as_written' : axes,
+  };
+  const bar = createProgressBar();
+  // A file that cannot be read is refused before any database is started.
+  const file = base ? undefined : await readSource(bar.watch(await openFile(source)), settings);
+  if (file) console.error(describeColumns(file.reading));
+  if (file?.reading.obstacle) throw new UsageError(OBSTACLES[file.reading.obstacle]);
+
+  const { importId, ...report } = await withContext(async (ctx) => {
+    const opened = file ?? (await openNationalBase(ctx, base ?? 'merimee', bar.watch));
+    const imported = importSource(ctx, opened, { dryRun, onProgress: bar.show });
+    bar.stop(await imported.then(Boolean, () => false));
+    return imported;
+  });
+  printReport(report, { json, dryRun });
+  if (importId && report.created + report.updated > 0) {
+    console.error(`To take it back: import undo ${importId}`);
+  }
+}
+
+export function printReport(
+  report: ImportReport,
+  { json, dryRun }: Pick<ImportPlacesOptions, 'json' | 'dryRun'>,
+): void {
+  console.log(json ? JSON.stringify(report) : describeReport(report));
+  if (dryRun) console.error('This was a dry run: nothing was saved.');
+}
+
+async function openFile(path: string): Promise<SourceBytes> {
+  try {
+    const file = await open(path);
+    const stats = await file.stat();
+    if (stats.isDirectory()) throw new Error('it is a folder');
+    return { name: basename(path), size: stats.size, chunks: file.createReadStream() };
+  } catch (cause) {
+    throw new UsageError(
+      `Cannot read ${path} (${(cause as Error).message}). Give a file, or merimee, palissy or wikidata.`,
+      { cause },
+    );
+  }
+}
+
+function readChoices(choices: readonly string[]): ColumnChoices {
+  return Object.fromEntries(
+    choices.map((choice) => {
+      const [, header, name] = /^(.+)=(\w+)$/s.exec(choice) ?? [];
+      const field = name === 'ignore' ? null : IMPORT_FIELDS.find((known) => known === name);
+      if (header && field !== undefined) return [header, field];
+      throw new UsageError(
+        `--column takes HEADER=FIELD, not "${choice}". The fields are: ${IMPORT_FIELDS.join(', ')}, ignore.`,
+      );
+    }),
+  );
+}

@@ -1,0 +1,19 @@
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { ImportSettings, PlaceImportDetail } from '../../../models/place-import.model';
+import type { EntryState } from '../../models/catalogue-entry.model';
+import type { Instant, JsonObject } from './columns';
+
+export interface PlaceImportTables {
+  placeImports: Pick<
+    PlaceImportDetail,
+    'name' | 'state' | 'reading' | 'summary' | 'rows' | 'failure' | 'undoing'
+  > & {
+    id: Generated<string>;
+    sequence: GeneratedAlways<number>;
+    userId: string | null;
+    file: Buffer | null;
+    settings: JsonObject<ImportSettings>;
+    createdAt: Instant;
+  };
+  placeImportChanges: { importId: string; placeId: string; before: EntryState; after: EntryState };
+}

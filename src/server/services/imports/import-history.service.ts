@@ -1,0 +1,142 @@
+import type { Page } from '../../../models/page.model';
+import {
+  DRAFT_STATES,
+  type ImportSettings,
+  type ImportState,
+  type PlaceImport,
+  type PlaceImportDetail,
+} from '../../../models/place-import.model';
+import { canCertify } from '../../../utils/rights';
+import {
+  deleteDrafts,
+  findImport,
+  insertImport,
+  listImports,
+  updateImport,
+} from '../../database/imports/history.queries';
+import { inTransaction } from '../../database/transaction';
+import type { Account } from '../../models/account.model';
+import { toPage } from '../../utils/paging';
+import { Problem } from '../../utils/problem';
+import type { Needs } from '../context';
+import { applyImportJob, previewImportJob, undoImportJob } from './place-import.jobs';
+
+const PAGE_SIZE = 30;
+
+/** A professional's own imports; for an admin all of them, the command line's included. */
+export async function listHistory(
+  { db }: Needs<'db'>,
+  user: Account,
+  cursor?: number,
+): Promise<Page<PlaceImport>> {
+  const userId = user.role === 'admin' ? undefined : user.id;
+  const rows = await listImports(db, { userId, before: cursor, limit: PAGE_SIZE + 1 });
+  return toPage(rows, PAGE_SIZE, ({ sequence }) => sequence);
+}
+
+export async function showImport(
+  { db }: Needs<'db'>,
+  user: Account,
+  id: string,
+): Promise<PlaceImportDetail & { userId: string | null }> {
+  const found = await findImport(db, id);
+  if (found && (user.role === 'admin' || found.userId === user.id)) return found;
+  throw new Problem('import_not_found', 'You have no import with this id.');
+}
+
+/** Keeps the file and asks for its preview. Nothing enters the catalogue yet. */
+export function uploadImport(
+  { db, clock, jobs }: Needs<'db' | 'clock' | 'jobs'>,
+  user: Account,
+  { name, file }: { name: string; file: Buffer },
+): Promise<PlaceImportDetail> {
+  if (file.length === 0) throw new Problem('import_file_empty', 'The file is empty.');
+  return inTransaction(db, async (tx) => {
+    const draft = { name, file, userId: user.id, createdAt: clock.now() };
+    const id = await insertImport(tx, { ...draft, state: 'previewing' });
+    await jobs.enqueue(tx, previewImportJob, { id }, { key: id });
+    return showImport({ db: tx }, user, id);
+  });
+}
+
+export function changeImportSettings(
+  { db, jobs }: Needs<'db' | 'jobs'>,
+  user: Account,
+  id: string,
+  settings: ImportSettings,
+): Promise<PlaceImportDetail> {
+  if (settings.certifyFor && !canCertify(user, { territoryId: settings.certifyFor })) {
+    throw new Problem('outside_territory', 'Only a professional of this territory can certify.');
+  }
+  return inTransaction(db, async (tx) => {
+    await requireOwn({ db: tx }, user, id);
+    await advance({ db: tx }, id, DRAFT_STATES, { state: 'previewing', settings });
+    await jobs.enqueue(tx, previewImportJob, { id });
+    return showImport({ db: tx }, user, id);
+  });
+}
+
+export function confirmImport(
+  { db, jobs }: Needs<'db' | 'jobs'>,
+  user: Account,
+  id: string,
+): Promise<PlaceImportDetail> {
+  return inTransaction(db, async (tx) => {
+    await requireOwn({ db: tx }, user, id);
+    await advance({ db: tx }, id, ['ready'], { state: 'importing' });
+    const confirmed = await showImport({ db: tx }, user, id);
+    const obstacle = confirmed.reading?.obstacle;
+    if (obstacle) {
+      throw new Problem('import_needs_settings', `Settle this first: ${obstacle}.`, { obstacle });
+    }
+    await jobs.enqueue(tx, applyImportJob, { id });
+    return confirmed;
+  });
+}
+
+export function requestUndo(
+  { db, jobs }: Needs<'db' | 'jobs'>,
+  user: Account,
+  id: string,
+): Promise<PlaceImportDetail> {
+  return inTransaction(db, async (tx) => {
+    await showImport({ db: tx }, user, id);
+    await advance({ db: tx }, id, ['done'], { state: 'undoing' });
+    await jobs.enqueue(tx, undoImportJob, { id, userId: user.id });
+    return showImport({ db: tx }, user, id);
+  });
+}
+
+/** The operator's undo, which needs no running server. */
+export async function undoImportNow(
+  ctx: Needs<'db' | 'clock' | 'log'>,
+  id: string,
+): Promise<PlaceImportDetail | undefined> {
+  if (!(await findImport(ctx.db, id)))
+    throw new Problem('import_not_found', 'No import has this id.');
+  await advance(ctx, id, ['done', 'undoing'], { state: 'undoing' });
+  await (await import('./import-work.service')).undoImport(ctx, id, null);
+  return findImport(ctx.db, id);
+}
+
+export async function discardImport(ctx: Needs<'db'>, user: Account, id: string): Promise<void> {
+  await showImport(ctx, user, id);
+  if (await deleteDrafts(ctx.db, { id })) return;
+  throw new Problem('import_not_ready', 'It has been imported: undo it instead.');
+}
+
+/** A file is imported in its uploader's name, so not even an admin may send it on its way. */
+async function requireOwn(ctx: Needs<'db'>, user: Account, id: string): Promise<void> {
+  const { userId } = await showImport(ctx, user, id);
+  if (userId !== user.id) throw new Problem('forbidden', 'Only its uploader can import a file.');
+}
+
+async function advance(
+  { db }: Needs<'db'>,
+  id: string,
+  states: readonly ImportState[],
+  changes: { state: ImportState; settings?: ImportSettings },
+): Promise<void> {
+  if (await updateImport(db, { id, states }, { ...changes, failure: null })) return;
+  throw new Problem('import_not_ready', `This needs an import that is ${states.join(' or ')}.`);
+}

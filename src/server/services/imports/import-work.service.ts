@@ -1,0 +1,158 @@
+import { setImmediate } from 'node:timers/promises';
+import {
+  PREVIEWED_PLACES_MAX,
+  type ImportSettings,
+  type ImportState,
+  type PlaceImportDetail,
+  type PreviewedPlace,
+} from '../../../models/place-import.model';
+import { PLACE_NAME_LENGTH } from '../../../models/place.model';
+import { canCertify } from '../../../utils/rights';
+import { shorten } from '../../../utils/text-length';
+import { findAccount } from '../../database/accounts.queries';
+import { findAuthorityName } from '../../database/authority.queries';
+import type { Db } from '../../database/connection';
+import {
+  findImportWork,
+  listAuthorityTerritories,
+  updateImport,
+  type ImportWork,
+} from '../../database/imports/history.queries';
+import { inTransaction } from '../../database/transaction';
+import { isOutage } from '../../utils/failure-kind';
+import { listedSkips, summarise } from '../../utils/imports/import-summary';
+import { Problem } from '../../utils/problem';
+import type { Needs } from '../context';
+import { importPlaces, type ImportOptions, type SourceRow } from './import-places.service';
+import { readSource } from './read-source.service';
+import { revertImport } from './undo-import.service';
+
+type WorkNeeds = Needs<'db' | 'clock' | 'log'>;
+type Rights = Pick<ImportOptions, 'territoryIds' | 'certifier'>;
+type Findings = Pick<PlaceImportDetail, 'reading' | 'summary' | 'rows'>;
+
+const CHUNK_BYTES = 32_768;
+
+/** Says what importing would do. Settings that changed meanwhile have a preview of their own coming. */
+export async function previewImport(ctx: WorkNeeds, id: string): Promise<void> {
+  const work = await findImportWork(ctx.db, id, 'previewing');
+  if (!work) return;
+  const unchanged = { id, states: ['previewing' as const], settings: work.settings };
+  try {
+    const findings = await runFile(ctx, work, { dryRun: true });
+    await updateImport(ctx.db, unchanged, { ...findings, state: 'ready' });
+  } catch (error) {
+    const failure = failureOf(ctx, error);
+    await updateImport(ctx.db, unchanged, { state: 'failed', failure, summary: null, rows: null });
+  }
+}
+
+export function applyImport(ctx: WorkNeeds, id: string): Promise<void> {
+  return atomically(ctx, { id, state: 'importing', onFailure: 'failed' }, async (tx, work) => ({
+    ...(await runFile({ ...ctx, db: tx }, work, { importId: id })),
+    state: 'done',
+    file: null,
+  }));
+}
+
+/** `userId` is whoever asked, or null for the operator. */
+export function undoImport(ctx: WorkNeeds, id: string, userId: string | null): Promise<void> {
+  return atomically(ctx, { id, state: 'undoing', onFailure: 'done' }, async (tx) => {
+    const { territoryIds } = userId ? await rightsOf(tx, userId, {}) : {};
+    const undoing = await revertImport(tx, { importId: id, territoryIds }, ctx.clock.now());
+    return { state: 'undone', undoing };
+  });
+}
+
+/** Asked again when the work runs: a role may have been withdrawn since the upload. */
+export async function rightsOf(
+  db: Db,
+  userId: string | null,
+  { certifyFor }: ImportSettings,
+): Promise<Rights> {
+  const user = userId && (await findAccount(db, userId));
+  if (!user || user.suspended || user.role === 'member') {
+    throw new Problem('forbidden', 'Only heritage staff can import places.');
+  }
+  if (!certifyFor) return user.role === 'admin' ? {} : { territoryIds: user.territoryIds };
+  const authorityName = await findAuthorityName(db, user.id, certifyFor);
+  if (!authorityName || !canCertify(user, { territoryId: certifyFor })) {
+    throw new Problem('outside_territory', 'Only a professional of this territory can certify.');
+  }
+  return {
+    territoryIds: await listAuthorityTerritories(db, user.id, authorityName),
+    certifier: { authorId: user.id, authorityName },
+  };
+}
+
+/** The work and its new state commit together, so that a job run twice does it once. */
+async function atomically(
+  ctx: WorkNeeds,
+  { id, state, onFailure }: { id: string; state: ImportState; onFailure: ImportState },
+  run: (tx: Db, work: ImportWork) => Promise<Parameters<typeof updateImport>[2]>,
+): Promise<void> {
+  const waiting = { id, states: [state] };
+  try {
+    await inTransaction(ctx.db, async (tx) => {
+      const work = await findImportWork(tx, id, state, { lock: true });
+      if (work) await updateImport(tx, waiting, await run(tx, work));
+    });
+  } catch (error) {
+    await updateImport(ctx.db, waiting, { state: onFailure, failure: failureOf(ctx, error) });
+  }
+}
+
+async function runFile(
+  ctx: WorkNeeds,
+  { name, file, userId, settings }: ImportWork,
+  options: Pick<ImportOptions, 'dryRun' | 'importId'>,
+): Promise<Findings> {
+  const rights = await rightsOf(ctx.db, userId, settings);
+  const credit = settings.credit ?? rights.certifier?.authorityName;
+  const { reading, source, rows } = await readSource(
+    { name, chunks: inChunks(file ?? Buffer.alloc(0)) },
+    { ...settings, credit },
+  );
+  if (reading.obstacle) return { reading, summary: null, rows: null };
+
+  const names = new Map<number, string>();
+  async function* named(): AsyncGenerator<readonly SourceRow[]> {
+    for await (const batch of rows) {
+      for (const place of batch) if ('name' in place) names.set(place.row, place.name);
+      yield batch;
+    }
+  }
+  let places: PreviewedPlace[] = [];
+  const report = await importPlaces(ctx, named(), {
+    ...options,
+    ...rights,
+    // What an authority certifies is its own word, wherever the file came from.
+    source: rights.certifier ? 'file' : source,
+    preview: { limit: PREVIEWED_PLACES_MAX, receive: (sample) => (places = sample) },
+  });
+  const skipped = listedSkips(report.skipped).map((row) => ({
+    ...row,
+    name: shorten(names.get(row.row) ?? '', PLACE_NAME_LENGTH.max) || undefined,
+  }));
+  return { reading, summary: summarise(report), rows: { places, skipped } };
+}
+
+/** Requests get their turn between two chunks. */
+async function* inChunks(file: Buffer): AsyncGenerator<Buffer> {
+  for (let start = 0; start < file.length; start += CHUNK_BYTES) {
+    yield await setImmediate(file.subarray(start, start + CHUNK_BYTES));
+  }
+}
+
+/** An outage is thrown on, for the job to try again. */
+function failureOf({ log }: WorkNeeds, error: unknown): PlaceImportDetail['failure'] {
+  if (error instanceof Problem) {
+    return { code: error.code, detail: error.message, ...error.extensions };
+  }
+  if (isOutage(error)) throw error;
+  log.error({ err: error }, 'import failed');
+  return {
+    code: 'internal',
+    detail: 'It stopped on an unexpected error, and nothing was changed.',
+  };
+}

@@ -1,0 +1,31 @@
+import { DRAFT_DAYS } from '../../../models/place-import.model';
+import { deleteDrafts } from '../../database/imports/history.queries';
+import { WINDOW_MS } from '../../models/rate-limit.model';
+import { defineJob } from '../jobs/job';
+
+// The readers' libraries are loaded with the first import, not with the server.
+const work = (): Promise<typeof import('./import-work.service')> => import('./import-work.service');
+
+export const previewImportJob = defineJob<{ id: string }>({
+  name: 'preview-import',
+  run: async (ctx, { id }) => (await work()).previewImport(ctx, id),
+});
+
+export const applyImportJob = defineJob<{ id: string }>({
+  name: 'apply-import',
+  run: async (ctx, { id }) => (await work()).applyImport(ctx, id),
+});
+
+export const undoImportJob = defineJob<{ id: string; userId: string }>({
+  name: 'undo-import',
+  run: async (ctx, { id, userId }) => (await work()).undoImport(ctx, id, userId),
+});
+
+const forgetDraftsJob = defineJob({
+  name: 'forget-import-drafts',
+  cron: '41 3 * * *',
+  run: ({ db, clock }) =>
+    deleteDrafts(db, { before: new Date(clock.now().getTime() - DRAFT_DAYS * WINDOW_MS.day) }),
+});
+
+export const placeImportJobs = [previewImportJob, applyImportJob, undoImportJob, forgetDraftsJob];

@@ -1,0 +1,71 @@
+import { once } from 'node:events';
+import { CsvError, parse, type Options } from 'csv-parse';
+import { parse as parseAll } from 'csv-parse/sync';
+import {
+  MAX_RECORD_BYTES,
+  type SourceRecord,
+  type SourceTable,
+} from '../../../models/source-table.model';
+import { HEADER_SEARCH_ROWS, headerScore, tableFromGrid } from '../../../utils/imports/grid-table';
+import { Problem } from '../../../utils/problem';
+
+const DELIMITERS = [';', '\t', '|', ','];
+
+const LENIENT: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  max_record_size: MAX_RECORD_BYTES,
+};
+
+export function readCsv(text: AsyncIterable<string>, head: string): Promise<SourceTable> {
+  return tableFromGrid('csv', readRows(text, delimiterOf(head)));
+}
+
+/** The one that gives the best header; failing any, the most rows of one breadth. */
+function delimiterOf(head: string): string {
+  const scores = DELIMITERS.map((delimiter) => {
+    const rows = parseAll(head.slice(0, 100_000), {
+      ...LENIENT,
+      delimiter,
+      to: HEADER_SEARCH_ROWS,
+      skip_records_with_error: true,
+    }).filter((cells) => cells.length > 1);
+    const breadths = Map.groupBy(rows, (cells) => cells.length).values();
+    const alike = Math.max(0, ...breadths.map((same) => same.length));
+    return Math.max(0, ...rows.map(headerScore)) * 100 + alike;
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+async function* readRows(
+  text: AsyncIterable<string>,
+  delimiter: string,
+): AsyncGenerator<SourceRecord[]> {
+  let records: SourceRecord[] = [];
+  let row = 0;
+  const parser = parse({ ...LENIENT, delimiter });
+  parser.on('data', (cells: string[]) => records.push({ row: ++row, cells }));
+  const ended = once(parser, 'end');
+  ended.catch(() => undefined);
+  try {
+    for await (const chunk of text) {
+      await new Promise((resolve, reject) => {
+        parser.write(chunk, (error) => (error ? reject(error) : resolve(undefined)));
+      });
+      const batch = records;
+      records = [];
+      yield batch;
+    }
+    parser.end();
+    await ended;
+    yield records;
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new Problem(
+      'import_file_damaged',
+      `Row ${row + 1} never ends: a quotation mark is left open, or the file is cut short.`,
+      { row: row + 1 },
+    );
+  }
+}

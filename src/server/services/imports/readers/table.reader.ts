@@ -1,0 +1,47 @@
+import type { ReadingSettings } from '../../../../models/import-columns.model';
+import type { SourceBytes, SourceTable } from '../../../models/source-table.model';
+import { peek } from '../../../utils/imports/peek';
+import { Problem } from '../../../utils/problem';
+import { readCsv } from './csv.reader';
+import { readJson } from './json.reader';
+import { readText } from './text.reader';
+import { readWorkbook } from './workbook.reader';
+
+const HEAD_BYTES = 1_000_000;
+const ZIP = '504b0304';
+const OLD_EXCEL = 'd0cf11e0';
+
+/** Chooses the reader by what the file holds: names lie. */
+export async function readTable(
+  { name, chunks }: SourceBytes,
+  { encoding, sheet }: ReadingSettings,
+): Promise<SourceTable> {
+  const bytes = await peek(chunks, HEAD_BYTES);
+  const head = Buffer.concat(bytes.head);
+  const signature = head.toString('hex', 0, 4);
+  // Web applications serve an HTML or XML table under Excel's name, and Excel opens it.
+  const isMarkupSheet =
+    /\.(?:xls|fods)$/i.test(name) && /^\W{0,9}</.test(head.toString('utf8', 0, 20));
+  if (signature === ZIP || signature === OLD_EXCEL || isMarkupSheet) {
+    return readWorkbook(bytes.all, sheet);
+  }
+
+  const text = await peek(readText(bytes.all, head, encoding), 100_000);
+  const start = text.head.join('');
+  const opening = start.trimStart().slice(0, 2000);
+  if (!opening) throw new Problem('import_file_empty', 'The file is empty.');
+  if (/^(?:\{\s*["}]|\[\s*[[{\]])/.test(opening)) return readJson(text.all);
+  if (/^<[!?a-z]/i.test(opening)) throw unsupported('a web page or XML');
+  // eslint-disable-next-line no-control-regex -- they are what tells a binary file from text
+  if (/^%PDF/.test(opening) || (opening.match(/[\0-\x08]/g)?.length ?? 0) > 3) {
+    throw unsupported('not text');
+  }
+  return readCsv(text.all, start);
+}
+
+function unsupported(what: string): Problem {
+  return new Problem(
+    'import_file_unsupported',
+    `The content is ${what}. Places are read from CSV, Excel, ODS, GeoJSON and JSON.`,
+  );
+}

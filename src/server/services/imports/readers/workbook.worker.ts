@@ -1,0 +1,38 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import { read, set_cptable, type CellObject } from '@e965/xlsx';
+import * as codePages from '@e965/xlsx/dist/cpexcel';
+import { MAX_COLUMNS, type SourceRecord } from '../../../models/source-table.model';
+
+export interface Sheet {
+  readonly name: string;
+  readonly records: readonly SourceRecord[];
+}
+
+set_cptable(codePages);
+const workbook = read(workerData as Uint8Array, {
+  type: 'array',
+  dense: true,
+  raw: true,
+  cellDates: true,
+  UTC: true,
+  cellFormula: false,
+  cellHTML: false,
+  cellText: false,
+});
+
+const sheets = workbook.SheetNames.map((name): Sheet => {
+  const rows = (workbook.Sheets[name]?.['!data'] ?? []) as (CellObject | undefined)[][];
+  // Both arrays are sparse, and flatMap and map step over the holes.
+  const records = rows.flatMap((cells, index) => [
+    { row: index + 1, cells: cells.slice(0, MAX_COLUMNS).map(textOf) },
+  ]);
+  return { name, records: records.filter(({ cells }) => cells.some(Boolean)) };
+});
+parentPort?.postMessage(sheets.filter(({ records }) => records.length > 0));
+
+/** The stored value and not the displayed one, which rounds a coordinate to two decimals. */
+function textOf(cell: CellObject | undefined): string {
+  const value = cell?.t === 'e' ? undefined : cell?.v;
+  if (!(value instanceof Date)) return String(value ?? '');
+  return Number.isNaN(value.getTime()) ? '' : value.toISOString().slice(0, 10);
+}

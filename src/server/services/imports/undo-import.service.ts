@@ -1,0 +1,36 @@
+import type { ImportUndoing } from '../../../models/place-import.model';
+import type { Db } from '../../database/connection';
+import { lockEntries } from '../../database/imports/catalogue.queries';
+import {
+  countCreatedPlaces,
+  deleteAddedReferences,
+  deleteUnusedPlaces,
+  takeChanges,
+  uncertifyPlaces,
+  type UndoScope,
+} from '../../database/imports/import-changes.queries';
+import { lockCatalogue } from '../../database/imports/staging.queries';
+import { changeBetween } from '../../utils/imports/merge-place';
+import { revertPlace } from '../../utils/imports/revert-place';
+import { saveChanges } from './enrich-places.service';
+
+/** Takes an import back out of the catalogue, and nothing that people have done since. */
+export async function revertImport(tx: Db, scope: UndoScope, at: Date): Promise<ImportUndoing> {
+  await lockCatalogue(tx);
+  let restored = 0;
+  for (let changes; (changes = await takeChanges(tx, scope)).length > 0;) {
+    const byPlace = new Map(changes.map((change) => [change.placeId, change]));
+    const reverted = (await lockEntries(tx, [...byPlace.keys()])).flatMap((held) => {
+      const made = byPlace.get(held.id);
+      const entry = made ? revertPlace(held, made) : held;
+      const change = changeBetween(held, entry);
+      return change ? [{ entry, change }] : [];
+    });
+    await saveChanges(tx, reverted, at);
+    await uncertifyPlaces(tx, [...byPlace.keys()]);
+    restored += reverted.length;
+  }
+  await deleteAddedReferences(tx, scope);
+  const removed = await deleteUnusedPlaces(tx, scope);
+  return { removed, restored, kept: await countCreatedPlaces(tx, scope.importId) };
+}

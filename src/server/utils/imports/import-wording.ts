@@ -1,0 +1,56 @@
+import type { FileReading, ReadingObstacle } from '../../../models/import-columns.model';
+import type { ImportReport, SkipReason } from '../../../models/place-import.model';
+
+const LISTED_ROWS = 8;
+
+const REASONS: Readonly<Record<SkipReason, string>> = {
+  no_name: 'no name',
+  no_point: 'no coordinates',
+  invalid_point: 'coordinates that cannot be read',
+  placeholder_point: 'a placeholder point, such as (0, 0) or whole degrees',
+  swapped_point: 'latitude and longitude seem to be swapped',
+  unknown_projection: 'coordinates neither in degrees nor in Lambert-93 (see --crs)',
+  extra_cells: 'more cells than the header (an unquoted separator?)',
+  repeated: 'the same place as an earlier row, and merged with it',
+  id_taken: 'the id of another place of the file',
+  cross_reference: 'only a cross-reference to another notice',
+  delisted: 'no longer protected',
+  privately_owned: 'a privately owned object',
+  missing_object: 'an object that was stolen, lost or destroyed',
+  parent_not_found: 'its building is not in the catalogue (import merimee first)',
+  outside_territory: 'outside the territory',
+  hidden: 'a place that staff have hidden',
+};
+
+export const OBSTACLES: Readonly<Record<ReadingObstacle, string>> = {
+  no_name_column: 'No column of names was recognised. Name it with --column "HEADER=name".',
+  no_point_column:
+    'No coordinates were recognised. Name them with --column "HEADER=lat" --column "HEADER=lng", or --column "HEADER=point".',
+  axes_in_doubt:
+    'Latitude and longitude seem to be swapped: as written, most points are at sea or in another country. Pass --axes swapped, or --axes as-written if they are right.',
+};
+
+export function describeColumns({ columns, sheet }: FileReading): string {
+  const read = columns.flatMap(({ name, field }) => (field ? [`${name} → ${field}`] : []));
+  const unread = columns.filter(({ field }) => !field).map(({ name }) => name);
+  return [
+    ...(sheet ? [`Sheet: ${sheet}`] : []),
+    `Columns: ${read.join(', ') || 'none recognised'}`,
+    ...(unread.length > 0 ? [`Not read: ${unread.join(', ')}`] : []),
+  ].join('\n');
+}
+
+export function describeReport({ created, updated, unchanged, skipped }: ImportReport): string {
+  const count = (value: number): string => value.toLocaleString('en');
+  const reasons = [...Map.groupBy(skipped, ({ reason }) => reason)]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .map(([reason, rows]) => {
+      const listed = rows.slice(0, LISTED_ROWS).map(({ row }) => row);
+      const where = `${rows.length > 1 ? 'rows' : 'row'} ${listed.join(', ')}${rows.length > LISTED_ROWS ? '…' : ''}`;
+      return `${count(rows.length).padStart(9)}  ${REASONS[reason]} (${where})`;
+    });
+  return [
+    `${count(created)} created, ${count(updated)} updated, ${count(unchanged)} unchanged, ${count(skipped.length)} skipped`,
+    ...reasons,
+  ].join('\n');
+}

@@ -1,0 +1,204 @@
+import type { Credit } from '../../../models/credit.model';
+import type { ImportField } from '../../../models/import-columns.model';
+import type { ImportedPlace, ImportedText } from '../../../models/imported-place.model';
+import type { Locale } from '../../../models/locale.model';
+import type { SkippedRow } from '../../../models/place-import.model';
+import {
+  PLACE_DESCRIPTION_MAX_LENGTH,
+  PLACE_KINDS,
+  type PlaceFacts,
+} from '../../../models/place.model';
+import { shorten } from '../../../utils/text-length';
+import type { SourceRecord } from '../../models/source-table.model';
+import { plainLine, plainText } from '../plain-text';
+import type { Dialect } from './dialects';
+import {
+  capitalised,
+  readAddress,
+  readCategory,
+  readCountry,
+  readDate,
+  readList,
+  readProtection,
+  readWebsite,
+  readWheelchair,
+} from './field-values';
+import { communeName, readInseeCode, regionOfCommune, regionOfDepartment } from './french-places';
+import { locatePoint, type Locating } from './locate-point';
+import type { RecordReader } from './record-reader';
+import { readTexts, withExportedCredits } from './record-texts';
+
+/** Everything that was settled about a file before its rows are read. */
+export interface FileLayout extends Locating {
+  readonly reader: RecordReader;
+  readonly dialect: Dialect;
+  readonly locale: Locale;
+  readonly credit: Credit;
+  /** Where most of the file's points are. */
+  readonly country?: string;
+}
+
+const LINE_MAX_LENGTH = 500;
+/** What Wikidata's label service gives for an item without a label. */
+const BARE_ITEM = /^Q\d+$/;
+/** The national base gives the centre of these, which can be far from where visitors stand. */
+const LARGE_SITE =
+  /^(?:ancien(?:ne)? )?(?:domaine|parc|site|canal|forêt|[iî]le|ensemble|enceinte|remparts?|fortifications?|oppidum|camp|aqueduc|alignements?|voie|cité|ville|village)\b/i;
+
+/** One record as a place, or the reason why its publisher's rules leave it out. */
+export function readPlace(record: SourceRecord, layout: FileLayout): ImportedPlace | SkippedRow {
+  const { reader, dialect } = layout;
+  const { row } = record;
+  const reason = record.overflows
+    ? 'extra_cells'
+    : dialect.refusal?.((...columns) => reader.named(record, columns));
+  if (reason) return { row, reason };
+
+  const line = (field: ImportField): string => tidyLine(reader.first(record, field), dialect);
+  const names = readNames(record, layout);
+  const references = reader.references(record, 'reference');
+  const id = reader.ownId(record);
+  const insee = readInseeCode(reader.first(record, 'insee'));
+  const country = dialect.isNational || insee ? 'FR' : optional(line('country'), readCountry);
+  const position = readPosition(record, layout, { name: names.name, country });
+  const isFrench = (country ?? position.countryCode) === 'FR';
+  const type = reader.all(record, 'type').join(' ; ').slice(0, LINE_MAX_LENGTH);
+  const isExported = references.some(({ scheme }) => scheme === 'heritage');
+  const parents = reader.references(record, 'parent');
+  return {
+    row,
+    references: id ? [...references, { scheme: 'local', reference: id }] : references,
+    ...names,
+    ...position,
+    type,
+    kind: dialect.isVerbatim ? PLACE_KINDS.find((kind) => kind === type) : undefined,
+    category: optional(line('category'), readCategory),
+    parent: parents.find(({ reference }) => reference.startsWith('PA')) ?? parents[0],
+    address: readWholeAddress(record, layout) || undefined,
+    commune:
+      optional(line('commune'), (text) => (dialect.isVerbatim ? text : readList(text)[0])) ??
+      optional(insee, communeName),
+    region:
+      optional(insee, regionOfCommune) ??
+      optional(isFrench ? line('department') : '', regionOfDepartment) ??
+      (line('region') || undefined),
+    countryCode: country ?? (isExported ? '' : position.countryCode),
+    facts: readFacts(line, dialect),
+    openingHours: line('openingHours') || undefined,
+    wheelchair: optional(line('wheelchair'), readWheelchair),
+    website: optional(reader.first(record, 'website'), readWebsite),
+    prominence: dialect.isVerbatim ? Number(reader.named(record, ['prominence'])) || 0 : undefined,
+    ...readStory(record, layout, references),
+  };
+}
+
+function readNames(
+  record: SourceRecord,
+  { reader, dialect }: FileLayout,
+): Pick<ImportedPlace, 'name' | 'nameEn' | 'otherNames'> {
+  const tidy = (text: string): string => {
+    const name = BARE_ITEM.test(text) ? '' : tidyLine(text, dialect);
+    return dialect.isVerbatim ? name : capitalised(name);
+  };
+  const nameEn = tidy(reader.first(record, 'nameEn')) || undefined;
+  const otherNames = reader
+    .all(record, 'otherNames')
+    .flatMap((cell) => (dialect.isVerbatim ? cell.split('\n') : readList(cell)))
+    .map(tidy);
+  const name = tidy(reader.first(record, 'name')) || (nameEn ?? otherNames[0] ?? '');
+  return { name, nameEn, otherNames };
+}
+
+function readPosition(
+  record: SourceRecord,
+  layout: FileLayout,
+  { name, country }: { name: string; country: string | undefined },
+): Pick<ImportedPlace, 'point' | 'pointFault' | 'countryCode'> {
+  const { reader, dialect } = layout;
+  const written = reader.point(record);
+  if (typeof written === 'string') return { pointFault: written };
+  const expected = dialect.isVerbatim ? undefined : (country ?? layout.country);
+  const located = locatePoint(written, layout, expected);
+  if (typeof located === 'string') return { pointFault: located };
+  const { lat, lng, countryCode, isCentre } = located;
+  if (dialect.isNational && (Number.isInteger(lat) || Number.isInteger(lng))) {
+    return { pointFault: 'placeholder_point' };
+  }
+  const isLarge = isCentre || (dialect.isNational && LARGE_SITE.test(name));
+  const quality = dialect.source === 'merimee_geocoded' ? 'geocoded' : isLarge ? 'centre' : 'exact';
+  return { point: { lat, lng, quality }, countryCode: countryCode ?? '' };
+}
+
+/** Of several columns, a number goes before its street. */
+function readWholeAddress(record: SourceRecord, { reader, dialect }: FileLayout): string {
+  const parts = reader.all(record, 'address');
+  if (parts.length === 0) return '';
+  const isNumber = (part: string): number => Number(/^\d+ ?\w{0,3}$/.test(part));
+  const address = tidyLine(parts.sort((a, b) => isNumber(b) - isNumber(a)).join(' '), dialect);
+  return dialect.isVerbatim ? address : readAddress(address);
+}
+
+function readFacts(line: (field: ImportField) => string, dialect: Dialect): PlaceFacts | undefined {
+  const list = (field: ImportField): string => {
+    const text = line(field);
+    return dialect.isVerbatim || !text ? text : readList(text).join(', ');
+  };
+  const [century, date] = [list('century'), list('date').replace(/-\d\d-\d\dT[\d:]+Z/g, '')];
+  const protection = line('protection');
+  const facts = Object.entries({
+    century: century && date ? `${century} (${date})` : century || date,
+    author: list('author'),
+    style: list('style'),
+    protection: dialect.isVerbatim || !protection ? protection : readProtection(protection),
+  }).filter(([, value]) => value);
+  return facts.length > 0 ? Object.fromEntries(facts) : undefined;
+}
+
+function readStory(
+  record: SourceRecord,
+  { reader, dialect, locale, credit }: FileLayout,
+  references: ImportedPlace['references'],
+): { description?: string; texts: ImportedText[] } {
+  const prose = (field: ImportField): string => {
+    const text = reader.first(record, field);
+    if (dialect.isVerbatim || !text) return text.replace(/\r\n/g, '\n');
+    // The national bases mark a new paragraph with a pound sign.
+    return plainText(dialect.isNational ? text.replaceAll('£', '\n\n') : text);
+  };
+  const description = prose('description');
+  // A description that would be cut is better read whole, as the history that the row lacks.
+  const isStory =
+    description.length > PLACE_DESCRIPTION_MAX_LENGTH && !reader.first(record, 'history');
+  const movesToHistory = isStory && !dialect.isVerbatim;
+  const own = references.find(({ scheme }) => dialect.source.startsWith(scheme));
+  const texts = readTexts({
+    locale,
+    credit: {
+      origin: 'imported',
+      ...(dialect.credit?.(own) ?? credit),
+      updatedOn: readDate(reader.first(record, 'updatedOn')),
+    },
+    prose: (field) => (field === 'history' && movesToHistory ? description : prose(field)),
+    fact: (field) =>
+      field === 'type' && !dialect.isNational ? '' : plainLine(reader.first(record, field)),
+  });
+  return {
+    description: (!movesToHistory && description) || undefined,
+    texts: dialect.isVerbatim
+      ? withExportedCredits(texts, reader.named(record, ['credits']))
+      : texts,
+  };
+}
+
+function tidyLine(text: string, { isVerbatim }: Dialect): string {
+  if (!text) return '';
+  const cut = text.slice(0, LINE_MAX_LENGTH * 20);
+  return shorten(isVerbatim ? cut : plainLine(cut), LINE_MAX_LENGTH);
+}
+
+function optional<Value>(
+  text: string | undefined,
+  read: (text: string) => Value | undefined,
+): Value | undefined {
+  return text ? read(text) : undefined;
+}
