@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { FillCell } from '../../models/area-fill.model';
 import { isCell } from '../../utils/fill-cell';
 import { anyone } from '../guards/session.guards';
 import { lookAtArea } from '../services/wikimedia/area-fill.service';
@@ -15,6 +14,6 @@ export const areaFillRoutes = [
       cell: z.string().refine(isCell, 'must be a row and a column, as in 2777_3647'),
     }),
     response: z.object({ filling: z.boolean(), revision: z.number() }),
-    handle: ({ ctx, params }) => lookAtArea(ctx, params.cell as FillCell),
+    handle: ({ ctx, params }) => lookAtArea(ctx, params.cell),
   }),
 ];

@@ -71,7 +71,7 @@ async function fetchAgenda(
       'Add ?key= with an OpenAgenda public key to the address.',
     );
   }
-  const url = new URL(`${openAgendaUrl}/v2/agendas/${agenda}/events?${filters}`);
+  const url = new URL(`${openAgendaUrl}/v2/agendas/${agenda}/events?${filters.toString()}`);
   const query = url.searchParams;
   for (const name of ['key', 'after[]', 'relative[]', 'from', 'monolingual']) query.delete(name);
   query.set('detailed', '1');

@@ -68,7 +68,7 @@ export async function askWikimedia<Answer>(
   query: Record<string, string>,
   schema: z.ZodType<Answer>,
 ): Promise<Answer> {
-  const url = new URL(`${address}?${new URLSearchParams({ ...query, format: 'json' })}`);
+  const url = new URL(`${address}?${new URLSearchParams({ ...query, format: 'json' }).toString()}`);
   const bytes = await callWikimedia(ctx, url);
   try {
     return schema.parse(JSON.parse(bytes.toString()));
