@@ -15,6 +15,8 @@ export interface Stored<T> {
 
 /** Where a read keeps the last answer to each of its requests. */
 export interface StoredCopy<Request, Value> {
+  /** It is only a part of the answer, so it shows only when the server is slow or out of reach. */
+  readonly standby?: boolean;
   load(request: Request): Promise<Stored<Value> | undefined>;
   save?(request: Request, value: Value): Promise<void>;
   /** Called when the server says that the thing is gone or forbidden. */

@@ -69,8 +69,13 @@ export class BackgroundService {
 
   private async startChores(): Promise<void> {
     // A first visit that loses its network this early has no chores to do.
-    const loaded = await import('./offline/chores').catch(() => undefined);
-    await loaded?.startChores(this.injector);
+    const loaded = await Promise.all([
+      import('./offline/chores'),
+      import('./offline/area-search.service'),
+    ]).catch(() => undefined);
+    if (!loaded) return;
+    await loaded[0].startChores(this.injector);
+    await this.injector.get(loaded[1].AreaSearchService).preload();
   }
 
   private announce({ id, kind, state, failure }: QueuedAction): void {

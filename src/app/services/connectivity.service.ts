@@ -6,11 +6,14 @@ import { SERVER_ADDRESS } from './server-address';
 const FIRST_PROBE_MS = 1000;
 const SLOWEST_PROBE_MS = 30_000;
 
+const slower = (delayMs: number): number => Math.min(delayMs * 2, SLOWEST_PROBE_MS);
+
 @Injectable({ providedIn: 'root' })
 export class ConnectivityService {
   private readonly server = inject(SERVER_ADDRESS);
   private readonly hasNetwork = signal(navigator.onLine);
   private readonly answering = signal(true);
+  private lastProbe = { at: 0, delayMs: FIRST_PROBE_MS };
   private probeTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** What the device says: false in airplane mode, true on a network that leads nowhere. */
@@ -38,7 +41,9 @@ export class ConnectivityService {
   noteSilence(): void {
     if (!this.answering()) return;
     this.answering.set(false);
-    this.probeIn(FIRST_PROBE_MS);
+    // Reads start again after each recovery. If one route keeps failing, that must slow down too.
+    const relapsed = Date.now() - this.lastProbe.at < REQUEST_TIMEOUT_MS;
+    this.probeIn(relapsed ? slower(this.lastProbe.delayMs) : FIRST_PROBE_MS);
   }
 
   /** No event tells when a silent network starts to carry traffic again. */
@@ -49,6 +54,7 @@ export class ConnectivityService {
 
   private async probe(lastDelayMs: number): Promise<void> {
     if (!this.hasNetwork()) return;
+    this.lastProbe = { at: Date.now(), delayMs: lastDelayMs };
     const answered = await fetch(`${this.server}/api/health`, {
       cache: 'no-store',
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
@@ -57,6 +63,6 @@ export class ConnectivityService {
       () => false,
     );
     if (answered) this.noteAnswer();
-    else if (!this.answering()) this.probeIn(Math.min(lastDelayMs * 2, SLOWEST_PROBE_MS));
+    else if (!this.answering()) this.probeIn(slower(lastDelayMs));
   }
 }

@@ -3,6 +3,8 @@ import {
   type Circle,
   type ListedPlace,
   type MapPlace,
+  type MapTile,
+  type TileAddress,
   NEARBY_MAX_RADIUS_METERS,
   PLACE_LIST_LIMIT,
 } from '../../models/map.model';
@@ -16,6 +18,7 @@ import { settled } from '../utils/settled';
 import { ApiService } from './api.service';
 import { AreaFillService } from './area-fill.service';
 import { MapTilesService } from './map-tiles.service';
+import { areaCopy } from './offline/area-copy';
 import { type NearbyRequest, PlaceListsService, type SearchRequest } from './place-lists.service';
 import { PositionService } from './position.service';
 import { read } from './read';
@@ -39,6 +42,32 @@ export interface PlaceList {
   readonly query?: string;
   readonly places: readonly ListedPlace[];
   readonly more: boolean;
+}
+
+interface RowsRequest {
+  readonly subject: ListRequest;
+  readonly limit: number;
+}
+
+interface TilesRequest {
+  readonly tiles: readonly TileAddress[];
+  readonly category: PlaceCategory | undefined;
+}
+
+function ofCategory<Item extends Place>(places: Item[], category?: PlaceCategory): Item[] {
+  return category ? places.filter((place) => place.category === category) : places;
+}
+
+function downloadedList(found: ListedPlace[], { subject, limit }: RowsRequest): PlaceList {
+  const filter = subject.mode === 'search' ? subject.search : subject.nearby;
+  const places = ofCategory(found, filter.category);
+  const rows = filter.limit ?? limit;
+  return {
+    mode: subject.mode === 'highlights' ? 'here' : subject.mode,
+    query: subject.mode === 'search' ? subject.search.q : undefined,
+    places: places.slice(0, rows),
+    more: places.length > rows && rows < PLACE_LIST_LIMIT.max,
+  };
 }
 
 /** What the Explore screen's map and list show. The page provides it. */
@@ -72,6 +101,11 @@ export class ExploreService {
       return subject && { subject, limit: this.rows() };
     },
     load: ({ subject, limit }, abort) => this.loadList(subject, limit, abort),
+    copy: areaCopy(
+      (areas, { subject }: RowsRequest) =>
+        subject.mode === 'search' ? areas.search(subject.search.q) : areas.nearest(subject.nearby),
+      downloadedList,
+    ),
     keepPrevious: true,
   });
 
@@ -84,6 +118,14 @@ export class ExploreService {
       ...(await this.map.tiles(tiles, category)),
       z: tiles[0]?.z ?? 0,
     }),
+    copy: areaCopy(
+      (areas, { tiles }: TilesRequest) => areas.onTiles(tiles),
+      (places, { category }): MapTile & { z: number } => ({
+        places: ofCategory(places, category),
+        clusters: [],
+        z: 0,
+      }),
+    ),
     keepPrevious: true,
   });
 

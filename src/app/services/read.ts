@@ -10,7 +10,8 @@ import {
 } from '@angular/core';
 import type { ApiFailure } from '../models/api-failure.model';
 import type { StoredCopy } from '../models/storage.model';
-import { asFailure, isTemporary } from '../utils/failure';
+import { within } from '../utils/async';
+import { asFailure, failureOf, isTemporary } from '../utils/failure';
 import { AccountService } from './account.service';
 import { ConnectivityService } from './connectivity.service';
 import { TokenService } from './token.service';
@@ -47,10 +48,13 @@ interface State<Value> {
   readonly fetchedAt?: number;
   readonly failure?: ApiFailure;
   readonly waiting: boolean;
+  /** The server was already known to be out of reach, so nobody is kept waiting for it. */
+  readonly hopeless?: boolean;
 }
 
 /** A copy that the server has not confirmed by then says how old it is. */
 const PATIENCE_MS = 2500;
+const STANDBY_AFTER_MS = 500;
 
 /**
  * Reads from the server into signals. Late replies are ignored, and it reads again on reconnection
@@ -75,15 +79,26 @@ export function read<Value, Request = null>(options: ReadOptions<Request, Value>
   };
   const whoReads = (): string => `${account.id()} ${account.signedIn()} ${tokens.renewals()}`;
 
-  async function showCopy(asked: Request, run: AbortController): Promise<void> {
+  async function showCopy(
+    asked: Request,
+    answer: Promise<unknown>,
+    isLate: () => boolean,
+  ): Promise<void> {
     if (!copy || (state().value !== undefined && shownRequest === asked)) return;
+    if (copy.standby && connectivity.online()) {
+      const answered = answer.then(
+        () => true,
+        () => false,
+      );
+      if (await within(STANDBY_AFTER_MS, answered, () => false)) return;
+    }
     const stored = await copy.load(asked).catch(report);
-    if (!stored || run.signal.aborted || !state().waiting) return;
+    if (!stored || isLate() || !state().waiting) return;
     shownRequest = asked;
     state.set({ value: stored.value, fetchedAt: stored.storedAt, waiting: true });
   }
 
-  async function reload(): Promise<void> {
+  async function reload({ byHand } = { byHand: false }): Promise<void> {
     current?.abort();
     const run = (current = new AbortController());
     const isLate = (): boolean => run.signal.aborted;
@@ -93,7 +108,7 @@ export function read<Value, Request = null>(options: ReadOptions<Request, Value>
       return;
     }
     const keep = keepPrevious === true || shownRequest === asked;
-    state.update((shown) => (keep ? { ...shown, waiting: true } : { waiting: true }));
+    state.update((shown) => ({ ...(keep && shown), waiting: true, hopeless: false }));
     overdue.set(false);
     await account.ready;
     if (isLate()) return;
@@ -102,9 +117,19 @@ export function read<Value, Request = null>(options: ReadOptions<Request, Value>
     const patience = setTimeout(() => {
       if (!isLate()) overdue.set(true);
     }, PATIENCE_MS);
-    const copyShown = showCopy(asked, run);
+    const answer = (async () => load(asked, run.signal))();
+    const copyShown = showCopy(asked, answer, isLate).then(() => {
+      if (byHand || isLate() || connectivity.online() || !state().waiting) return;
+      const stands = shownRequest === asked;
+      state.update((shown) => ({
+        ...(stands && shown),
+        failure: failureOf(0),
+        waiting: true,
+        hopeless: true,
+      }));
+    });
     try {
-      const value = await load(asked, run.signal);
+      const value = await answer;
       if (isLate()) return;
       shownRequest = asked;
       state.set({ value, fetchedAt: Date.now(), waiting: false });
@@ -149,33 +174,29 @@ export function read<Value, Request = null>(options: ReadOptions<Request, Value>
       void reload();
     });
   });
-  let lastRetryAt = 0;
   effect(() => {
     if (!connectivity.online()) return;
     untracked(() => {
       const { failure } = state();
-      // One route that always drops the connection must not be asked once a second for ever.
-      const tooSoon = Date.now() - lastRetryAt < PATIENCE_MS;
-      if (!failure || !isTemporary(failure) || tooSoon) return;
-      lastRetryAt = Date.now();
-      void reload();
+      if (failure && isTemporary(failure)) void reload();
     });
   });
   inject(DestroyRef).onDestroy(() => current?.abort());
 
   const value = computed(() => state().value);
   const empty = computed(() => value() === undefined);
+  const expecting = computed(() => state().waiting && !state().hopeless);
   return {
     value,
-    loading: computed(() => state().waiting && empty()),
+    loading: computed(() => expecting() && empty()),
     refreshing: computed(() => state().waiting),
-    failed: computed(() => (empty() && !state().waiting ? (state().failure ?? null) : null)),
+    failed: computed(() => (empty() && !expecting() ? (state().failure ?? null) : null)),
     offline: computed(() => state().failure?.kind === 'unreachable'),
     storedAt: computed(() => {
       const { failure, waiting, fetchedAt } = state();
       return failure || (waiting && overdue()) ? (fetchedAt ?? null) : null;
     }),
-    reload: () => untracked(reload),
+    reload: () => untracked(() => reload({ byHand: true })),
     update: (change) => untracked(() => update(change)),
   };
 }

@@ -1,10 +1,11 @@
 import { Injectable, inject } from '@angular/core';
 import { NEARBY_MAX_RADIUS_METERS } from '../../models/map.model';
 import type { Page } from '../../models/page.model';
-import type { NearbyPlace } from '../../models/place.model';
+import { IDENTIFY_RADIUS_METERS, type NearbyPlace } from '../../models/place.model';
 import type { Position } from '../../models/position.model';
 import type { Surroundings } from '../models/sighting.model';
 import { ApiService } from './api.service';
+import { areaCopy } from './offline/area-copy';
 import { PlaceListsService } from './place-lists.service';
 import { read, type Read } from './read';
 
@@ -23,6 +24,10 @@ export class SurroundingsService {
         return at && { lat: at.lat, lng: at.lng };
       },
       load: (center, signal) => this.load(center, signal),
+      copy: areaCopy(
+        (areas, center: Position) => areas.around({ center, radiusM: IDENTIFY_RADIUS_METERS }),
+        (candidates) => ({ candidates, further: [] }),
+      ),
     });
   }
 

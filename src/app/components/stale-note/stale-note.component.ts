@@ -31,6 +31,7 @@ import { LanguageService } from '../../services/language.service';
   styles: `
     :host {
       display: block;
+      margin-block: 12px;
     }
     p.hd-note {
       align-items: center;

@@ -1,4 +1,5 @@
 <hd-page [heading]="'comments.title' | translate" [subheading]="name()" [back]="'/places/' + id()">
+  <hd-stale-note [storedAt]="thread.storedAt()" (retry)="thread.reload()" />
   @if (missing()) {
     <hd-state
       state="empty"

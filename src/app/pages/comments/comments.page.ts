@@ -17,6 +17,7 @@ import { placeName } from '../../../utils/place-name';
 import { CommentComponent } from '../../components/comment/comment.component';
 import { MoreComponent } from '../../components/more/more.component';
 import { PageComponent } from '../../components/page/page.component';
+import { StaleNoteComponent } from '../../components/stale-note/stale-note.component';
 import { StateComponent } from '../../components/state/state.component';
 import { CommentService } from '../../services/comment.service';
 import { LanguageService } from '../../services/language.service';
@@ -33,6 +34,7 @@ import { CommentFormComponent } from './comment-form.component';
     NgTemplateOutlet,
     PageComponent,
     RouterLink,
+    StaleNoteComponent,
     StateComponent,
     TranslatePipe,
   ],

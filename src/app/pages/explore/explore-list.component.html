@@ -40,6 +40,7 @@
   @if (explore.filling()) {
     <p class="hd-note" role="status">{{ 'common.filling' | translate }}</p>
   }
+  <hd-stale-note [storedAt]="explore.list.storedAt()" (retry)="explore.refresh()" />
   @if (!shown) {
     @if (explore.list.failed()) {
       <hd-state

@@ -15,6 +15,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { chevronUp, close, mapOutline, searchOutline } from 'ionicons/icons';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { PlaceThumbComponent } from '../../components/place-thumb/place-thumb.component';
+import { StaleNoteComponent } from '../../components/stale-note/stale-note.component';
 import { StateComponent } from '../../components/state/state.component';
 import { CountryPipe } from '../../pipes/country.pipe';
 import { PlaceNamePipe } from '../../pipes/place-name.pipe';
@@ -33,6 +34,7 @@ import type { SheetStop } from './list-sheet.directive';
     PlaceRowComponent,
     PlaceThumbComponent,
     RouterLink,
+    StaleNoteComponent,
     StateComponent,
     TranslatePipe,
   ],

@@ -96,6 +96,14 @@
     >
       <button
         type="button"
+        class="hd-icon-button hd-float"
+        [attr.aria-label]="'areas.take' | translate"
+        (click)="takeArea()"
+      >
+        <ion-icon [icon]="icons.downloadOutline" aria-hidden="true" />
+      </button>
+      <button
+        type="button"
         class="hd-icon-button hd-float locate"
         [class.busy]="locating()"
         [attr.aria-label]="'explore.locate' | translate"

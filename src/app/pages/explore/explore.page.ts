@@ -11,7 +11,7 @@ import {
 import { Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
-import { close, locateOutline, searchOutline } from 'ionicons/icons';
+import { close, downloadOutline, locateOutline, searchOutline } from 'ionicons/icons';
 import {
   type Circle,
   type MapPlace,
@@ -24,6 +24,7 @@ import { MapComponent } from '../../components/map/map.component';
 import { PageComponent } from '../../components/page/page.component';
 import { MAP_ZOOM, type MapView } from '../../models/map-view.model';
 import { ExploreService } from '../../services/explore.service';
+import { AreaOfferService } from '../../services/offline/area-offer.service';
 import { PlaceListsService } from '../../services/place-lists.service';
 import { PositionService } from '../../services/position.service';
 import { ToastService } from '../../services/toast.service';
@@ -52,6 +53,7 @@ const SAME_SPOT_METERS = 20;
   styleUrl: './explore.page.css',
 })
 export class ExplorePage {
+  private readonly areas = inject(AreaOfferService);
   private readonly device = inject(PositionService);
   private readonly lists = inject(PlaceListsService);
   private readonly router = inject(Router);
@@ -67,7 +69,7 @@ export class ExplorePage {
   protected readonly categories = PLACE_CATEGORIES;
   protected readonly maxLength = SEARCH_MAX_LENGTH;
   protected readonly searchBarPx = SEARCH_BAR_PX;
-  protected readonly icons = { close, locateOutline, searchOutline };
+  protected readonly icons = { close, downloadOutline, locateOutline, searchOutline };
   protected readonly fix = this.device.fix;
   protected readonly view = signal<MapView | undefined>(undefined);
   protected readonly stop = signal<SheetStop>('half');
@@ -102,6 +104,12 @@ export class ExplorePage {
   ionViewWillEnter(): void {
     if (this.entered) this.explore.refresh();
     this.entered = true;
+  }
+
+  protected takeArea(): void {
+    const bounds = this.explore.view()?.bounds;
+    const name = this.explore.list.value()?.places.find(({ commune }) => commune)?.commune ?? '';
+    if (bounds) void this.areas.offer({ name, bounds });
   }
 
   protected type(text: string): void {

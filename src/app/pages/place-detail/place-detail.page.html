@@ -55,6 +55,8 @@
           </div>
         </div>
 
+        <hd-stale-note [storedAt]="detail.storedAt()" (retry)="reload()" />
+
         @if (place.status !== 'hidden') {
           <div class="hd-actions main-actions">
             <button type="button" class="hd-button" (click)="comment()">

@@ -23,6 +23,7 @@ import { EventRowComponent } from '../../components/event-row/event-row.componen
 import { BackDirective } from '../../components/page/back.directive';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { PlaceStatusComponent } from '../../components/place-status/place-status.component';
+import { StaleNoteComponent } from '../../components/stale-note/stale-note.component';
 import { StateComponent } from '../../components/state/state.component';
 import { LanguageService } from '../../services/language.service';
 import { PageTitleService } from '../../services/page-title.service';
@@ -57,6 +58,7 @@ const BAR_PX = 60;
     PlaceVisitComponent,
     RouterLink,
     ShortListComponent,
+    StaleNoteComponent,
     StateComponent,
     TranslatePipe,
   ],
