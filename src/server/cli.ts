@@ -64,8 +64,23 @@ importCommand
   .addOption(new Option('--locale <language>', 'the language of the texts').choices(LOCALES))
   .option('--credit <name>', 'who wrote the texts')
   .option('--licence <name>', 'the licence of the texts')
+  .option('--near <lat,lng>', 'for wikidata: the centre of the area')
+  .option('--radius <metres>', 'for wikidata: how far around it (default: 2000)')
+  .option('--area <south,west,north,east>', 'for wikidata: a box instead')
   .action(async (source: string, options: ImportPlacesOptions) =>
-    (await import('./commands/import-places.command')).importPlacesCommand(source, options),
+    source === 'wikidata'
+      ? (await import('./commands/import-wikidata.command')).importWikidataCommand(options)
+      : (await import('./commands/import-places.command')).importPlacesCommand(source, options),
+  );
+
+importCommand
+  .command('events')
+  .description('add and update events; an address is also refreshed from then on')
+  .argument('<source>', 'an iCalendar or OpenAgenda file or address')
+  .option('--place <id>', 'where they all take place; else each goes to its own venue')
+  .option('--json', 'print the counts and the skipped events as JSON')
+  .action(async (source: string, options: { place?: string; json?: boolean }) =>
+    (await import('./commands/import-events.command')).importEventsCommand(source, options),
   );
 
 importCommand
