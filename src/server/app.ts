@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -15,6 +17,8 @@ import type { Context } from './services/context';
 import { AddressThrottle } from './services/rate-limit.service';
 
 const CAPACITOR_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+/** A smaller answer fits the first packets of a connection anyway. */
+const COMPRESS_FROM_BYTES = 8192;
 const SLOW_REQUEST_MS = 500;
 const REQUEST_TIMEOUT_MS = 120_000;
 
@@ -45,6 +49,13 @@ export async function buildApp(
   await protectRequests(app, ctx);
   logRequests(app);
 
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 2 },
+    globalDecompression: false,
+  });
   await app.register(multipart);
   await app.register(swagger, openApiOptions);
   for (const route of routes) mountRoute(app, ctx, route);

@@ -170,8 +170,8 @@ function creditsFor(
   return Object.fromEntries(
     written.map((section) => {
       const credit = current?.credits[section];
-      const quoted = credit?.origin === 'imported' && quotes(sections[section], current?.[section]);
-      return [section, quoted ? credit : { origin: 'authority', author }];
+      const quoted = credit?.licence && quotes(sections[section], current?.[section]);
+      return [section, { ...(quoted ? credit : { author }), origin: 'authority' }];
     }),
   );
 }

@@ -19,7 +19,7 @@ import { StateComponent } from '../state/state.component';
         (retry)="read().reload()"
       />
     } @else if (read().storedAt() !== null) {
-      <p class="hd-note caution" role="status">{{ 'workspace.stale' | translate }}</p>
+      <p class="hd-note caution" role="status">{{ 'state.stale' | translate }}</p>
     }
   `,
   styles: `

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/cor
 import { TranslatePipe } from '@ngx-translate/core';
 import { SheetService } from '../../services/sheet.service';
 import { TerritoriesService } from '../../services/territories.service';
-import { LoadMoreComponent } from '../read-state/load-more.component';
+import { MoreComponent } from '../more/more.component';
 import { ReadStateComponent } from '../read-state/read-state.component';
 import { SearchBoxComponent } from '../search-box/search-box.component';
 import { SheetComponent } from '../sheet/sheet.component';
@@ -10,13 +10,7 @@ import { SheetComponent } from '../sheet/sheet.component';
 /** A sheet that closes with the chosen `Territory`. */
 @Component({
   selector: 'hd-territory-picker',
-  imports: [
-    LoadMoreComponent,
-    ReadStateComponent,
-    SearchBoxComponent,
-    SheetComponent,
-    TranslatePipe,
-  ],
+  imports: [MoreComponent, ReadStateComponent, SearchBoxComponent, SheetComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <hd-sheet [heading]="'workspace.territory.choose' | translate">
@@ -40,7 +34,7 @@ import { SheetComponent } from '../sheet/sheet.component';
       @if (found.value()?.items?.length === 0) {
         <p class="hd-row hd-soft" role="status">{{ 'workspace.territory.noMatch' | translate }}</p>
       }
-      <hd-load-more [list]="found" />
+      <hd-more [list]="found" />
     </hd-sheet>
   `,
 })

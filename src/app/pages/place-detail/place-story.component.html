@@ -33,6 +33,11 @@
                 | translate: { authority: part.certifiedBy }
             }}
           </p>
+          @if (part.credit?.licence && part.credit; as quoted) {
+            <p class="hd-caption">
+              {{ 'story.origin.imported' | translate }} <hd-credit [credit]="quoted" />
+            </p>
+          }
         } @else if (part.credit; as credit) {
           <p class="source hd-caption">
             {{ 'story.origin.' + credit.origin | translate }}
