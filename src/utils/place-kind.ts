@@ -5,9 +5,9 @@ import { foldText } from './search-text';
 const TERMS: Readonly<Record<PlaceKind, string>> = {
   church: 'eglise collegiale basilique abbatiale church basilica minster kirk place_of_worship',
   cathedral: 'cathedrale cathedral duomo',
-  chapel: 'chapelle oratoire baptistere ossuaire chapel oratory baptistery wayside_shrine',
+  chapel: 'chapelle oratoire crypte baptistere ossuaire chapel oratory baptistery wayside_shrine',
   abbey:
-    'abbaye prieure couvent monastere chartreuse commanderie cloitre ermitage seminaire ' +
+    'abbaye prieure couvent monastere chartreuse commanderie cloitre ermitage seminaire carmel prieural conventuel ' +
     'abbey priory convent monastery cloister hermitage',
   temple: 'temple synagogue sanctuaire pagode pantheon shrine sanctuary pagoda stupa',
   mosque: 'mosquee minaret mosque',
@@ -15,30 +15,30 @@ const TERMS: Readonly<Record<PlaceKind, string>> = {
   palace: 'palais eveche archeveche palace palazzo',
   house:
     'maison immeuble hotel manoir villa ferme logis demeure pavillon presbytere habitation ' +
-    'bastide mas chalet malouiniere grange boutique cafe boulangerie magasin restaurant auberge ' +
+    'bastide mas chalet malouiniere grange boutique cafe boulangerie magasin restaurant auberge residence ' +
     'house manor mansion farm farmhouse cottage barn inn apartments',
   civic:
     'hotel_de_ville hotel_dieu palais_de_justice mairie prefecture tribunal hopital hospice ecole ' +
     'college lycee universite musee bibliotheque halle marche gare caserne prison piscine poste ' +
-    'bourse observatoire passage metropolitain station town_hall city_hall townhall courthouse ' +
+    'bourse maladrerie presidial gymnase stade bain observatoire passage metropolitain station town_hall city_hall townhall courthouse ' +
     'hospital school university museum library market',
   theatre: 'theatre opera cinema casino amphitheatre arene kiosque theater arena',
   fortification:
-    'fort forteresse fortification citadelle rempart enceinte bastion redoute batterie motte ' +
+    'fort forteresse fortification citadelle rempart enceinte bastion redoute poudriere retranchement batterie motte ' +
     'fortress citadel rampart city_wall citywalls bunker',
   tower: 'tour beffroi clocher campanile pigeonnier colombier chateau_d_eau tower belfry dovecote',
   lighthouse: 'phare semaphore lighthouse',
   bridge: 'pont viaduc aqueduc passerelle bridge viaduct aqueduct',
   mill: 'moulin mill windmill watermill',
   industrial:
-    'usine manufacture forge mine atelier four carriere canal ecluse saline chevalement ' +
+    'usine manufacture forge mine atelier four carriere canal ecluse saline chevalement fonderie fabrique fourneau fosse papeterie tuilerie briqueterie filature tannerie minoterie distillerie abattoir tunnel ' +
     'factory foundry kiln quarry',
   garden: 'jardin parc cimetiere garden park cemetery',
   ruin:
-    'site_archeologique oppidum camp grotte gisement abri thermes necropole ' +
+    'site_archeologique oppidum camp grotte gisement abri thermes necropole voie_romaine voies_romaines ' +
     'archaeological_site archaeological cave',
   megalith:
-    'dolmen menhir tumulus cairn cromlech alignement allee_couverte polissoir megalithe ' +
+    'dolmen menhir tumulus cairn cromlech alignement allee_couverte polissoir megalithe megalithique tertre ' +
     'megalith standing_stone stone_circle',
   gate: 'porte poterne arc arc_de_triomphe gate gateway city_gate arch',
   doorway:

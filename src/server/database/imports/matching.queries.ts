@@ -132,7 +132,8 @@ export async function openUnmatchedRows(tx: Db, { coarse }: { coarse: boolean })
     create index on import_outcomes (place_id) where outcome = 'match';
     set local cursor_tuple_fraction = 1;
     declare unmatched_rows no scroll cursor for
-    select r.n, ${described('r', '"nameEn"', '"otherNames"')}, coalesce(held.schemes, '{}') as schemes
+    select r.n, ${described('r', '"nameEn"', '"otherNames"')}, coalesce(held.schemes, '{}') as schemes,
+      (r.facts ? 'protection' or 'merimee' = any (held.schemes)) is true as is_protected
     from import_rows r
     left join (select n, array_agg(scheme) as schemes from import_refs group by n) held using (n)
     where r.fault is null and r."parentScheme" is null and ${undecided(sql`r.n`)}
@@ -166,7 +167,10 @@ export async function listNeighbours(
     from json_to_recordset(${JSON.stringify(rows)}) as asked (n integer, word text, schemes text[])
     join import_rows r using (n)
     cross join lateral (
-      select p.id as place_id, ${described('p', 'name_en', 'other_names')}, distance_m
+      select p.id as place_id, ${described('p', 'name_en', 'other_names')}, distance_m,
+        p.facts ? 'protection' or exists (
+          select from place_references where place_id = p.id and scheme = 'merimee'
+        ) as is_protected
       from places p,
         st_distance(geography_at(p.lat, p.lng), geography_at(r.lat, r.lng), false) distance_m
       where st_dwithin(geography_at(p.lat, p.lng), geography_at(r.lat, r.lng),

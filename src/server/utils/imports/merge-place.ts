@@ -9,6 +9,7 @@ import type {
   StagedRow,
 } from '../../models/catalogue-entry.model';
 import { emptyContent, mergeContent } from './merge-content';
+import { tellingWords } from './same-place';
 import { OTHER_NAMES_MAX } from './stage-place';
 
 const PLAIN_FIELDS = [
@@ -67,7 +68,7 @@ export function mergePlace(
   for (const field of PLAIN_FIELDS) {
     const value = row[field];
     if (!value || value === held[field]) continue;
-    if (field === 'name' && row.fault === 'no_name') continue;
+    if (field === 'name' && !mayRename(held, row)) continue;
     // Having no parent is not a blank: it is what keeps a place on the map.
     const isBlank = !held[field] && field !== 'parentId';
     if (isBlank || outranks(field)) take(field, { [field]: value });
@@ -113,6 +114,14 @@ export function changeBetween(
 
 export function withSearchText(entry: CatalogueEntry): CatalogueEntry {
   return { ...entry, searchText: placeSearchText(entry) };
+}
+
+/** One source's "Immeuble" does not replace another's "Immeuble des Cariatides". */
+function mayRename(held: CatalogueEntry, row: StagedRow): boolean {
+  if (row.fault === 'no_name') return false;
+  const isTelling = ({ name }: { name: string }): boolean => tellingWords(name).length > 0;
+  const isOwn = trustOf(row.importTrust, 'name') === trustOf(held.importTrust, 'name');
+  return isOwn || isTelling(row) || !isTelling(held);
 }
 
 function trustOf(trust: FieldTrust | null, field: string): number {

@@ -1,5 +1,5 @@
 import type { PlaceKind } from '../../../models/place.model';
-import { isKindWord } from '../../../utils/place-kind';
+import { categoryOfKind, isKindWord, readPlaceKind } from '../../../utils/place-kind';
 import { searchWords } from '../../../utils/search-text';
 
 export interface Described {
@@ -8,6 +8,12 @@ export interface Described {
   readonly kind: PlaceKind;
   readonly address: string;
   readonly commune: string;
+  readonly isProtected: boolean;
+}
+
+interface Title {
+  readonly family: string;
+  readonly words: string[];
 }
 
 /** No two rows further apart are taken for one place without a shared reference. */
@@ -15,6 +21,7 @@ export const SAME_NAME_METERS = 300;
 /** Beyond this, only a shared word of the name can tell. */
 export const NEIGHBOUR_METERS = 60;
 const LONGER_NAME_METERS = 100;
+const SAME_PLOT_METERS = 20;
 const SAME_SPOT_METERS = 8;
 const SAME_POINT_METERS = 0.5;
 
@@ -22,9 +29,11 @@ const SAME_POINT_METERS = 0.5;
 const FILLERS = new Set(
   (
     'ancien ancienne anciens anciennes actuel actuelle actuellement puis ou dit dite dits dites ' +
-    'paroissial paroissiale particulier situe situee former old parish'
+    'paroissial paroissiale particulier situe situee aussi aujourd hui appele appelee former old parish'
   ).split(' '),
 );
+
+const OTHER_TITLE = / (?:puis|actuellement|aujourd'hui|dite?s?|ou) /;
 
 /** A street has many houses, but seldom two of these side by side. */
 const LONE_KINDS: Readonly<Partial<Record<PlaceKind, string>>> = {
@@ -58,33 +67,68 @@ export function sameness(a: Described, b: Described, distanceM: number): number 
 }
 
 function gradeOf(a: Described, b: Described, distanceM: number): number {
-  const isSameKind = (LONE_KINDS[a.kind] ?? a.kind) === (LONE_KINDS[b.kind] ?? b.kind);
-  const isLone = a.kind in LONE_KINDS;
   const address = compareAddresses(a.address, b.address);
-  if (!isSameKind || (address === 'other' && a.kind === 'house')) return 0;
-
+  if (address === 'other' && a.kind === 'house' && b.kind === 'house') return 0;
   const commune = `${a.commune} ${b.commune}`;
-  const [ours, theirs] = [a, b].map(({ names }) =>
-    names.map((name) => tellingWords(name, commune)).filter((words) => words.length > 0),
-  ) as [string[][], string[][]];
-  const somePair = (test: (x: string[], y: string[]) => boolean): boolean =>
+  const [ours, theirs] = [titlesOf(a, commune), titlesOf(b, commune)];
+  const somePair = (test: (x: Title, y: Title) => boolean): boolean =>
     ours.some((x) => theirs.some((y) => test(x, y) || test(y, x)));
 
-  // "Maison du 16e siècle" and "Croix de chemin" name many neighbours alike.
-  const reachM = isLone || a.kind !== 'house' ? SAME_NAME_METERS : NEIGHBOUR_METERS;
-  if (distanceM <= reachM && somePair((x, y) => x.length === y.length && within(x, y))) return 4;
-  if (distanceM <= Math.min(reachM, LONGER_NAME_METERS) && somePair(holdsName)) return 3;
+  // "Maison du 16e siècle" names many neighbours alike.
+  const reachM = a.kind === 'house' ? NEIGHBOUR_METERS : SAME_NAME_METERS;
+  if (distanceM <= reachM && somePair((x, y) => isPartOf(x, y) && isPartOf(y, x))) return 5;
+  const isLongerName = (x: Title, y: Title): boolean => isPartOf(x, y) && x.words.some(isProper);
+  if (distanceM <= Math.min(reachM, LONGER_NAME_METERS) && somePair(isLongerName)) return 4;
   if (distanceM > NEIGHBOUR_METERS) return 0;
-  if (address === 'same' && a.kind === 'house') return 2;
 
-  const isOneUnnamed = ours.length === 0 || theirs.length === 0;
-  if (isOneUnnamed) return isLone || distanceM <= SAME_SPOT_METERS ? 1 : 0;
-  // Statues and furnishings share their building's point; anything else there was renamed.
-  return distanceM <= SAME_POINT_METERS && a.kind !== 'statue' && a.kind !== 'object' ? 1 : 0;
+  const isSameKind = familyOf(a.kind) === familyOf(b.kind);
+  if (address === 'same' && isSameKind && a.kind === 'house') return 3;
+  // Protected monuments are few, so that two notices of one need less in common.
+  if (a.isProtected && b.isProtected) {
+    const sharesWord = (x: Title, y: Title): boolean =>
+      x.words.some((word) => isProper(word) && y.words.includes(word));
+    const isAlike = categoryOfKind(a.kind) === categoryOfKind(b.kind);
+    if (isAlike && somePair(sharesWord)) return 3;
+    if (isAlike && distanceM <= SAME_PLOT_METERS && !isFurnishing(a.kind)) return 2;
+  }
+  if (!isSameKind) return 0;
+  if (ours.length === 0 || theirs.length === 0) {
+    return a.kind in LONE_KINDS || distanceM <= SAME_SPOT_METERS ? 1 : 0;
+  }
+  // Furnishings share their building's point; anything else on that very point was renamed.
+  return distanceM <= SAME_POINT_METERS && !isFurnishing(a.kind) ? 1 : 0;
 }
 
-function holdsName(shorter: string[], longer: string[]): boolean {
-  return within(shorter, longer) && shorter.some((word) => !word.startsWith('saint'));
+/** "Couvent des Minimes, actuellement église Saint-François" is known under two titles. */
+function titlesOf({ names, kind }: Described, commune: string): Title[] {
+  return names
+    .flatMap((name) => new Set([name, ...name.split(OTHER_TITLE)]).values().toArray())
+    .map((title) => ({
+      family: familyOf(title === names[0] ? kind : (readPlaceKind(title) ?? kind)),
+      words: tellingWords(title, commune).map(roughly),
+    }))
+    .filter(({ words }) => words.length > 0);
+}
+
+/** Spellings differ most in doubled letters and endings: Aliès and Alliès, Carmes déchaussées. */
+function roughly(word: string): string {
+  return word.replace(/(\p{L})\1/gu, '$1').replace(/(?<=\p{L}{3})e?s?$/u, '');
+}
+
+function isPartOf(x: Title, y: Title): boolean {
+  return x.family === y.family && within(x.words, y.words);
+}
+
+function isProper(word: string): boolean {
+  return !/^(?:saint|siecl|notr$|dam$|\d)/.test(word);
+}
+
+function familyOf(kind: PlaceKind): string {
+  return LONE_KINDS[kind] ?? kind;
+}
+
+function isFurnishing(kind: PlaceKind): boolean {
+  return kind === 'statue' || kind === 'object';
 }
 
 function within(words: string[], others: string[]): boolean {

@@ -138,7 +138,7 @@ describe('a first import', () => {
 });
 
 describe('importing again', () => {
-  const current: Row = { name: 'Église', facts: { century: '12e siècle' } };
+  const current: Row = { name: 'Église Notre-Dame', facts: { century: '12e siècle' } };
   const old: Row = { name: 'Eglise St-Pierre', point: at(900, 'geocoded'), commune: 'Vézelay' };
 
   it.each([
@@ -150,12 +150,12 @@ describe('importing again', () => {
     expect(await run(a, [first])).toEqual({ unchanged: 1 });
     expect(await run(b, [second])).toEqual({ unchanged: 1 });
     expect(await place()).toMatchObject({
-      name: 'Église',
+      name: 'Église Notre-Dame',
       otherNames: ['Eglise St-Pierre'],
       lat: at(0).lat,
       commune: 'Vézelay',
       facts: { century: '12e siècle' },
-      searchText: 'eglise|eglise saint pierre|vezelay',
+      searchText: 'eglise notre dame|eglise saint pierre|vezelay',
     });
   });
 
