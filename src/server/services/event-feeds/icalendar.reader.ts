@@ -53,7 +53,11 @@ export async function readICalendar(text: string, now: Date): Promise<FeedConten
 /** A file may hold several calendars, one after the other. */
 function parseCalendar(text: string): ICAL.Component {
   try {
-    const parsed = ICAL.parse(text) as unknown[];
+    // A space that ends a line only counts when the next line continues it.
+    const lines = text
+      .split(/\r\n?|\n/)
+      .map((line, index, all) => (/^[ \t]/.test(all[index + 1] ?? '') ? line : line.trimEnd()));
+    const parsed = ICAL.parse(lines.join('\n')) as unknown[];
     const calendars = (typeof parsed[0] === 'string' ? [parsed] : parsed) as unknown[][];
     const calendar = new ICAL.Component([
       'vcalendar',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { numeric } from '../../../models/common.schema';
 import type { SkippedEvent } from '../../../models/event-feed.model';
 import type { FeedContents, FeedEvent } from '../../models/feed-event.model';
 import {
@@ -33,10 +34,12 @@ const textSchema = z
       ),
   ])
   .catch('');
+const numberSchema = numeric(z.number());
 /** Exports give some codes as `{id, label}`. */
 const codeSchema = z
-  .union([z.number(), z.object({ id: z.number() }).transform(({ id }) => id)])
+  .union([numberSchema, z.object({ id: z.number() }).transform(({ id }) => id)])
   .nullish();
+const flagSchema = z.union([z.boolean(), numberSchema]).nullish();
 const timingSchema = z.object({ begin: z.string(), end: z.string() });
 
 const eventSchema = z.object({
@@ -46,8 +49,8 @@ const eventSchema = z.object({
   status: codeSchema,
   state: codeSchema,
   attendanceMode: codeSchema,
-  private: z.coerce.boolean().optional(),
-  draft: z.coerce.boolean().optional(),
+  private: flagSchema,
+  draft: flagSchema,
   timings: z.array(timingSchema).nullish(),
   firstTiming: timingSchema.nullish(),
   nextTiming: timingSchema.nullish(),
@@ -57,8 +60,8 @@ const eventSchema = z.object({
     .object({
       name: textSchema,
       address: textSchema,
-      latitude: z.unknown().optional(),
-      longitude: z.unknown().optional(),
+      latitude: numberSchema.optional().catch(undefined),
+      longitude: numberSchema.optional().catch(undefined),
     })
     .nullish(),
 });

@@ -154,6 +154,12 @@ describe('iCalendar', () => {
     expect([events.length, skipped]).toEqual([1, [{ row: 2, reason }]]);
   });
 
+  test.each([' \r\n', '\n', '\r'])('lines may end in %j', async (ending) => {
+    expect(await read(aCalendar(WEEKLY).replaceAll('\r\n', ending))).toEqual(
+      await read(aCalendar(WEEKLY)),
+    );
+  });
+
   test('a rule that no day satisfies ends', async () => {
     expect(await starts([...TEN_IN_PARIS, 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'])).toEqual([
       '2027-03-20T09:00:00Z',
@@ -168,6 +174,14 @@ describe('iCalendar', () => {
 });
 
 describe('OpenAgenda', () => {
+  test('numbers may be written as text', async () => {
+    const event = anAgendaEvent(1, { private: 0, state: 2 });
+    const asText = JSON.stringify(event, (_, value) =>
+      typeof value === 'number' ? String(value) : value,
+    );
+    expect(await read(asText)).toEqual(await read(event));
+  });
+
   test('each timing is a date, with its booking link and state', async () => {
     const timings = ['05', '12'].map((day) => ({
       begin: `2027-06-${day}T20:00:00+0200`,
