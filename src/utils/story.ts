@@ -30,15 +30,12 @@ export function tellStory(content: readonly PlaceContent[], locale: Locale): Sto
     const written = content.filter((entry) => entry[section].trim() !== '');
     const chosen = written.find((entry) => entry.locale === locale) ?? written[0];
     if (!chosen) return { section, paragraphs: [], locale };
-    const credit = chosen.credits[section];
-    // A section left as it was imported is not vouched for by the certified ones beside it.
-    const certified = chosen.certified && (credit?.origin ?? 'authority') === 'authority';
     return {
       section,
       paragraphs: toParagraphs(chosen[section]),
       locale: chosen.locale,
-      credit,
-      certifiedBy: certified ? (chosen.authorityName ?? '') : undefined,
+      credit: chosen.credits[section],
+      certifiedBy: chosen.certified ? (chosen.authorityName ?? '') : undefined,
     };
   });
 }

@@ -32,7 +32,9 @@
   --hd-danger: #a3262a;
 
   --hd-serif: Newsreader, 'Times New Roman', 'Liberation Serif', serif;
-  --hd-sans: system-ui, -apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', Arial, sans-serif;
+  /* Named before system-ui, which on Linux is often a face too wide for a phone's column. */
+  --hd-sans:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, 'Noto Sans', Arial, system-ui, sans-serif;
 
   --hd-radius: 6px;
   --hd-arch: 999px 999px 0 0;

@@ -21,6 +21,12 @@ export const OWN_DATA: Readonly<Record<string, OwnRows>> = {
   photos: { table: 'photos', owner: 'owner_id', omit: ['storage_path'] },
   campaigns: { table: 'campaigns', owner: 'proposer_id', omit: ['sample'] },
   inbox: { table: 'notices', owner: 'user_id', omit: ['sequence'] },
+  suggestions: { table: 'proposals', owner: 'author_id', omit: ['base_text'] },
+  reports: { table: 'reports', owner: 'reporter_id' },
+  textDrafts: { table: 'content_drafts', owner: 'editor_id' },
+  textRevisions: { table: 'content_revisions', owner: 'author_id' },
+  decisions: { table: 'moderation_log', owner: 'actor_id', omit: ['details', 'suspension_of'] },
+  digest: { table: 'digest_subscriptions', owner: 'user_id' },
   blocked: { table: 'blocks', owner: 'user_id' },
 };
 

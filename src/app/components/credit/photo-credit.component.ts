@@ -13,7 +13,7 @@ import { CreditComponent } from './credit.component';
       <ng-container>{{ 'credit.formerMember' | translate }}</ng-container>
     }
     <hd-credit [credit]="photo().credit" />
-    @if (!photo().credit.licence) {
+    @if (!photo().credit.licence && !photo().illustration) {
       <span>&nbsp;· {{ 'credit.rightsReserved' | translate }}</span>
     }
   `,

@@ -7,6 +7,7 @@ nav {
   display: flex;
 }
 a {
+  position: relative;
   display: flex;
   flex-direction: column;
   align-items: center;
@@ -25,6 +26,15 @@ a[aria-current] {
 }
 a:active {
   background: var(--hd-sunken);
+}
+.dot {
+  position: absolute;
+  top: 12px;
+  left: calc(50% + 6px);
+  width: 9px;
+  height: 9px;
+  border-radius: 50%;
+  background: var(--hd-accent);
 }
 .icon {
   display: grid;

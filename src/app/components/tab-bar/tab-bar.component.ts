@@ -1,9 +1,10 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NavigationEnd, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { filter, map } from 'rxjs';
+import { SessionService } from '../../services/session.service';
 
 /** Drawn here on a 24-unit grid, so that the icon set stays out of the first bundle. */
 const TABS = [
@@ -41,6 +42,10 @@ const TABS = [
             ><svg viewBox="0 0 24 24" aria-hidden="true"><path [attr.d]="tab.path" /></svg
           ></span>
           {{ 'tabs.' + tab.name | translate }}
+          @if (tab.name === 'profile' && unread(); as count) {
+            <span class="dot"></span>
+            <span class="hd-visually-hidden">{{ 'tabs.unread' | translate: { count } }}</span>
+          }
         </a>
       }
     </nav>
@@ -49,9 +54,11 @@ const TABS = [
 })
 export class TabBarComponent {
   private readonly router = inject(Router);
+  private readonly session = inject(SessionService);
   private readonly navigation = inject(NavController);
 
   protected readonly tabs = TABS;
+  protected readonly unread = computed(() => this.session.me()?.unreadNotices);
   protected readonly section = toSignal(
     this.router.events.pipe(
       filter((event) => event instanceof NavigationEnd),

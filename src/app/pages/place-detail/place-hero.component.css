@@ -105,7 +105,7 @@ figcaption {
     box-shadow: none;
   }
   hd-emblem {
-    bottom: 6%;
+    inset: auto 17% 12%;
   }
   figcaption {
     padding-inline: 0;

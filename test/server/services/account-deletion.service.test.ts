@@ -1,0 +1,143 @@
+import { json } from 'node:stream/consumers';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { deleteIdentitiesJob } from '../../../src/server/services/account-deletion.service';
+import { storePhoto } from '../../../src/server/services/photo.service';
+import { readSettings } from '../../../src/server/services/settings/settings';
+import { photoKey } from '../../../src/server/utils/photo-keys';
+import { aComment, aMember, anAdmin, aPlace } from '../../support/builders';
+import { aJpeg, anUploadedPhoto } from '../../support/images';
+import { startLoopbackServer } from '../../support/loopback-server';
+import { startTestServer, type TestServer } from '../../support/test-server';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+async function aContributor() {
+  const member = await aMember(server.db);
+  const place = await aPlace(server.db, { discovererId: member.id });
+  const privatePhoto = await anUploadedPhoto(server, member);
+  const publicPhoto = await storePhoto(server.ctx, {
+    bytes: await aJpeg(),
+    ownerId: member.id,
+    placeId: place.id,
+  });
+  await aComment(server.db, place, member, { text: 'Go at noon.' });
+  await server.as(member).put(`/api/places/${place.id}/check`);
+  const read = async (path = '') =>
+    (await server.visitor.get(`/api/places/${place.id}${path}`)).json();
+  return { member, privatePhoto, publicPhoto, read };
+}
+
+const fileOf = ({ storagePath }: { storagePath: string }) =>
+  server.ctx.media.get(photoKey(storagePath, 'full'));
+
+describe('DELETE /api/me', () => {
+  it('removes what was private and takes the name off what was public', async () => {
+    const { member, privatePhoto, publicPhoto, read } = await aContributor();
+
+    expect((await server.as(member).delete('/api/me')).statusCode).toBe(204);
+    expect(await server.runJobs()).toEqual([]);
+
+    expect(await read()).toMatchObject({
+      discoverer: null,
+      discovererId: null,
+      checkCount: 0,
+      photos: [{ id: publicPhoto.id, ownerId: null }],
+    });
+    expect((await read('/comments')).items).toMatchObject([
+      { text: 'Go at noon.', author: null, authorId: null },
+    ]);
+    expect(JSON.stringify(await read())).not.toContain('Camille');
+    expect(await fileOf(privatePhoto)).toBeNull();
+    expect(await fileOf(publicPhoto)).not.toBeNull();
+    expect(
+      await server.db
+        .selectFrom('pointEntries')
+        .selectAll()
+        .where('userId', '=', member.id)
+        .execute(),
+    ).toEqual([]);
+  });
+
+  it('erases comments and public photos too, when asked', async () => {
+    const { member, publicPhoto, read } = await aContributor();
+
+    await server.as(member).delete('/api/me', { eraseContributions: true });
+    await server.runJobs();
+
+    expect(await read()).toMatchObject({ photos: [], coverPhotoUrl: null, commentCount: 0 });
+    expect((await read('/comments')).items).toEqual([]);
+    expect(await fileOf(publicPhoto)).toBeNull();
+  });
+
+  it('lets no still-valid token bring the account back, even sent twice at once', async () => {
+    const member = await aMember(server.db, { suspendedAt: new Date() });
+    const client = server.as(member);
+
+    const replies = await Promise.all([client.delete('/api/me'), client.delete('/api/me')]);
+
+    expect(replies.map(({ statusCode }) => statusCode).sort()[0]).toBe(204);
+    expect(replies.every(({ statusCode }) => statusCode < 500)).toBe(true);
+    expect((await client.get('/api/me')).statusCode).toBe(401);
+    expect(
+      await server.db.selectFrom('users').selectAll().where('id', '=', member.id).execute(),
+    ).toEqual([]);
+  });
+
+  it('keeps the last admin', async () => {
+    const admin = await anAdmin(server.db);
+    expect((await server.as(admin).delete('/api/me')).statusCode).toBe(409);
+    await anAdmin(server.db);
+    expect((await server.as(admin).delete('/api/me')).statusCode).toBe(204);
+  });
+});
+
+describe('the Cognito user', () => {
+  it('is deleted by its username, and asked for again until Cognito says it is gone', async () => {
+    await server.runJobs();
+    const failures = [
+      'TooManyRequestsException',
+      'InternalErrorException',
+      'UserNotFoundException',
+    ];
+    const calls: unknown[] = [];
+    const cognito = await startLoopbackServer(async (_, response, request) => {
+      calls.push([request.headers['x-amz-target'], await json(request)]);
+      response.writeHead(400, { 'content-type': 'application/x-amz-json-1.1' });
+      return { __type: failures.shift() };
+    });
+    onTestFinished(() => {
+      vi.unstubAllEnvs();
+      cognito.close();
+    });
+    vi.stubEnv('AWS_ACCESS_KEY_ID', 'stand-in');
+    vi.stubEnv('AWS_SECRET_ACCESS_KEY', 'stand-in');
+    vi.stubEnv('AWS_PROFILE', undefined);
+    vi.stubEnv('AWS_EC2_METADATA_DISABLED', 'true');
+    const settings = readSettings(
+      {
+        COGNITO_USER_POOL_ID: 'eu-west-3_Test',
+        COGNITO_CLIENT_ID: 'app',
+        COGNITO_DOMAIN: 'auth.example.org',
+        COGNITO_ENDPOINT: cognito.url,
+      },
+      'command',
+    );
+    const attempt = () => deleteIdentitiesJob.run({ ...server.ctx, settings, standIn: undefined });
+    await server.as(await aMember(server.db, { cognitoUsername: 'Google_1234' })).delete('/api/me');
+
+    await expect(attempt()).rejects.toThrow('Cognito kept 1');
+    await expect(attempt()).rejects.toThrow('Cognito kept 1');
+    await attempt();
+    await attempt();
+
+    const call = [
+      'AWSCognitoIdentityProviderService.AdminDeleteUser',
+      { UserPoolId: 'eu-west-3_Test', Username: 'Google_1234' },
+    ];
+    expect(calls).toEqual([call, call, call]);
+  });
+});
