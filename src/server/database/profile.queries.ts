@@ -112,6 +112,7 @@ export function findOwnComments(db: Db, userId: string, offset: number): Promise
     ])
     .where('authorId', '=', userId)
     .where('state', '<>', 'deleted')
+    .orderBy('createdAt', 'desc')
     .orderBy('sequence', 'desc')
     .offset(offset)
     .limit(LIMIT)

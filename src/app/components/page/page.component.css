@@ -42,6 +42,9 @@
   flex: 1;
   min-width: 0;
 }
+.pushed .titles {
+  padding-block: 4px;
+}
 .titles p {
   margin-top: -4px;
   overflow: hidden;

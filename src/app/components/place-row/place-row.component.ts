@@ -38,7 +38,9 @@ import { PlaceThumbComponent } from '../place-thumb/place-thumb.component';
     }
     .grow > .hd-name {
       display: -webkit-box;
-      margin-top: 3px;
+      /* Room for a capital's accent, which the clamp would cut. */
+      margin-top: -1px;
+      padding-top: 4px;
       overflow: hidden;
       -webkit-box-orient: vertical;
       -webkit-line-clamp: 3;

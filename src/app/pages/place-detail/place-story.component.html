@@ -33,19 +33,10 @@
                 | translate: { authority: part.certifiedBy }
             }}
           </p>
-          <<<<<<< Updated upstream
-          @if (part.credit?.licence && part.credit; as quoted) {
-            <p class="hd-caption">
-              {{ 'story.origin.imported' | translate }} <hd-credit [credit]="quoted" />
-            </p>
-          }
-        } @else if (part.credit; as credit) {
-          =======
         }
         <!-- A certified quotation still owes its source a credit. -->
         @let credit = part.credit;
         @if (credit && (part.certifiedBy === undefined || credit.origin === 'imported')) {
-          >>>>>>> Stashed changes
           <p class="source hd-caption">
             {{ 'story.origin.' + credit.origin | translate }}
             <hd-credit [credit]="credit" />
