@@ -1,4 +1,6 @@
 import type { Routes } from '@angular/router';
+import { signedInGuard } from './guards/signed-in.guard';
+import { unsavedGuard } from './guards/unsaved.guard';
 import { TabsPage } from './pages/tabs/tabs.page';
 
 /** Pages that keep the tab bar under them. A `title` is a translation key. */
@@ -13,6 +15,11 @@ const tabRoutes: Routes = [
   },
 
   // Collection
+  {
+    path: 'collection',
+    title: 'collection.title',
+    loadComponent: () => import('./pages/collection/collection.page').then((m) => m.CollectionPage),
+  },
 
   // Identify
   {
@@ -22,6 +29,11 @@ const tabRoutes: Routes = [
   },
 
   // Campaigns
+  {
+    path: 'campaigns',
+    title: 'campaigns.title',
+    loadComponent: () => import('./pages/campaigns/campaigns.page').then((m) => m.CampaignsPage),
+  },
 
   // Profile
   {
@@ -51,6 +63,28 @@ export const routes: Routes = [
   // Contributions
 
   // Campaign pages
+  {
+    path: 'campaigns/new/:placeId',
+    title: 'campaigns.propose',
+    canActivate: [signedInGuard],
+    canDeactivate: [unsavedGuard],
+    loadComponent: () =>
+      import('./pages/campaign-form/campaign-form.page').then((m) => m.CampaignFormPage),
+  },
+  {
+    path: 'campaigns/:id',
+    title: 'campaigns.one',
+    loadComponent: () =>
+      import('./pages/campaign-detail/campaign-detail.page').then((m) => m.CampaignDetailPage),
+  },
+  {
+    path: 'campaigns/:id/edit',
+    title: 'campaigns.form.edit',
+    canActivate: [signedInGuard],
+    canDeactivate: [unsavedGuard],
+    loadComponent: () =>
+      import('./pages/campaign-form/campaign-form.page').then((m) => m.CampaignFormPage),
+  },
 
   // Account
   {

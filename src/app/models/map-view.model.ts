@@ -3,7 +3,7 @@ import type { Position } from '../../models/position.model';
 
 export const MAP_ZOOM = { min: 2, town: 13, street: 16, max: 19 } as const;
 
-export const FRANCE: Bounds = { south: 41.6, west: -4.9, north: 51, east: 9.4 };
+export const FRANCE: Bounds = { south: 42.6, west: -4.6, north: 50.6, east: 9.2 };
 
 export type MapView =
   { readonly center: Position; readonly zoom: number } | { readonly bounds: Bounds };

@@ -1,6 +1,7 @@
 import {
   businessOutline,
   calendarOutline,
+  heartOutline,
   mapOutline,
   peopleOutline,
   statsChartOutline,
@@ -26,5 +27,6 @@ export const WORKSPACE_ENTRIES: readonly WorkspaceEntry[] = [
 export const ADMIN_ENTRIES: readonly WorkspaceEntry[] = [
   { path: '/admin/users', label: 'admin.users.title', icon: peopleOutline },
   { path: '/admin/territories', label: 'admin.territories.title', icon: mapOutline },
+  { path: '/admin/campaigns', label: 'campaigns.title', icon: heartOutline },
   { path: '/admin/statuses', label: 'admin.statuses.title', icon: trophyOutline },
 ];

@@ -36,4 +36,9 @@ export class PlaceListsService {
     const options = { query: { lat, lng, radius: radiusM, ...filter }, signal };
     return (await this.api.getPublic<Page<NearbyPlace>>('/api/places', options)).items;
   }
+
+  async nextNearby(placeId: string, signal: AbortSignal): Promise<readonly NearbyPlace[]> {
+    const path = `/api/places/${placeId}/next`;
+    return (await this.api.getPublic<Page<NearbyPlace>>(path, { signal })).items;
+  }
 }

@@ -43,7 +43,7 @@ export function isCentredOn({ center, zoom }: ShownView, position: Position): bo
 
 /** Widened to a grid, so that views which nearly agree ask the same question. */
 export function roundedBounds({ bounds, zoom }: ShownView): Bounds {
-  const step = 90 / 2 ** zoom;
+  const step = 90 / 2 ** Math.round(zoom);
   const down = (degrees: number): number => Math.floor(degrees / step) * step;
   const up = (degrees: number): number => Math.ceil(degrees / step) * step;
   const { south, west, north, east } = bounds;

@@ -19,7 +19,7 @@ import { OutlineLayer } from './outline-layer';
 import { PinLayer } from './pin-layer';
 
 /** Room for a pin that stands on the edge of what is framed. */
-const FRAME = { side: 24, top: 40, bottom: 8 } as const;
+const FRAME = { side: 28, top: 36, bottom: 12 } as const;
 
 export interface MapHost {
   inset(): MapInset;
@@ -44,6 +44,8 @@ export class LeafletMap {
   private readonly map: L.Map;
   private readonly shapes = L.layerGroup();
   private readonly animate = !matchMedia('(prefers-reduced-motion: reduce)').matches;
+  /** The view that was asked for. It is kept through changes of size until the user moves the map. */
+  private framed: MapView | undefined;
   private tiles: L.Layer | undefined;
   private outlines: L.Layer | undefined;
 
@@ -56,6 +58,7 @@ export class LeafletMap {
       minZoom: MAP_ZOOM.min,
       maxZoom: MAP_ZOOM.max,
       maxBounds: L.latLngBounds([-89, -1e5], [89, 1e5]),
+      zoomSnap: 0.25,
       zoomControl: false,
       attributionControl: false,
       trackResize: false,
@@ -64,6 +67,12 @@ export class LeafletMap {
       inertia: this.animate,
     }));
     this.setView(view, false);
+    for (const gesture of ['pointerdown', 'wheel', 'keydown']) {
+      element.addEventListener(gesture, () => (this.framed = undefined), {
+        passive: true,
+        capture: true,
+      });
+    }
     this.shapes.addTo(map);
     L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
     this.markers = new MarkerLayer(
@@ -83,6 +92,7 @@ export class LeafletMap {
   }
 
   setView(view: MapView, animate = this.animate): void {
+    this.framed = view;
     const { top, bottom } = this.host.inset();
     if ('bounds' in view) {
       const { south, west, north, east } = view.bounds;
@@ -111,6 +121,7 @@ export class LeafletMap {
   }
 
   zoomBy(steps: number): void {
+    this.framed = undefined;
     const { center, zoom } = this.shownView();
     this.map.setZoomAround(onScreen(this.map, center), zoom + steps);
   }
@@ -152,7 +163,9 @@ export class LeafletMap {
   }
 
   resize(): void {
+    if (this.map.getContainer().clientHeight === 0) return;
     this.map.invalidateSize({ animate: false });
+    if (this.framed) this.setView(this.framed, false);
   }
 
   destroy(): void {

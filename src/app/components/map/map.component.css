@@ -41,7 +41,11 @@ hd-map {
     display: block;
     width: 100%;
     height: 100%;
+    overflow: clip;
+    /* Tiles overlap, or a zoom between two levels would show their seams. */
+    overflow-clip-margin: 2px;
     background: var(--sea);
+    box-shadow: 0 0 0 1px var(--sea);
     stroke-linejoin: round;
   }
   .shallows {

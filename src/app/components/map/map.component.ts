@@ -92,6 +92,9 @@ export class MapComponent {
     this.whenOpen(this.view, (map, view) => {
       if (view && view !== this.openingView) map.setView(view);
     });
+    this.whenOpen(this.inset, (map) => {
+      map.resize();
+    });
     this.whenOpen(this.tiles, (map, tiles) => {
       map.setTiles(tiles);
     });
@@ -146,9 +149,10 @@ export class MapComponent {
     const destroyed = inject(DestroyRef);
     const observer = new ResizeObserver(() => {
       void loading.then(({ LeafletMap }) => {
-        if (destroyed.destroyed || this.canvas().nativeElement.clientHeight === 0) return;
+        if (destroyed.destroyed) return;
         if (this.leaflet()) this.leaflet()?.resize();
-        else this.leaflet.set(this.open(LeafletMap));
+        else if (this.canvas().nativeElement.clientHeight > 0)
+          this.leaflet.set(this.open(LeafletMap));
       });
     });
     afterNextRender(() => {

@@ -4,6 +4,12 @@ import { staffStringsGuard } from '../../guards/staff-strings.guard';
 
 const pages: Routes = [
   // One page an entry of ADMIN_ENTRIES.
+  {
+    path: 'campaigns',
+    title: 'campaigns.title',
+    loadComponent: () =>
+      import('./campaigns/admin-campaigns.page').then((m) => m.AdminCampaignsPage),
+  },
 ];
 
 export default [

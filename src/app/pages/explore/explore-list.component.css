@@ -10,7 +10,6 @@
   display: flex;
   flex: none;
   align-items: center;
-  gap: 8px;
   padding: 12px calc(var(--side) - 10px) 0 var(--side);
   cursor: grab;
   touch-action: none;
@@ -94,7 +93,7 @@ h2 {
 @media (width >= 992px) {
   .top {
     min-height: 56px;
-    padding: 8px var(--side) 0;
+    padding-top: 8px;
     cursor: auto;
   }
   .top::before,

@@ -8,6 +8,7 @@
       {{ 'common.places' | translate: { count: shown.places.length } }}
     }
   </p>
+  <ng-content select="[hdActions]" />
   @if (explore.spot()) {
     <button
       type="button"

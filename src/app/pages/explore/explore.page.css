@@ -92,6 +92,9 @@ hd-map {
   font-size: 18px;
 }
 
+.take {
+  color: var(--hd-ink-soft);
+}
 .locate {
   color: var(--hd-accent);
 }

@@ -58,6 +58,16 @@
       [(stop)]="stop"
     >
       <hd-explore-list [(stop)]="stop" (pointed)="pointedId.set($event)">
+        <button
+          hdActions
+          [title]="'areas.take' | translate"
+          type="button"
+          class="hd-icon-button take"
+          [attr.aria-label]="'areas.take' | translate"
+          (click)="takeArea()"
+        >
+          <ion-icon [icon]="icons.downloadOutline" aria-hidden="true" />
+        </button>
         @if (banner(); as kind) {
           <div class="banner hd-note" role="note">
             <p>{{ 'explore.banner.' + kind | translate }}</p>
@@ -94,14 +104,6 @@
       (spotPicked)="openSpot($event)"
       (groundTapped)="explore.spot.set(undefined)"
     >
-      <button
-        type="button"
-        class="hd-icon-button hd-float"
-        [attr.aria-label]="'areas.take' | translate"
-        (click)="takeArea()"
-      >
-        <ion-icon [icon]="icons.downloadOutline" aria-hidden="true" />
-      </button>
       <button
         type="button"
         class="hd-icon-button hd-float locate"

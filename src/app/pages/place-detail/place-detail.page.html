@@ -59,6 +59,7 @@
 
         @if (place.status !== 'hidden') {
           <div class="hd-actions main-actions">
+            <hd-check-button [place]="place" />
             <button type="button" class="hd-button" (click)="comment()">
               <ion-icon [icon]="icons.chatbubbleOutline" aria-hidden="true" />
               {{ 'comments.action' | translate }}
@@ -81,17 +82,29 @@
 
         <hd-place-story [place]="place" />
 
+        <hd-campaign-card [place]="place" />
+
         <hd-short-list [heading]="'place.events' | translate" [items]="place.events">
-          <ng-template let-event><hd-event-row [event]="event" /></ng-template>
+          <ng-template let-event
+            ><hd-event-row [event]="event"
+              ><hd-event-actions [event]="event" [place]="place" /></hd-event-row
+          ></ng-template>
         </hd-short-list>
 
         <hd-short-list [heading]="'place.inside' | translate" [items]="place.inside">
           <ng-template let-object><hd-place-row [place]="object" /></ng-template>
         </hd-short-list>
 
-        <hd-place-visit [place]="place" />
+        <hd-place-visit [place]="place"><hd-get-there [place]="place" /></hd-place-visit>
 
         <hd-comments-preview [place]="place" [thread]="thread" />
+
+        @if (place.status !== 'hidden' && !place.unsent) {
+          <hd-next-nearby [place]="place" />
+          @if (!place.campaign) {
+            <hd-propose-campaign [placeId]="place.id" />
+          }
+        }
 
         @if (otherNames() || place.references.length > 0) {
           <div class="colophon hd-caption">

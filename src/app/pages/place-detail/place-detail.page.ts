@@ -19,7 +19,13 @@ import { arrowBack, chatbubbleOutline, shareOutline } from 'ionicons/icons';
 import { SHARED_PAGE_ID } from '../../../models/shared-page.model';
 import { placeName } from '../../../utils/place-name';
 import { referenceUrl } from '../../../utils/reference-url';
+import { CampaignCardComponent } from '../../components/campaign-card/campaign-card.component';
+import { ProposeCampaignComponent } from '../../components/campaign-card/propose-campaign.component';
+import { CheckButtonComponent } from '../../components/check-button/check-button.component';
+import { EventActionsComponent } from '../../components/event-actions/event-actions.component';
 import { EventRowComponent } from '../../components/event-row/event-row.component';
+import { GetThereComponent } from '../../components/get-there/get-there.component';
+import { NextNearbyComponent } from '../../components/next-nearby/next-nearby.component';
 import { BackDirective } from '../../components/page/back.directive';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { PlaceStatusComponent } from '../../components/place-status/place-status.component';
@@ -45,17 +51,23 @@ const BAR_PX = 60;
   selector: 'hd-place-detail',
   imports: [
     BackDirective,
+    CampaignCardComponent,
+    CheckButtonComponent,
     CommentsPreviewComponent,
+    EventActionsComponent,
     EventRowComponent,
+    GetThereComponent,
     IonContent,
     IonIcon,
     ListenComponent,
+    NextNearbyComponent,
     PlaceFactsComponent,
     PlaceHeroComponent,
     PlaceRowComponent,
     PlaceStatusComponent,
     PlaceStoryComponent,
     PlaceVisitComponent,
+    ProposeCampaignComponent,
     RouterLink,
     ShortListComponent,
     StaleNoteComponent,

@@ -1,0 +1,65 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import { compassOutline, mapOutline, navigateOutline } from 'ionicons/icons';
+import type { Place } from '../../../models/place.model';
+import { placeName } from '../../../utils/place-name';
+import { askForCompass } from '../../services/compass.service';
+import { LanguageService } from '../../services/language.service';
+import { OutsideAppsService } from '../../services/outside-apps.service';
+import { SheetService } from '../../services/sheet.service';
+
+/** Three ways to a place: the maps app, a compass, and our own map. */
+@Component({
+  selector: 'hd-get-there',
+  imports: [IonIcon, RouterLink, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'hd-actions' },
+  template: `
+    <a
+      class="hd-button small"
+      rel="noopener noreferrer"
+      [attr.target]="apps.onPhone ? null : '_blank'"
+      [href]="directions()"
+    >
+      <ion-icon [icon]="icons.navigateOutline" aria-hidden="true" />
+      {{ 'getThere.directions' | translate }}
+    </a>
+    <button type="button" class="hd-button small" (click)="openCompass()">
+      <ion-icon [icon]="icons.compassOutline" aria-hidden="true" />
+      {{ 'getThere.compass' | translate }}
+    </button>
+    <a
+      class="hd-button small"
+      routerLink="/explore"
+      [queryParams]="{ at: place().lat + ',' + place().lng }"
+    >
+      <ion-icon [icon]="icons.mapOutline" aria-hidden="true" />
+      {{ 'getThere.map' | translate }}
+    </a>
+  `,
+  styles: `
+    :host {
+      margin-top: 8px;
+    }
+  `,
+})
+export class GetThereComponent {
+  private readonly locale = inject(LanguageService).locale;
+  private readonly sheets = inject(SheetService);
+  protected readonly apps = inject(OutsideAppsService);
+
+  readonly place = input.required<Place>();
+
+  protected readonly icons = { compassOutline, mapOutline, navigateOutline };
+  protected readonly directions = computed(() =>
+    this.apps.directionsUrl(this.place(), placeName(this.place(), this.locale())),
+  );
+
+  protected async openCompass(): Promise<void> {
+    askForCompass();
+    const { CompassComponent } = await import('./compass.component');
+    await this.sheets.open(CompassComponent, { place: this.place() });
+  }
+}

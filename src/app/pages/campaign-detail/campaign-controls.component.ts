@@ -1,0 +1,78 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { FormControl, ReactiveFormsModule, Validators } from '@angular/forms';
+import { RouterLink } from '@angular/router';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslatePipe } from '@ngx-translate/core';
+import { CAMPAIGN_REASON_MAX_LENGTH, type CampaignWithPlace } from '../../../models/campaign.model';
+import { FieldComponent } from '../../components/field/field.component';
+import { CampaignsService } from '../../services/campaigns.service';
+import { ProblemService } from '../../services/problem.service';
+import { SessionService } from '../../services/session.service';
+import { SheetService } from '../../services/sheet.service';
+import { ToastService } from '../../services/toast.service';
+import { attempt } from '../../utils/attempt';
+
+/** What an admin can do with a campaign, and a proposer with their draft. */
+@Component({
+  selector: 'hd-campaign-controls',
+  imports: [FieldComponent, ReactiveFormsModule, RouterLink, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './campaign-controls.component.html',
+})
+export class CampaignControlsComponent {
+  private readonly campaigns = inject(CampaignsService);
+  private readonly me = inject(SessionService).me;
+  private readonly navigation = inject(NavController);
+  private readonly sheets = inject(SheetService);
+  private readonly toasts = inject(ToastService);
+  protected readonly problems = inject(ProblemService);
+
+  readonly campaign = input.required<CampaignWithPlace>();
+
+  protected readonly isAdmin = computed(() => this.me()?.role === 'admin');
+  protected readonly action = attempt();
+  protected readonly declining = signal(false);
+  protected readonly reason = new FormControl('', {
+    nonNullable: true,
+    validators: [Validators.required, Validators.maxLength(CAMPAIGN_REASON_MAX_LENGTH)],
+  });
+
+  protected publish(): void {
+    void this.action.run(async () => {
+      await this.campaigns.change(this.campaign().id, { state: 'active' });
+      this.toasts.show('campaigns.admin.published');
+    });
+  }
+
+  protected async close(): Promise<void> {
+    if (!(await this.confirm('campaigns.admin.close'))) return;
+    await this.action.run(() => this.campaigns.change(this.campaign().id, { state: 'closed' }));
+  }
+
+  protected async withdraw(): Promise<void> {
+    if (await this.confirm('campaigns.withdraw')) await this.remove();
+  }
+
+  protected decline(): void {
+    this.reason.setValue(this.reason.value.trim());
+    this.reason.markAsTouched();
+    if (this.reason.valid) void this.remove(this.reason.value);
+  }
+
+  private remove(reason?: string): Promise<void> {
+    return this.action.run(async () => {
+      await this.campaigns.removeDraft(this.campaign().id, reason);
+      this.toasts.show('campaigns.removed');
+      await this.navigation.navigateBack(this.isAdmin() ? '/admin/campaigns' : '/campaigns');
+    });
+  }
+
+  private confirm(topic: string): Promise<boolean> {
+    const texts = {
+      title: `${topic}.title`,
+      message: `${topic}.message`,
+      action: `${topic}.action`,
+    };
+    return this.sheets.confirm({ ...texts, danger: true });
+  }
+}

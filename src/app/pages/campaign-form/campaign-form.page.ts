@@ -1,0 +1,111 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  input,
+} from '@angular/core';
+import { ReactiveFormsModule } from '@angular/forms';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslatePipe } from '@ngx-translate/core';
+import { campaignDay } from '../../../utils/campaign';
+import { FieldComponent } from '../../components/field/field.component';
+import { PageComponent } from '../../components/page/page.component';
+import { PlaceRowComponent } from '../../components/place-row/place-row.component';
+import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import type { HoldsUnsavedChanges } from '../../guards/unsaved.guard';
+import { CampaignsService } from '../../services/campaigns.service';
+import { PlaceReadService } from '../../services/place-read.service';
+import { ProblemService } from '../../services/problem.service';
+import { read } from '../../services/read';
+import { SessionService } from '../../services/session.service';
+import { ToastService } from '../../services/toast.service';
+import { attempt } from '../../utils/attempt';
+import { asFailure } from '../../utils/failure';
+import { newId } from '../../utils/new-id';
+import { campaignForm } from './campaign-form';
+
+/** Proposes a campaign for the place `placeId`, or edits the campaign `id`. */
+@Component({
+  selector: 'hd-campaign-form',
+  imports: [
+    FieldComponent,
+    PageComponent,
+    PlaceRowComponent,
+    ReactiveFormsModule,
+    ReadStateComponent,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './campaign-form.page.html',
+  styles: `
+    .figures {
+      display: grid;
+      grid-template-columns: repeat(auto-fit, minmax(min(9.5rem, 100%), 1fr));
+      gap: 16px;
+    }
+  `,
+})
+export class CampaignFormPage implements HoldsUnsavedChanges {
+  private readonly campaigns = inject(CampaignsService);
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly me = inject(SessionService).me;
+  private readonly navigation = inject(NavController);
+  private readonly toasts = inject(ToastService);
+  protected readonly problems = inject(ProblemService);
+
+  readonly id = input<string>();
+  readonly placeId = input<string>();
+
+  private idempotencyKey = newId();
+  protected readonly today = campaignDay(new Date());
+  protected readonly form = campaignForm();
+  protected readonly saving = attempt();
+  protected readonly isAdmin = computed(() => this.me()?.role === 'admin');
+  protected readonly chosenPlace = inject(PlaceReadService).place(this.placeId);
+  protected readonly campaign = read({
+    request: this.id,
+    load: (id, signal) => this.campaigns.find(id, signal),
+  });
+  protected readonly place = computed(
+    () => this.campaign.value()?.place ?? this.chosenPlace.value(),
+  );
+  protected readonly refusal = computed(() => {
+    const error = this.saving.error();
+    return error ? asFailure(error).code : undefined;
+  });
+
+  constructor() {
+    effect(() => {
+      const campaign = this.campaign.value();
+      if (campaign && this.form.pristine) this.form.patchValue(campaign);
+    });
+    this.form.valueChanges.subscribe(() => (this.idempotencyKey = newId()));
+  }
+
+  hasUnsavedChanges(): boolean {
+    return this.form.dirty;
+  }
+
+  protected save(state: 'draft' | 'active' = 'draft'): void {
+    this.form.markAllAsTouched();
+    if (this.form.invalid) {
+      this.host.querySelector<HTMLElement>('form .ng-invalid')?.focus();
+      return;
+    }
+    const typed = this.form.getRawValue();
+    const fields = { ...typed, targetEur: typed.targetEur ?? 0, raisedEur: typed.raisedEur ?? 0 };
+    const [id, placeId = ''] = [this.id(), this.place()?.id];
+    void this.saving.run(async () => {
+      const saved = await (id
+        ? this.campaigns.change(id, fields)
+        : this.campaigns.create({ ...fields, placeId, state }, `${this.idempotencyKey} ${state}`));
+      this.form.markAsPristine();
+      this.toasts.show(this.isAdmin() ? 'campaigns.form.saved' : 'campaigns.form.proposed');
+      if (id) await this.navigation.navigateBack(['/campaigns', id]);
+      else await this.navigation.navigateForward(['/campaigns', saved.id], { replaceUrl: true });
+    });
+  }
+}

@@ -1,0 +1,68 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { TranslatePipe } from '@ngx-translate/core';
+import { FieldComponent } from '../../components/field/field.component';
+import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import { SheetComponent } from '../../components/sheet/sheet.component';
+import { ApiService } from '../../services/api.service';
+import { CalendarFeedService } from '../../services/calendar-feed.service';
+import { FileSaveService } from '../../services/file-save.service';
+import { ProblemService } from '../../services/problem.service';
+import { ToastService } from '../../services/toast.service';
+import { attempt } from '../../utils/attempt';
+
+@Component({
+  selector: 'hd-collection-export',
+  imports: [FieldComponent, ReadStateComponent, SheetComponent, TranslatePipe],
+  providers: [CalendarFeedService],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './collection-export.component.html',
+  styles: `
+    section {
+      padding-block: 12px 20px;
+    }
+    section + section {
+      padding-block: 20px 0;
+      border-top: 1px solid var(--hd-line);
+    }
+  `,
+})
+export class CollectionExportComponent {
+  private readonly api = inject(ApiService);
+  private readonly files = inject(FileSaveService);
+  private readonly toasts = inject(ToastService);
+  protected readonly calendar = inject(CalendarFeedService);
+  protected readonly problems = inject(ProblemService);
+
+  protected readonly action = attempt();
+
+  protected saveGpx(): void {
+    void this.action.run(async () =>
+      this.files.save('collection.gpx', await this.api.download('/api/me/collection.gpx')),
+    );
+  }
+
+  protected createFeed(): void {
+    void this.action.run(() => this.calendar.renew());
+  }
+
+  protected revokeFeed(): void {
+    void this.action.run(async () => {
+      await this.calendar.revoke();
+      this.toasts.show('collection.export.revoked');
+    });
+  }
+
+  /** Where the clipboard is refused, the address is left selected. */
+  protected async copy(field: HTMLInputElement): Promise<void> {
+    try {
+      await navigator.clipboard.writeText(field.value);
+      this.toasts.show('share.copied');
+    } catch {
+      field.focus();
+    }
+  }
+
+  protected subscriptionUrl(url: string): string {
+    return url.replace(/^https?:/, 'webcal:');
+  }
+}
