@@ -21,6 +21,8 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'gu');
 
+const PLAIN_WESTERN = /^[ -~À-ÅÇ-ÏÑ-ÖÙ-Ýà-åç-ïñ-öù-ý]*$/;
+
 const ABBREVIATIONS = new Map([
   ['st', ['saint']],
   ['ste', ['sainte']],
@@ -40,6 +42,14 @@ export const QUERY_MAX_WORDS = 12;
 
 /** Lower case, no accents or ligatures, and one space wherever there was anything but a letter or digit. */
 export function foldText(text: string): string {
+  // An import folds millions of names, and these tests are far cheaper than Unicode's classes.
+  if (PLAIN_WESTERN.test(text)) {
+    const bare = text
+      .normalize('NFD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]/g, '');
+    return bare.replace(/[^a-z0-9]+/g, ' ').trim();
+  }
   return (
     text
       .normalize('NFKD')
@@ -55,10 +65,11 @@ export function foldText(text: string): string {
 
 /** The distinct words that matter, abbreviations spelt out. Articles stay only when nothing else does. */
 export function searchWords(text: string): string[] {
-  const words = foldText(text)
-    .split(' ')
-    .filter(Boolean)
-    .flatMap((word) => ABBREVIATIONS.get(word) ?? [shorten(word)]);
+  if (text === '') return [];
+  const words: string[] = [];
+  for (const word of foldText(text).split(' ')) {
+    if (word) words.push(...(ABBREVIATIONS.get(word) ?? [shorten(word)]));
+  }
   const telling = words.filter((word) => !LINKING_WORDS.has(word));
   return [...new Set(telling.length > 0 ? telling : words)];
 }

@@ -34,6 +34,7 @@ function insertContents(from: RawBuilder<unknown>, at: Date): RawBuilder<unknown
     from (${from}) owner, jsonb_to_recordset(owner.contents) as c (${CONTENT_COLUMNS})`;
 }
 
+/** Neighbours go in together: the indexes fill faster, and a map reads fewer pages ever after. */
 export async function insertNewPlaces(tx: Db, importId: string | null, at: Date): Promise<void> {
   await sql`
     insert into places (id, name, name_en, other_names, category, kind, lat, lng, description,
@@ -48,6 +49,7 @@ export async function insertNewPlaces(tx: Db, importId: string | null, at: Date)
       ${at}, ${at}
     from import_rows join import_outcomes o using (n)
     where o.outcome = 'new'
+    order by map_x(lng) >> 17, map_y(lat)
   `.execute(tx);
   await insertContents(
     sql`select place_id, contents from import_rows join import_outcomes using (n)
@@ -76,7 +78,25 @@ export interface MatchedRow extends CatalogueEntry {
   readonly gainsReference: boolean;
 }
 
-/** Opens a cursor on the rows that lead to a stored place, each with that place, place by place. */
+/** Row `r` says nothing that place `p` does not hold, as nearly all do when a file comes again. */
+const ADDS_NOTHING = sql`
+  (r.name, r.kind, r.category, r.lat, r.lng) = (p.name, p.kind, p.category, p.lat, p.lng)
+  and (r."nameEn", r.wheelchair, r.website, r."parentId")
+    is not distinct from (p.name_en, p.wheelchair, p.website, p.parent_id)
+  and ((r.description, r.address, r.commune, r.region, r."countryCode", r."openingHours")
+    <> (p.description, p.address, p.commune, p.region, p.country_code, p.opening_hours)
+    or not r."otherNames" <@ p.other_names or not r.facts <@ p.facts or r.prominence > p.prominence
+  ) is not true
+  and (r.contents is null or not exists (
+    select from jsonb_to_recordset(r.contents) as c (${CONTENT_COLUMNS})
+    where not exists (
+      select from place_contents held
+      where (held.place_id, held.locale, held.history, held.use, held.meaning, held.credits, held.certified)
+        = (p.id, c.locale, c.history, c.use, c.meaning, c.credits, c.certified)
+    )
+  ))`;
+
+/** Opens a cursor on the rows that may change a stored place, each with that place, place by place. */
 export async function openMatchedRows(tx: Db): Promise<void> {
   await sql`
     declare matched_rows no scroll cursor for
@@ -98,12 +118,14 @@ export async function openMatchedRows(tx: Db): Promise<void> {
     ) o
     join import_rows r using (n)
     join places p on p.id = o.place_id
+    where o.gains_reference or (${ADDS_NOTHING}) is not true
+      or o.place_id in (select place_id from import_outcomes where outcome = 'repeated')
     order by o.place_id, o.n
   `.execute(tx);
 }
 
 export async function nextMatchedRows(tx: Db): Promise<MatchedRow[]> {
-  const { rows } = await sql<MatchedRow>`fetch 2000 from matched_rows`.execute(tx);
+  const { rows } = await sql<MatchedRow>`fetch 500 from matched_rows`.execute(tx);
   if (rows.length === 0) await sql`close matched_rows`.execute(tx);
   return rows;
 }

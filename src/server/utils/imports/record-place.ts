@@ -1,5 +1,5 @@
 import type { Credit } from '../../../models/credit.model';
-import type { ImportField } from '../../../models/import-columns.model';
+import { IMPORT_FIELD_GROUPS, type ImportField } from '../../../models/import-columns.model';
 import type { ImportedPlace, ImportedText } from '../../../models/imported-place.model';
 import type { Locale } from '../../../models/locale.model';
 import type { SkippedRow } from '../../../models/place-import.model';
@@ -26,7 +26,7 @@ import {
 import { communeName, readInseeCode, regionOfCommune, regionOfDepartment } from './french-places';
 import { locatePoint, type Locating } from './locate-point';
 import type { RecordReader } from './record-reader';
-import { readTexts, withExportedCredits } from './record-texts';
+import { readTexts, withExportedCredits, WORDED_FIELDS } from './record-texts';
 
 /** Everything that was settled about a file before its rows are read. */
 export interface FileLayout extends Locating {
@@ -37,6 +37,9 @@ export interface FileLayout extends Locating {
   /** Where most of the file's points are. */
   readonly country?: string;
 }
+
+const FACT_FIELDS = ['century', 'date', 'author', 'style', 'protection'] as const;
+const STORY_FIELDS = [...IMPORT_FIELD_GROUPS.story, ...WORDED_FIELDS];
 
 const LINE_MAX_LENGTH = 500;
 /** What Wikidata's label service gives for an item without a label. */
@@ -83,12 +86,12 @@ export function readPlace(record: SourceRecord, layout: FileLayout): ImportedPla
       optional(isFrench ? line('department') : '', regionOfDepartment) ??
       (line('region') || undefined),
     countryCode: country ?? (isExported ? '' : position.countryCode),
-    facts: readFacts(line, dialect),
+    facts: reader.has(...FACT_FIELDS) ? readFacts(line, dialect) : undefined,
     openingHours: line('openingHours') || undefined,
     wheelchair: optional(line('wheelchair'), readWheelchair),
     website: optional(reader.first(record, 'website'), readWebsite),
     prominence: dialect.isVerbatim ? Number(reader.named(record, ['prominence'])) || 0 : undefined,
-    ...readStory(record, layout, references),
+    ...(reader.has(...STORY_FIELDS) && readStory(record, layout, references)),
   };
 }
 

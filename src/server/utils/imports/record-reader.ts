@@ -34,7 +34,8 @@ export class RecordReader {
   }
 
   all({ cells }: SourceRecord, field: ImportField): string[] {
-    return (this.indexes.get(field) ?? NONE).map((index) => readCell(cells[index])).filter(Boolean);
+    const indexes = this.indexes.get(field);
+    return indexes ? indexes.map((index) => readCell(cells[index])).filter(Boolean) : [];
   }
 
   /** For the columns that only one publisher has, and that no field stands for. */
@@ -48,9 +49,11 @@ export class RecordReader {
   }
 
   references({ cells }: SourceRecord, field: 'reference' | 'parent'): PlaceReference[] {
-    return (this.indexes.get(field) ?? NONE).flatMap((index) =>
-      readReferences(readCell(cells[index]), this.words[index]),
-    );
+    const references: PlaceReference[] = [];
+    for (const index of this.indexes.get(field) ?? NONE) {
+      references.push(...readReferences(readCell(cells[index]), this.words[index]));
+    }
+    return references;
   }
 
   /** Spreadsheets turn 007 into 7, and data frames 7 into 7.0. */

@@ -27,6 +27,8 @@ const FACTS: Readonly<Record<ContentSection, readonly (readonly [ImportField, Wo
   ],
 };
 
+export const WORDED_FIELDS = Object.values(FACTS).flatMap((facts) => facts.map(([field]) => field));
+
 export interface TextSource {
   readonly locale: Locale;
   readonly credit: SectionCredit;
