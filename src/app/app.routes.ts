@@ -111,6 +111,7 @@ export const routes: Routes = [
   },
 
   // Staff
+  { path: 'places/:id/edit', loadChildren: () => import('./pages/workspace/place-editors.routes') },
   { path: 'workspace', loadChildren: () => import('./pages/workspace/workspace.routes') },
   { path: 'admin', loadChildren: () => import('./pages/admin/admin.routes') },
 

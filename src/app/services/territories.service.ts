@@ -12,6 +12,9 @@ import { read, type Read } from './read';
 import { readPages, type PagedRead } from './read-pages';
 import { WorkspaceService } from './workspace.service';
 
+/** A whole country's places take a while to change hands. */
+const PATIENT = { timeoutMs: 120_000 };
+
 /** Call the methods that return a read where `inject` works. */
 @Injectable({ providedIn: 'root' })
 export class TerritoriesService {
@@ -61,14 +64,14 @@ export class TerritoriesService {
 
   async save(id: string | undefined, input: TerritoryInput): Promise<TerritoryDetail> {
     const saved = await (id
-      ? this.api.put<TerritoryDetail>(pathOf(id), input)
-      : this.api.post<TerritoryDetail>('/api/territories', input));
+      ? this.api.put<TerritoryDetail>(pathOf(id), input, PATIENT)
+      : this.api.post<TerritoryDetail>('/api/territories', input, PATIENT));
     void this.workspace.territories.reload();
     return saved;
   }
 
   async remove(id: string): Promise<void> {
-    await this.api.delete(pathOf(id));
+    await this.api.delete(pathOf(id), undefined, PATIENT);
     void this.workspace.territories.reload();
   }
 

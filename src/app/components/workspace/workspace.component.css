@@ -10,45 +10,6 @@
   min-width: 0;
 }
 
-.entry {
-  display: flex;
-  flex: none;
-  align-items: center;
-  gap: 10px;
-  min-height: 44px;
-  padding: 4px 12px;
-  color: var(--hd-ink-soft);
-  font-size: 0.9375rem;
-  font-weight: 550;
-  line-height: 1.2;
-  text-decoration: none;
-  outline-offset: -2px;
-}
-.entry > ion-icon {
-  font-size: 20px;
-}
-.entry[aria-current] {
-  color: var(--hd-accent);
-}
-.entry:active {
-  background: var(--hd-sunken);
-}
-
-.sections {
-  position: relative;
-  display: flex;
-  margin: 0 calc(-1 * var(--hd-gutter)) -8px;
-  padding-inline: calc(var(--hd-gutter) - 12px);
-  overflow-x: auto;
-  scrollbar-width: none;
-}
-.sections ion-icon {
-  display: none;
-}
-.sections [aria-current] {
-  box-shadow: inset 0 -2px var(--hd-accent);
-}
-
 .rail {
   display: none;
 }
@@ -82,14 +43,5 @@
   }
   .rail > p {
     margin: 24px 12px 8px;
-  }
-  .entry {
-    border-radius: var(--hd-radius);
-  }
-  .entry:hover {
-    background: var(--hd-ground);
-  }
-  .entry[aria-current] {
-    background: color-mix(in srgb, var(--hd-accent) 10%, var(--hd-surface));
   }
 }

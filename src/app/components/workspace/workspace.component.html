@@ -1,9 +1,7 @@
 <nav class="rail" [attr.aria-label]="'workspace.sections' | translate">
   @for (group of groups(); track group.label) {
     <p class="hd-eyebrow">{{ group.label | translate }}</p>
-    @for (entry of group.entries; track entry.path) {
-      <ng-container [ngTemplateOutlet]="link" [ngTemplateOutletContext]="{ entry }" />
-    }
+    <hd-section-links class="column" [entries]="group.entries" />
   }
 </nav>
 
@@ -11,11 +9,7 @@
   <hd-page layout="wide" back="/profile" [heading]="heading()">
     <ng-container ngProjectAs="[hdActions]"><ng-content select="[hdActions]" /></ng-container>
     <nav hdToolbar class="sections" [attr.aria-label]="'workspace.sections' | translate">
-      @for (group of groups(); track group.label) {
-        @for (entry of group.entries; track entry.path) {
-          <ng-container [ngTemplateOutlet]="link" [ngTemplateOutletContext]="{ entry }" />
-        }
-      }
+      <hd-section-links [entries]="entries()" />
     </nav>
 
     @let territory = workspace.territory();
@@ -58,14 +52,3 @@
     <ng-container ngProjectAs="[hdFooter]"><ng-content select="[hdFooter]" /></ng-container>
   </hd-page>
 </div>
-
-<ng-template #link let-entry="entry">
-  <a
-    class="entry"
-    [href]="entry.path"
-    [attr.aria-current]="isCurrent(entry.path) ? 'page' : null"
-    (click)="open($event, entry.path)"
-  >
-    <ion-icon [icon]="entry.icon" aria-hidden="true" />{{ entry.label | translate }}
-  </a>
-</ng-template>

@@ -67,6 +67,8 @@
           </div>
         }
 
+        <hd-staff-tools [place]="place" />
+
         <hd-place-facts [facts]="place.facts" />
 
         @if (place.description) {

@@ -30,6 +30,7 @@ import { BackDirective } from '../../components/page/back.directive';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { PlaceStatusComponent } from '../../components/place-status/place-status.component';
 import { StaleNoteComponent } from '../../components/stale-note/stale-note.component';
+import { StaffToolsComponent } from '../../components/staff-tools/staff-tools.component';
 import { StateComponent } from '../../components/state/state.component';
 import { LanguageService } from '../../services/language.service';
 import { PageTitleService } from '../../services/page-title.service';
@@ -71,6 +72,7 @@ const BAR_PX = 60;
     RouterLink,
     ShortListComponent,
     StaleNoteComponent,
+    StaffToolsComponent,
     StateComponent,
     TranslatePipe,
   ],

@@ -6,6 +6,22 @@ import { WORKSPACE_ENTRIES } from '../../models/workspace.model';
 const pages: Routes = [
   // One page an entry of WORKSPACE_ENTRIES.
   {
+    path: 'overview',
+    title: 'workspace.overview.title',
+    loadComponent: async () => (await import('../overview/overview.page')).OverviewPage,
+  },
+  {
+    path: 'places',
+    title: 'workspace.places.title',
+    loadComponent: async () => (await import('../inventory/inventory.page')).InventoryPage,
+  },
+  {
+    path: 'events',
+    title: 'workspace.events.title',
+    loadComponent: async () =>
+      (await import('../territory-events/territory-events.page')).TerritoryEventsPage,
+  },
+  {
     path: 'event-feeds',
     title: 'feeds.title',
     loadComponent: async () => (await import('../event-feeds/event-feeds.page')).EventFeedsPage,

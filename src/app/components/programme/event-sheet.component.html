@@ -1,0 +1,145 @@
+@let group = form();
+@let fields = group.controls;
+@let allDay = values()?.allDay;
+<hd-sheet [heading]="(event() ? 'programme.edit' : 'programme.new') | translate">
+  <form class="hd-stack" novalidate [formGroup]="group" (ngSubmit)="save()">
+    <p class="hd-eyebrow">{{ place() | placeName: locale() }}</p>
+    <hd-field [label]="'programme.name' | translate">
+      <input type="text" autocomplete="off" formControlName="title" />
+    </hd-field>
+    <div class="pair">
+      <hd-field [label]="'programme.type' | translate">
+        <select formControlName="type">
+          @for (type of types; track type) {
+            <option [value]="type">
+              {{ (type === 'other' ? 'programme.other' : 'eventType.' + type) | translate }}
+            </option>
+          }
+        </select>
+      </hd-field>
+    </div>
+
+    <label class="hd-choice">
+      <input type="checkbox" formControlName="allDay" />{{ 'programme.allDay' | translate }}
+    </label>
+    <div class="pair">
+      <hd-field [label]="(allDay ? 'programme.firstDay' : 'programme.startDate') | translate">
+        <input type="date" max="2999-12-31" formControlName="startDate" />
+      </hd-field>
+      <hd-field [hidden]="allDay" [label]="'programme.startTime' | translate">
+        <input type="time" formControlName="startTime" />
+      </hd-field>
+    </div>
+    <div class="pair">
+      <hd-field
+        [label]="(allDay ? 'programme.lastDay' : 'programme.endDate') | translate"
+        [error]="
+          allDay && group.hasError('endsFirst') ? ('problems.event_ends_first' | translate) : null
+        "
+      >
+        <input type="date" max="2999-12-31" formControlName="endDate" />
+      </hd-field>
+      <hd-field
+        [hidden]="allDay"
+        [label]="'programme.endTime' | translate"
+        [error]="
+          group.errors
+            ? ((group.hasError('noTime') ? 'programme.noTime' : 'problems.event_ends_first')
+              | translate)
+            : null
+        "
+      >
+        <input type="time" formControlName="endTime" />
+      </hd-field>
+    </div>
+    @if (timeZone(); as zone) {
+      <p class="hd-caption">{{ 'programme.zone' | translate: { zone } }}</p>
+    }
+
+    @if (!event()) {
+      @let every = values()?.every;
+      <div class="pair">
+        <hd-field
+          [label]="'programme.repeat' | translate"
+          [hint]="every === 'month' ? ('programme.monthHint' | translate) : undefined"
+        >
+          <select formControlName="every">
+            @for (rhythm of rhythms; track rhythm) {
+              <option [value]="rhythm">{{ 'programme.every.' + rhythm | translate }}</option>
+            }
+          </select>
+        </hd-field>
+        @if (every !== 'never') {
+          @let fault = repeatFault();
+          <hd-field
+            [label]="'programme.until' | translate"
+            [error]="fault && (fields.until.touched || dates()) ? (fault | translate) : null"
+          >
+            <input type="date" max="2999-12-31" formControlName="until" />
+          </hd-field>
+        }
+      </div>
+      @if (every === 'week') {
+        <div
+          class="hd-chips wrap"
+          role="group"
+          [attr.aria-label]="'programme.weekdays' | translate"
+        >
+          @for (weekday of weekdays(); track weekday.day) {
+            <button
+              type="button"
+              class="hd-chip"
+              [attr.aria-label]="weekday.long"
+              [attr.aria-pressed]="weekday.chosen"
+              (click)="toggleWeekday(weekday.day)"
+            >
+              {{ weekday.short }}
+            </button>
+          }
+        </div>
+      }
+      @if (!repeatFault() && dates(); as series) {
+        <p class="hd-note" role="status">
+          {{
+            'programme.summary'
+              | translate
+                : {
+                    count: series.length,
+                    first: series[0] ?? '' | localDate: locale(),
+                    last: series.at(-1) ?? '' | localDate: locale(),
+                  }
+          }}
+        </p>
+      }
+    }
+
+    <hd-field [label]="'programme.booking' | translate">
+      <input type="url" autocomplete="off" placeholder="https://" formControlName="bookingUrl" />
+    </hd-field>
+
+    @if (event()?.seriesId) {
+      <fieldset>
+        <legend>{{ 'programme.applyTo' | translate }}</legend>
+        @for (scope of scopes; track scope) {
+          <label class="hd-choice">
+            <input type="radio" name="scope" formControlName="scope" [value]="scope" />{{
+              'programme.scope.' + scope | translate
+            }}
+          </label>
+        }
+      </fieldset>
+    }
+    @if (event()?.fromFeed) {
+      <p class="hd-note">{{ 'programme.leavesFeed' | translate }}</p>
+    }
+
+    @if (write.message(); as message) {
+      <p class="hd-note danger" role="alert">{{ message }}</p>
+    } @else if (group.touched && group.invalid) {
+      <p class="hd-caption" role="status">{{ 'workspace.checkFields' | translate }}</p>
+    }
+    <button class="hd-button primary" [attr.aria-disabled]="write.busy()">
+      {{ (event() ? 'common.save' : 'programme.create') | translate }}
+    </button>
+  </form>
+</hd-sheet>

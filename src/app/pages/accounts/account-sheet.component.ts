@@ -1,0 +1,79 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+} from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import { add, close } from 'ionicons/icons';
+import type { ManagedUser } from '../../../models/managed-user.model';
+import type { TerritoryName } from '../../../models/territory.model';
+import { ROLES } from '../../../models/user.model';
+import { SheetComponent } from '../../components/sheet/sheet.component';
+import { TerritoryPickerComponent } from '../../components/territory-picker/territory-picker.component';
+import { AdministrationService } from '../../services/administration.service';
+import { SessionService } from '../../services/session.service';
+import { SheetService } from '../../services/sheet.service';
+import { submission } from '../../services/submission';
+import { ToastService } from '../../services/toast.service';
+
+/** An account's role and territories. It closes with true once something has changed. */
+@Component({
+  selector: 'hd-account-sheet',
+  imports: [IonIcon, SheetComponent, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './account-sheet.component.html',
+  styles: `
+    .hd-choice .hd-caption {
+      display: block;
+    }
+    .hd-row {
+      min-height: 44px;
+      padding: 0;
+    }
+    .apart {
+      padding-top: 8px;
+      border-top: 1px solid var(--hd-line);
+    }
+  `,
+})
+export class AccountSheetComponent {
+  private readonly administration = inject(AdministrationService);
+  private readonly me = inject(SessionService).me;
+  private readonly sheets = inject(SheetService);
+  private readonly toasts = inject(ToastService);
+
+  readonly account = input.required<ManagedUser>();
+
+  protected readonly icons = { add, close };
+  protected readonly roles = ROLES;
+  protected readonly role = linkedSignal(() => this.account().role);
+  protected readonly territories = linkedSignal(() => this.account().territories);
+  protected readonly isMe = computed(() => this.account().id === this.me()?.id);
+  protected readonly write = submission();
+
+  protected async addTerritory(): Promise<void> {
+    const added = await this.sheets.open<TerritoryName>(TerritoryPickerComponent);
+    if (!added) return;
+    this.removeTerritory(added);
+    this.territories.update((territories) => [...territories, added]);
+  }
+
+  protected removeTerritory(removed: TerritoryName): void {
+    this.territories.update((territories) => territories.filter(({ id }) => id !== removed.id));
+  }
+
+  protected async save(): Promise<void> {
+    const { id, displayName: name } = this.account();
+    const role = this.role();
+    const territoryIds =
+      role === 'professional' ? this.territories().map((granted) => granted.id) : [];
+    if (!(await this.write.run(() => this.administration.grant(id, { role, territoryIds }))))
+      return;
+    this.toasts.show('admin.users.saved', { name });
+    await this.sheets.close(true);
+  }
+}

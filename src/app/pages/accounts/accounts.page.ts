@@ -1,0 +1,62 @@
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { Router } from '@angular/router';
+import { TranslatePipe } from '@ngx-translate/core';
+import { peopleOutline } from 'ionicons/icons';
+import type { ManagedUser } from '../../../models/managed-user.model';
+import { MoreComponent } from '../../components/more/more.component';
+import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import { SearchBoxComponent } from '../../components/search-box/search-box.component';
+import { StateComponent } from '../../components/state/state.component';
+import { WorkspaceComponent } from '../../components/workspace/workspace.component';
+import { CountPipe } from '../../pipes/count.pipe';
+import { LocalDatePipe } from '../../pipes/local-date.pipe';
+import { AdministrationService } from '../../services/administration.service';
+import { LanguageService } from '../../services/language.service';
+import { SessionService } from '../../services/session.service';
+import { SheetService } from '../../services/sheet.service';
+import { AccountSheetComponent } from './account-sheet.component';
+
+const FILTERS = [undefined, 'professional', 'admin', 'suspended'] as const;
+
+@Component({
+  selector: 'hd-accounts',
+  imports: [
+    CountPipe,
+    LocalDatePipe,
+    MoreComponent,
+    ReadStateComponent,
+    SearchBoxComponent,
+    StateComponent,
+    TranslatePipe,
+    WorkspaceComponent,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './accounts.page.html',
+  styleUrl: '../../components/workspace/staff-list.css',
+})
+export class AccountsPage {
+  private readonly me = inject(SessionService).me;
+  private readonly router = inject(Router);
+  private readonly sheets = inject(SheetService);
+  protected readonly locale = inject(LanguageService).locale;
+
+  protected readonly icon = peopleOutline;
+  protected readonly filters = FILTERS;
+  protected readonly filter = signal<(typeof FILTERS)[number]>(undefined);
+  protected readonly text = signal('');
+  protected readonly accounts = inject(AdministrationService).accounts(() => ({
+    q: this.text(),
+    only: this.filter(),
+  }));
+
+  protected territoriesOf({ territories }: ManagedUser): string {
+    return territories.map(({ name }) => name).join(', ');
+  }
+
+  protected async open(account: ManagedUser): Promise<void> {
+    if (!(await this.sheets.open<boolean>(AccountSheetComponent, { account }))) return;
+    // An admin may have just given up the role.
+    if (this.me()?.role === 'admin') await this.accounts.reload();
+    else await this.router.navigateByUrl('/profile', { replaceUrl: true });
+  }
+}

@@ -1,0 +1,64 @@
+<hd-read-state [read]="list" />
+@if (list.value()?.items?.length === 0) {
+  <hd-state
+    state="empty"
+    [icon]="icon"
+    [heading]="'certified.noRevision' | translate"
+    [message]="'certified.noRevisionMessage' | translate"
+  />
+}
+<ol class="hd-list">
+  @for (revision of revisions(); track revision.number) {
+    <li>
+      <details>
+        <summary class="hd-row">
+          <span class="grow">
+            <span class="hd-name">{{
+              'certified.revision' | translate: { number: revision.number }
+            }}</span>
+            <span class="hd-caption">
+              {{ revision.authorName ?? ('certified.formerColleague' | translate) }} ·
+              {{ revision.createdAt | localDate: locale() : 'dateTime' }}
+            </span>
+            <span class="hd-caption">
+              @if (revision.withdrawn) {
+                {{ 'certified.withdrawn' | translate }}
+              } @else if (revision.restores; as number) {
+                {{ 'certified.restores' | translate: { number } }}
+              } @else {
+                @for (change of revision.changes; track $index) {
+                  <span class="change"
+                    >{{ 'story.' + change[1] | translate }} ({{ change[0] }})</span
+                  >
+                }
+              }
+            </span>
+          </span>
+          @if ($first && certified()) {
+            <span class="hd-badge good">{{ 'certified.live' | translate }}</span>
+          }
+        </summary>
+        <div class="hd-stack">
+          @if (revision.withdrawn) {
+            <p class="hd-soft">{{ 'certified.withdrawMessage' | translate }}</p>
+          } @else {
+            <hd-text-preview [texts]="revision.texts" [authority]="revision.authorityName" />
+            @if (!$first || !certified()) {
+              <button type="button" class="hd-button" (click)="revert(revision.number)">
+                {{ 'certified.revert' | translate }}
+              </button>
+            }
+          }
+        </div>
+      </details>
+    </li>
+  }
+</ol>
+<hd-more [list]="list" [automatic]="false" />
+@if (certified()) {
+  <p class="hd-section">
+    <button type="button" class="hd-button plain danger flush" (click)="withdraw()">
+      {{ 'certified.withdraw' | translate }}
+    </button>
+  </p>
+}

@@ -1,0 +1,99 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { TranslatePipe } from '@ngx-translate/core';
+import { timeOutline } from 'ionicons/icons';
+import { NO_TEXTS, type CertifiedState } from '../../../models/certified.model';
+import { writtenLocales } from '../../../utils/certified-texts';
+import { MoreComponent } from '../../components/more/more.component';
+import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import { StateComponent } from '../../components/state/state.component';
+import { LocalDatePipe } from '../../pipes/local-date.pipe';
+import { LanguageService } from '../../services/language.service';
+import { PlaceEditingService } from '../../services/place-editing.service';
+import { SheetService } from '../../services/sheet.service';
+import { TextEditorService } from '../../services/text-editor.service';
+import { ToastService } from '../../services/toast.service';
+import { differingFields, toFields } from '../../utils/text-fields';
+import { TextPreviewComponent } from './text-preview.component';
+
+@Component({
+  selector: 'hd-revisions',
+  imports: [
+    LocalDatePipe,
+    MoreComponent,
+    ReadStateComponent,
+    StateComponent,
+    TextPreviewComponent,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './revisions.component.html',
+  styles: `
+    summary::after {
+      content: '+' / '';
+      color: var(--hd-ink-soft);
+      font-size: 1.5rem;
+    }
+    [open] > summary::after {
+      content: '−' / '';
+    }
+    .change:not(:last-child)::after {
+      content: ', ';
+    }
+    details > div {
+      align-items: flex-start;
+      padding-bottom: 16px;
+    }
+    hd-text-preview {
+      width: 100%;
+    }
+  `,
+})
+export class RevisionsComponent {
+  private readonly editor = inject(TextEditorService);
+  private readonly sheets = inject(SheetService);
+  private readonly toasts = inject(ToastService);
+  protected readonly locale = inject(LanguageService).locale;
+
+  readonly placeId = input.required<string>();
+  readonly state = input.required<CertifiedState>();
+
+  protected readonly icon = timeOutline;
+  protected readonly list = inject(PlaceEditingService).revisions(() => ({
+    placeId: this.placeId(),
+    version: this.state().version,
+  }));
+  protected readonly certified = computed(() =>
+    this.state().content.some(({ certified }) => certified),
+  );
+  protected readonly revisions = computed(() =>
+    this.list.items().map((revision, index, all) => {
+      const before = revision.number === 1 ? NO_TEXTS : all[index + 1]?.texts;
+      const changed = before ? differingFields(toFields(revision.texts), toFields(before)) : [];
+      return {
+        ...revision,
+        withdrawn: writtenLocales(revision.texts).length === 0,
+        changes: changed.map((field) => field.split('_')),
+      };
+    }),
+  );
+
+  protected async revert(number: number): Promise<void> {
+    const confirmed = await this.sheets.confirm({
+      title: 'certified.revertTitle',
+      message: 'certified.revertMessage',
+      action: 'certified.revert',
+      params: { number },
+    });
+    if (confirmed && (await this.editor.revert(number))) this.toasts.show('certified.published');
+  }
+
+  protected async withdraw(): Promise<void> {
+    const confirmed = await this.sheets.confirm({
+      title: 'certified.withdrawTitle',
+      message: 'certified.withdrawMessage',
+      action: 'certified.withdraw',
+      danger: true,
+    });
+    if (confirmed && (await this.editor.withdraw())) this.toasts.show('certified.withdrawn');
+  }
+}

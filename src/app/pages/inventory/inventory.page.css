@@ -1,0 +1,62 @@
+thead button {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  min-width: 44px;
+  min-height: 44px;
+  padding: 0;
+  border: 0;
+  background: none;
+  cursor: pointer;
+}
+thead :not([aria-sort]) > button > ion-icon {
+  visibility: hidden;
+}
+[aria-sort] {
+  color: var(--hd-ink);
+}
+hd-place-thumb {
+  width: 34px;
+  height: 41px;
+}
+.texts {
+  display: flex;
+  flex-wrap: wrap;
+  align-content: center;
+  gap: 4px;
+  min-height: 44px;
+  padding-block: 4px;
+  text-decoration: none;
+}
+.texts > * {
+  white-space: nowrap;
+}
+.texts:is(:hover, :active) .state {
+  text-decoration: underline;
+}
+.language {
+  text-transform: uppercase;
+}
+.state {
+  font-weight: 450;
+}
+.missing {
+  outline: 1px dashed var(--hd-ink-soft);
+  outline-offset: -1px;
+  background: none;
+}
+td > .hd-button {
+  min-width: 44px;
+  margin-right: -12px;
+}
+td > .hd-icon-button {
+  color: var(--hd-accent);
+  font-size: 20px;
+}
+
+@media (width < 768px) {
+  .texts {
+    flex-direction: column;
+    align-content: flex-start;
+  }
+}

@@ -1,0 +1,116 @@
+<hd-workspace [heading]="'workspace.places.title' | translate" [scoped]="true">
+  <div class="filters">
+    <hd-search-box [label]="'inventory.search' | translate" (searched)="text.set($event)" />
+    <div class="hd-chips" role="group" [attr.aria-label]="'workspace.filter' | translate">
+      @for (option of filters; track option) {
+        <button
+          type="button"
+          class="hd-chip"
+          [attr.aria-pressed]="filter() === option"
+          (click)="filter.set(option)"
+        >
+          {{ 'inventory.only.' + option | translate }}
+        </button>
+      }
+    </div>
+  </div>
+
+  <hd-read-state [read]="places" />
+  @if (places.items().length > 0) {
+    <table class="hd-table">
+      <thead>
+        <tr>
+          <th scope="col" [attr.aria-sort]="sorting() === 'name' ? 'ascending' : null">
+            <button type="button" (click)="sorting.set('name')">
+              {{ 'inventory.place' | translate
+              }}<ion-icon [icon]="icons.arrowDown" aria-hidden="true" />
+            </button>
+          </th>
+          <th scope="col">{{ 'inventory.text' | translate }}</th>
+          <th scope="col" class="wide">{{ 'inventory.photo' | translate }}</th>
+          <th
+            scope="col"
+            class="wide figure"
+            [attr.aria-sort]="sorting() === 'checks' ? 'descending' : null"
+          >
+            <button type="button" (click)="sorting.set('checks')">
+              <ion-icon [icon]="icons.arrowDown" aria-hidden="true" />{{
+                'inventory.collections' | translate
+              }}
+            </button>
+          </th>
+          <th scope="col" class="wide figure">{{ 'workspace.events.title' | translate }}</th>
+          <th scope="col" class="wide figure">{{ 'editors.plaque' | translate }}</th>
+        </tr>
+      </thead>
+      <tbody>
+        @for (place of places.items(); track place.id) {
+          @let page = '/places/' + place.id;
+          <tr>
+            <th scope="row">
+              <a class="hd-row" [routerLink]="page">
+                <hd-place-thumb [place]="place" />
+                <span class="grow">
+                  <span class="hd-name">{{ place.name }}</span>
+                  <span class="hd-caption">
+                    {{ place.commune }}
+                    @if (place.status === 'unverified') {
+                      <hd-place-status [status]="place.status" />
+                    }
+                  </span>
+                </span>
+              </a>
+            </th>
+            <td>
+              <a class="texts" [routerLink]="certifies() ? page + '/edit/text' : page">
+                @for (language of locales; track language) {
+                  @let state = 'inventory.state.' + place.texts[language] | translate;
+                  <span class="hd-badge" [class]="tones[place.texts[language]]">
+                    <span class="language">{{ language }}</span>
+                    <span class="state">{{ state }}</span>
+                  </span>
+                }
+                @if (place.hasDraft) {
+                  <span class="hd-badge caution">{{ 'inventory.draft' | translate }}</span>
+                }
+              </a>
+            </td>
+            <td class="wide" [class.hd-soft]="!place.hasPhoto">
+              {{ (place.hasPhoto ? 'inventory.hasPhoto' : 'inventory.noPhoto') | translate }}
+            </td>
+            <td class="wide figure">{{ place.checkCount | count: locale() }}</td>
+            <td class="wide figure">
+              <a
+                class="hd-button plain small"
+                [routerLink]="page + '/edit/events'"
+                [attr.aria-label]="
+                  'inventory.eventsOf'
+                    | translate: { count: place.upcomingEvents, name: place.name }
+                "
+                >{{ place.upcomingEvents | count: locale() }}</a
+              >
+            </td>
+            <td class="wide figure">
+              <a
+                class="hd-icon-button"
+                [routerLink]="page + '/edit/plaque'"
+                [attr.aria-label]="'inventory.plaqueOf' | translate: { name: place.name }"
+              >
+                <ion-icon [icon]="icons.qrCodeOutline" aria-hidden="true" />
+              </a>
+            </td>
+          </tr>
+        }
+      </tbody>
+    </table>
+  } @else if (places.value()) {
+    @let reason = text() ? 'search' : filter() === 'all' ? 'all' : 'filter';
+    <hd-state
+      state="empty"
+      [icon]="icons.businessOutline"
+      [heading]="'inventory.none.' + reason + '.heading' | translate"
+      [message]="'inventory.none.' + reason + '.message' | translate"
+    />
+  }
+  <hd-more [list]="places" />
+</hd-workspace>

@@ -1,0 +1,78 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { TranslatePipe, TranslateService } from '@ngx-translate/core';
+import {
+  ACTIVITY_KINDS,
+  OVERVIEW_PERIODS,
+  type OverviewPeriod,
+} from '../../../models/overview.model';
+import { PlaceRowComponent } from '../../components/place-row/place-row.component';
+import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import { WorkspaceComponent } from '../../components/workspace/workspace.component';
+import { CountPipe } from '../../pipes/count.pipe';
+import { LanguageService } from '../../services/language.service';
+import { TerritoriesService } from '../../services/territories.service';
+import { formatDate } from '../../utils/format';
+import { ActivityChartComponent } from './activity-chart.component';
+
+const GAPS = ['no_text', 'no_photo', 'uncertified'] as const;
+
+@Component({
+  selector: 'hd-overview',
+  imports: [
+    ActivityChartComponent,
+    CountPipe,
+    PlaceRowComponent,
+    ReadStateComponent,
+    RouterLink,
+    TranslatePipe,
+    WorkspaceComponent,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './overview.page.html',
+  styleUrl: './overview.page.css',
+})
+export class OverviewPage {
+  private readonly translate = inject(TranslateService);
+  protected readonly locale = inject(LanguageService).locale;
+
+  protected readonly periods = OVERVIEW_PERIODS;
+  protected readonly kinds = ACTIVITY_KINDS;
+  protected readonly gaps = GAPS;
+  protected readonly period = signal<OverviewPeriod>('month');
+  protected readonly overview = inject(TerritoriesService).overview(this.period);
+
+  protected readonly steps = computed(() => {
+    const { activity = [], period } = this.overview.value() ?? {};
+    return activity.map((step) => ({ ...step, label: this.labelOf(step.date, period) }));
+  });
+
+  protected readonly shortlists = computed(() => {
+    const overview = this.overview.value();
+    if (!overview) return [];
+    return [
+      { name: 'mostLoved', places: overview.mostLoved, query: { order: 'checks' } },
+      {
+        name: 'lackingText',
+        places: overview.lackingText,
+        query: { order: 'checks', only: 'no_text' },
+      },
+      {
+        name: 'lackingPhoto',
+        places: overview.lackingPhoto,
+        query: { order: 'checks', only: 'no_photo' },
+      },
+    ];
+  });
+
+  ionViewWillEnter(): void {
+    if (this.overview.value()) void this.overview.reload();
+  }
+
+  private labelOf(day: string, period: OverviewPeriod | undefined): string {
+    const date = formatDate(day, this.locale(), period === 'year' ? 'monthYear' : 'short');
+    return period === 'quarter'
+      ? (this.translate.instant('overview.weekOf', { date }) as string)
+      : date;
+  }
+}

@@ -1,0 +1,27 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { PlaceEditorComponent } from '../../components/place-editor/place-editor.component';
+import { ProgrammeComponent } from '../../components/programme/programme.component';
+import { PlaceEditingService } from '../../services/place-editing.service';
+
+@Component({
+  selector: 'hd-place-events',
+  imports: [PlaceEditorComponent, ProgrammeComponent],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <hd-place-editor [place]="place">
+      @if (place.value(); as venue) {
+        <hd-programme
+          #programme
+          of="places"
+          [ownerId]="venue.id"
+          (creating)="programme.create(venue)"
+        />
+      }
+    </hd-place-editor>
+  `,
+})
+export class PlaceEventsPage {
+  readonly id = input.required<string>();
+
+  protected readonly place = inject(PlaceEditingService).place(this.id);
+}

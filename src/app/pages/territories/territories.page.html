@@ -1,0 +1,50 @@
+<hd-workspace [heading]="'admin.territories.title' | translate">
+  <div class="filters">
+    <hd-search-box
+      [label]="'workspace.territory.search' | translate"
+      (searched)="text.set($event)"
+    />
+    <a class="hd-button primary small" routerLink="/admin/territories/new">
+      <ion-icon [icon]="icons.add" aria-hidden="true" />{{ 'admin.territories.new' | translate }}
+    </a>
+  </div>
+
+  <hd-read-state [read]="territories" />
+  @if (territories.items().length > 0) {
+    <table class="hd-table">
+      <thead>
+        <tr>
+          <th scope="col">{{ 'admin.territories.territory' | translate }}</th>
+          <th scope="col" class="figure">{{ 'admin.territories.area' | translate }}</th>
+        </tr>
+      </thead>
+      <tbody>
+        @for (territory of territories.items(); track territory.id) {
+          <tr>
+            <th scope="row">
+              <a class="hd-row" [routerLink]="['/admin/territories', territory.id]">
+                <span class="grow">
+                  <span class="hd-name">{{ territory.name }}</span>
+                  @if (territory.parentName; as name) {
+                    <span class="hd-caption">{{
+                      'admin.territories.within' | translate: { name }
+                    }}</span>
+                  }
+                </span>
+              </a>
+            </th>
+            <td class="figure">{{ territory.areaKm2 | area: locale() }}</td>
+          </tr>
+        }
+      </tbody>
+    </table>
+  } @else if (territories.value()) {
+    <hd-state
+      state="empty"
+      [icon]="icons.mapOutline"
+      [heading]="(text() ? 'workspace.territory.noMatch' : 'workspace.territory.none') | translate"
+      [message]="'workspace.territory.createOne' | translate"
+    />
+  }
+  <hd-more [list]="territories" />
+</hd-workspace>

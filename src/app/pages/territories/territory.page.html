@@ -1,0 +1,117 @@
+@let territory = saved.value();
+@let ready = !id() || territory;
+<hd-page
+  layout="wide"
+  back="/admin/territories"
+  [heading]="id() ? (territory?.name ?? '…') : ('admin.territories.new' | translate)"
+>
+  @if (id()) {
+    <hd-read-state skeleton="text" [read]="saved" />
+  }
+  @if (ready) {
+    <form id="territory" novalidate [formGroup]="form" (ngSubmit)="save()">
+      <div class="hd-stack">
+        <hd-field
+          [label]="'admin.territories.name' | translate"
+          [hint]="'admin.territories.nameHint' | translate"
+        >
+          <input type="text" autocomplete="off" formControlName="name" />
+        </hd-field>
+        <fieldset>
+          <legend>{{ 'admin.territories.shape' | translate }}</legend>
+          <div class="hd-segment">
+            @for (option of shapes; track option) {
+              <button
+                type="button"
+                [attr.aria-pressed]="shape() === option"
+                (click)="chooseShape(option)"
+              >
+                {{ 'admin.territories.shapes.' + option | translate }}
+              </button>
+            }
+          </div>
+        </fieldset>
+        <hd-field
+          [hidden]="shape() !== 'boundary'"
+          [label]="
+            (territory ? 'admin.territories.replaceFile' : 'admin.territories.file') | translate
+          "
+          [hint]="'admin.territories.fileHint' | translate"
+          [error]="shapeFault() ?? '' | translate"
+        >
+          <input #picker type="file" (change)="pickFile(picker)" />
+        </hd-field>
+        @if (shape() === 'circle') {
+          <hd-field [label]="'admin.territories.radius' | translate">
+            <input type="number" inputmode="decimal" step="any" formControlName="radiusKm" />
+          </hd-field>
+          @if (!center() && shapeFault(); as fault) {
+            <p class="hd-note danger" role="alert">{{ fault | translate }}</p>
+          }
+        }
+      </div>
+
+      <div class="drawing">
+        @if (shape() === 'circle') {
+          <hd-pin-picker [circle]="circle()" [zoom]="zoom()" [(position)]="center" />
+        } @else {
+          <hd-map
+            [label]="'admin.territories.map' | translate"
+            [view]="view()"
+            [boundary]="outline()?.boundary"
+          />
+        }
+      </div>
+
+      @if (territory) {
+        <div>
+          <dl class="hd-list">
+            <div class="hd-row">
+              <dt>{{ 'workspace.places.title' | translate }}</dt>
+              <dd>{{ 'common.places' | translate: { count: territory.placeCount } }}</dd>
+            </div>
+            <div class="hd-row">
+              <dt>{{ 'admin.territories.area' | translate }}</dt>
+              <dd>{{ territory.areaKm2 | area: locale() }}</dd>
+            </div>
+            <div class="hd-row">
+              <dt>{{ 'admin.users.only.professional' | translate }}</dt>
+              <dd>
+                @for (professional of territory.professionals; track professional.id) {
+                  <p>{{ professional.displayName }}</p>
+                } @empty {
+                  {{ 'admin.territories.nobody' | translate }}
+                }
+              </dd>
+            </div>
+          </dl>
+          <button
+            type="button"
+            class="hd-button plain danger flush"
+            (click)="remove(territory.id, territory.name)"
+          >
+            {{ 'admin.territories.delete' | translate }}
+          </button>
+        </div>
+      }
+    </form>
+  }
+
+  @if (ready) {
+    <div hdFooter class="hd-stack tight">
+      @if (write.message(); as message) {
+        <p class="hd-note danger" role="alert">{{ message }}</p>
+      }
+      <button class="hd-button primary" form="territory" [attr.aria-disabled]="write.busy()">
+        {{
+          (write.busy()
+            ? 'admin.territories.saving'
+            : territory
+              ? 'common.save'
+              : 'admin.territories.create'
+          ) | translate
+        }}
+      </button>
+    </div>
+  }
+</hd-page>

@@ -1,0 +1,38 @@
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { Place } from '../../../models/place.model';
+import { PlaceChooserComponent } from '../../components/place-chooser/place-chooser.component';
+import { ProgrammeComponent } from '../../components/programme/programme.component';
+import { WorkspaceComponent } from '../../components/workspace/workspace.component';
+import { SheetService } from '../../services/sheet.service';
+import { WorkspaceService } from '../../services/workspace.service';
+
+@Component({
+  selector: 'hd-territory-events',
+  imports: [ProgrammeComponent, TranslatePipe, WorkspaceComponent],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <hd-workspace [heading]="'workspace.events.title' | translate" [scoped]="true">
+      @if (territory(); as chosen) {
+        <hd-programme of="territories" [ownerId]="chosen.id" (creating)="create()" />
+      }
+    </hd-workspace>
+  `,
+})
+export class TerritoryEventsPage {
+  private readonly sheets = inject(SheetService);
+  protected readonly territory = inject(WorkspaceService).territory;
+
+  private readonly programme = viewChild(ProgrammeComponent);
+
+  ionViewWillEnter(): void {
+    const list = this.programme()?.list;
+    if (list?.value()) void list.reload();
+  }
+
+  protected async create(): Promise<void> {
+    const inputs = { heading: 'programme.where' };
+    const place = await this.sheets.open<Place>(PlaceChooserComponent, inputs, { size: 'tall' });
+    if (place) await this.programme()?.create(place);
+  }
+}
