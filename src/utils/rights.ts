@@ -9,6 +9,14 @@ export function canCertify({ role, territoryIds }: Actor, { territoryId }: Locat
   return role === 'professional' && territoryId !== null && territoryIds.includes(territoryId);
 }
 
+/** A discoverer can correct their place until it is identified. */
+export function canCorrect(
+  { id }: Pick<User, 'id'>,
+  { discovererId, status }: Pick<Place, 'discovererId' | 'status'>,
+): boolean {
+  return discovererId === id && status === 'unverified';
+}
+
 /** Admins look after every place, professionals after those of their territories. */
 export function canManage(actor: Actor, place: Located): boolean {
   return actor.role === 'admin' || canCertify(actor, place);

@@ -110,6 +110,15 @@ export class SightingService {
     await this.drafts.clear(SIGHTING_DRAFT);
   }
 
+  /** Puts the photo away once Add place has made use of it. */
+  async finishIfAmong(photos: readonly CapturedPhoto[]): Promise<void> {
+    await this.restored;
+    const sighting = this.current();
+    if (!sighting || !photos.some(({ takenAt }) => takenAt === sighting.photo.takenAt)) return;
+    await this.settle(sighting);
+    await this.close();
+  }
+
   /** A queued photo stays in the queue. */
   close(): Promise<void> {
     this.current.set(null);

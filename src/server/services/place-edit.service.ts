@@ -1,7 +1,7 @@
 import type { PlaceEdit } from '../../models/contribution.schema';
 import type { User } from '../../models/user.model';
 import { kindWithin } from '../../utils/kind-within';
-import { canManage } from '../../utils/rights';
+import { canCorrect, canManage } from '../../utils/rights';
 import type { Db } from '../database/connection';
 import { setGeocoded } from '../database/geocoding.queries';
 import { findPhoto } from '../database/photos.queries';
@@ -62,7 +62,7 @@ export function editPlace(
 
 function assertCorrects(user: User, place: PlaceRow): void {
   if (place.discovererId !== user.id) assertManages(user, place);
-  if (place.status !== 'unverified') {
+  if (!canCorrect(user, place)) {
     throw new Problem('place_not_correctable', `This place is ${place.status}: report the error.`);
   }
 }

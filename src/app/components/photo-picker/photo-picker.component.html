@@ -1,0 +1,38 @@
+<fieldset [attr.aria-busy]="busy()">
+  <legend>{{ label() }}</legend>
+  <div class="tiles">
+    @for (photo of photos(); track photo) {
+      <div class="tile">
+        <img [hdBlob]="photo.blob" [alt]="'photoPicker.photo' | translate: { n: $index + 1 }" />
+        <button
+          type="button"
+          class="hd-icon-button"
+          [attr.aria-label]="'photoPicker.remove' | translate: { n: $index + 1 }"
+          (click)="remove(photo)"
+        >
+          <ion-icon [icon]="icons.close" aria-hidden="true" />
+        </button>
+      </div>
+    }
+    @if (photos().length < max()) {
+      <button type="button" class="hd-button tile" (click)="add('camera')">
+        <ion-icon [icon]="icons.cameraOutline" aria-hidden="true" />
+        {{ 'capture.camera' | translate }}
+      </button>
+      <button type="button" class="hd-button tile" (click)="add('gallery')">
+        <ion-icon [icon]="icons.imagesOutline" aria-hidden="true" />
+        {{ 'capture.gallery' | translate }}
+      </button>
+    }
+  </div>
+  <p class="error" aria-live="polite">
+    @if (failure(); as key) {
+      {{ key | translate }}
+    } @else if (error()) {
+      {{ error() }}
+    }
+  </p>
+  @if (hint()) {
+    <p class="hd-caption">{{ hint() }}</p>
+  }
+</fieldset>

@@ -1,0 +1,64 @@
+<hd-page [heading]="'addPlace.title' | translate" back="/identify">
+  @if (started()) {
+    <button hdActions type="button" class="hd-button plain small" (click)="startAgain()">
+      {{ 'addPlace.clear' | translate }}
+    </button>
+  }
+
+  <form #element id="add-place" class="hd-stack" [formGroup]="form" (ngSubmit)="save(element)">
+    <hd-photo-picker
+      [label]="'placeForm.photos' | translate"
+      [hint]="'addPlace.photosPublic' | translate"
+      [error]="submitted() && photos().length === 0 ? ('placeForm.photoNeeded' | translate) : null"
+      [photos]="photos()"
+      (photosChange)="setPhotos($event)"
+    />
+
+    <hd-place-fields [form]="form" />
+
+    @let pinMissing = submitted() && !position();
+    <fieldset [attr.data-invalid]="pinMissing ? '' : null">
+      <legend>{{ 'placeForm.position' | translate }}</legend>
+      <div aria-live="polite">
+        @if (pinMissing) {
+          <p class="hd-note danger">{{ 'placeForm.pinNeeded' | translate }}</p>
+        } @else if (position()?.doubt) {
+          <p class="hd-note caution">{{ 'placeForm.pinDoubtful' | translate }}</p>
+        }
+      </div>
+      <hd-pin-picker [position]="position()" (positionChange)="movePin($event)" />
+    </fieldset>
+
+    <hd-field
+      [label]="'placeForm.commune' | translate"
+      [hint]="
+        (locality.value()?.commune ? 'placeForm.communeFound' : 'placeForm.optional') | translate
+      "
+    >
+      <input
+        type="text"
+        autocomplete="off"
+        formControlName="commune"
+        (input)="communeTyped.set(true)"
+      />
+    </hd-field>
+
+    <p class="hd-caption">
+      {{ (skipsReview() ? 'addPlace.noReview' : 'addPlace.review') | translate }}
+    </p>
+  </form>
+
+  <div hdFooter>
+    @if (failure(); as key) {
+      <p class="hd-note danger" role="alert">{{ key | translate }}</p>
+    }
+    <button
+      type="submit"
+      form="add-place"
+      class="hd-button primary block"
+      [attr.aria-disabled]="saving()"
+    >
+      {{ (saving() ? 'placeForm.saving' : 'addPlace.save') | translate }}
+    </button>
+  </div>
+</hd-page>

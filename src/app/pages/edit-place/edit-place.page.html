@@ -1,0 +1,93 @@
+@let shown = place.value();
+<hd-page
+  [heading]="(isStaff() ? 'editPlace.title' : 'editPlace.correct') | translate"
+  [subheading]="shown?.name"
+  [back]="'/places/' + id()"
+>
+  <hd-read-state [read]="place" skeleton="text" />
+  @if (shown && !allowed()) {
+    <p class="hd-note caution">{{ 'editPlace.notAllowed' | translate }}</p>
+  } @else if (shown) {
+    <form #element id="edit-place" class="hd-stack" [formGroup]="form" (ngSubmit)="save(element)">
+      <hd-place-fields [form]="form">
+        @if (isStaff()) {
+          <hd-field
+            [label]="'editPlace.nameEn' | translate"
+            [hint]="'placeForm.optional' | translate"
+          >
+            <input
+              type="text"
+              autocomplete="off"
+              lang="en"
+              [formControl]="extras.controls.nameEn"
+            />
+          </hd-field>
+        }
+      </hd-place-fields>
+
+      @if (isStaff()) {
+        <hd-field [label]="'editPlace.kind' | translate" [hint]="'editPlace.kindHint' | translate">
+          <select [formControl]="extras.controls.kind">
+            @for (kind of kinds; track kind) {
+              <option [value]="kind">{{ 'kind.' + kind | translate }}</option>
+            }
+          </select>
+        </hd-field>
+      }
+
+      @if (shown.photos.length > 1) {
+        <fieldset>
+          <legend>{{ 'editPlace.cover' | translate }}</legend>
+          <div class="covers">
+            @for (photo of shown.photos; track photo.id) {
+              <label>
+                <img
+                  [hdPicture]="photoUrl(photo.id, 'thumb')"
+                  [hdPrivate]="shown.status === 'hidden'"
+                  [alt]="'photoPicker.photo' | translate: { n: $index + 1 }"
+                />
+                <input
+                  type="radio"
+                  name="cover"
+                  [value]="photo.id"
+                  [formControl]="extras.controls.coverPhotoId"
+                />
+              </label>
+            }
+          </div>
+        </fieldset>
+      }
+
+      <fieldset>
+        <legend>{{ 'placeForm.position' | translate }}</legend>
+        <hd-pin-picker [(position)]="position" />
+      </fieldset>
+
+      <hd-field [label]="'editPlace.address' | translate">
+        <input type="text" autocomplete="off" [formControl]="extras.controls.address" />
+      </hd-field>
+      <hd-field [label]="'placeForm.commune' | translate">
+        <input type="text" autocomplete="off" formControlName="commune" />
+      </hd-field>
+      @if (isStaff()) {
+        <p class="hd-caption">{{ 'editPlace.protected' | translate }}</p>
+      }
+    </form>
+  }
+
+  @if (shown && allowed()) {
+    <div hdFooter class="hd-stack tight">
+      @if (failure(); as key) {
+        <p class="hd-note danger" role="alert">{{ key | translate }}</p>
+      }
+      <button
+        type="submit"
+        form="edit-place"
+        class="hd-button primary"
+        [attr.aria-disabled]="saving()"
+      >
+        {{ (saving() ? 'placeForm.saving' : 'common.save') | translate }}
+      </button>
+    </div>
+  }
+</hd-page>

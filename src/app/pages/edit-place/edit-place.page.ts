@@ -1,0 +1,158 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  signal,
+  untracked,
+} from '@angular/core';
+import { FormControl, FormGroup, ReactiveFormsModule } from '@angular/forms';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { PlaceEdit } from '../../../models/contribution.schema';
+import { ADDRESS_MAX_LENGTH } from '../../../models/locality.model';
+import type { PlaceDetail } from '../../../models/place-detail.model';
+import { PLACE_KINDS, PLACE_NAME_LENGTH, type PlaceKind } from '../../../models/place.model';
+import type { Position } from '../../../models/position.model';
+import { photoUrl } from '../../../utils/photo-url';
+import { canCorrect, canManage } from '../../../utils/rights';
+import { FieldComponent } from '../../components/field/field.component';
+import { PageComponent } from '../../components/page/page.component';
+import { PictureDirective } from '../../components/picture.directive';
+import { PinPickerComponent } from '../../components/pin-picker/pin-picker.component';
+import { PlaceFieldsComponent } from '../../components/place-fields/place-fields.component';
+import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import type { HoldsUnsavedChanges } from '../../guards/unsaved.guard';
+import { ContributionService } from '../../services/contribution.service';
+import { NewPlaceService } from '../../services/new-place.service';
+import { PlaceReadService } from '../../services/place-read.service';
+import { ProblemService } from '../../services/problem.service';
+import { SessionService } from '../../services/session.service';
+import { ToastService } from '../../services/toast.service';
+import { focusFirstError, placeForm, textControl } from '../../utils/place-form';
+
+/** A place's record, for its staff and, until it is identified, for its discoverer. */
+@Component({
+  selector: 'hd-edit-place',
+  imports: [
+    FieldComponent,
+    PageComponent,
+    PictureDirective,
+    PinPickerComponent,
+    PlaceFieldsComponent,
+    ReactiveFormsModule,
+    ReadStateComponent,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './edit-place.page.html',
+  styleUrl: './edit-place.page.css',
+})
+export class EditPlacePage implements HoldsUnsavedChanges {
+  private readonly contributions = inject(ContributionService);
+  private readonly me = inject(SessionService).me;
+  private readonly navigation = inject(NavController);
+  private readonly newPlaces = inject(NewPlaceService);
+  private readonly problems = inject(ProblemService);
+  private readonly toasts = inject(ToastService);
+
+  readonly id = input.required<string>();
+
+  protected readonly place = inject(PlaceReadService).place(this.id);
+  protected readonly kinds = PLACE_KINDS;
+  protected readonly photoUrl = photoUrl;
+  protected readonly form = placeForm();
+  protected readonly extras = new FormGroup({
+    nameEn: textControl({ max: PLACE_NAME_LENGTH.max }),
+    address: textControl({ max: ADDRESS_MAX_LENGTH }),
+    kind: new FormControl<PlaceKind>('house', { nonNullable: true }),
+    coverPhotoId: new FormControl('', { nonNullable: true }),
+  });
+  protected readonly position = signal<Position | null>(null);
+  protected readonly saving = signal(false);
+  protected readonly failure = signal<string | null>(null);
+  private readonly rights = computed(() => {
+    const [me, place] = [this.me(), this.place.value()];
+    return {
+      staff: me && place && canManage(me, place),
+      own: me && place && canCorrect(me, place),
+    };
+  });
+  protected readonly isStaff = computed(() => this.rights().staff === true);
+  protected readonly allowed = computed(() => this.isStaff() || this.rights().own === true);
+  /** What the form was filled with. Only what differs from it is sent. */
+  private original?: Readonly<Record<string, unknown>>;
+
+  constructor() {
+    effect(() => {
+      const place = this.place.value();
+      untracked(() => {
+        if (place && !this.hasUnsavedChanges()) this.fill(place);
+      });
+    });
+  }
+
+  hasUnsavedChanges(): boolean {
+    return Object.keys(this.changes()).length > 0;
+  }
+
+  protected async save(form: HTMLElement): Promise<void> {
+    this.form.markAllAsTouched();
+    this.extras.markAllAsTouched();
+    if (this.form.invalid || this.extras.invalid) return focusFirstError(form);
+    if (this.saving()) return;
+    this.saving.set(true);
+    this.failure.set(null);
+    try {
+      await this.send(this.changes());
+    } catch (error) {
+      this.failure.set(this.problems.key(error));
+    } finally {
+      this.saving.set(false);
+    }
+  }
+
+  private async send(edit: PlaceEdit): Promise<void> {
+    let id = this.id();
+    try {
+      await this.contributions.edit(id, edit);
+      this.toasts.show('editPlace.saved');
+    } catch (error) {
+      const answer = await this.newPlaces.askAboutDuplicates(error);
+      if (!answer) return;
+      if (!answer.place) return this.send({ ...edit, confirmNew: true });
+      id = answer.place.id;
+    }
+    this.original = undefined;
+    await this.navigation.navigateBack(['/places', id], { replaceUrl: true });
+  }
+
+  private fill(place: PlaceDetail): void {
+    const { name, category, description, commune, address, kind, lat, lng } = place;
+    this.form.reset({ name, category, description, commune });
+    const coverPhotoId = place.photos[0]?.id ?? '';
+    this.extras.reset({ nameEn: place.nameEn ?? '', address, kind, coverPhotoId });
+    this.position.set({ lat, lng });
+    this.original = this.values();
+  }
+
+  private values(): Readonly<Record<string, unknown>> {
+    const { nameEn, ...extras } = this.extras.getRawValue();
+    return {
+      ...this.form.getRawValue(),
+      ...extras,
+      nameEn: nameEn.trim() || null,
+      ...this.position(),
+    };
+  }
+
+  private changes(): PlaceEdit {
+    const { original } = this;
+    if (!original) return {};
+    const changed = Object.entries(this.values()).filter(([key, value]) => value !== original[key]);
+    const moved = changed.some(([key]) => key === 'lat' || key === 'lng');
+    return { ...Object.fromEntries(changed), ...(moved && this.position()) };
+  }
+}
