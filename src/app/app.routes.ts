@@ -1,4 +1,5 @@
 import type { Routes } from '@angular/router';
+import { contributionRoutes } from './contribution.routes';
 import { signedInGuard } from './guards/signed-in.guard';
 import { unsavedGuard } from './guards/unsaved.guard';
 import { TabsPage } from './pages/tabs/tabs.page';
@@ -61,6 +62,7 @@ export const routes: Routes = [
   },
 
   // Contributions
+  ...contributionRoutes,
 
   // Campaign pages
   {
