@@ -66,3 +66,12 @@ it.each([
   expect(response.statusCode).toBe(400);
   expect(response.json().detail).toContain(cause);
 });
+
+it('leads on to the nearest places that a member has yet to discover', async () => {
+  const gate = await aPlace(server.db, { name: 'Porte', ...metersFrom(VEZELAY, 5000) });
+  const discovery = { userId: member.id, placeId: cross.id, at: new Date() };
+  await server.db.insertInto('discoveries').values(discovery).execute();
+  const next = `/api/places/${basilica.id}/next`;
+  expect(ids(await server.visitor.get(next))).toEqual([cross.id, gate.id]);
+  expect(ids(await server.as(member).get(next))).toEqual([gate.id]);
+});

@@ -19,7 +19,7 @@ import { OutlineLayer } from './outline-layer';
 import { PinLayer } from './pin-layer';
 
 /** Room for a pin that stands on the edge of what is framed. */
-const FRAME = { side: 28, top: 36, bottom: 12 } as const;
+const FRAME = { side: 28, sideForName: 64, top: 36, bottom: 12 } as const;
 
 export interface MapHost {
   inset(): MapInset;
@@ -96,9 +96,10 @@ export class LeafletMap {
     const { top, bottom } = this.host.inset();
     if ('bounds' in view) {
       const { south, west, north, east } = view.bounds;
+      const side = this.map.getSize().x > 500 ? FRAME.sideForName : FRAME.side;
       this.map.fitBounds(L.latLngBounds([south, west], [north, east < west ? east + 360 : east]), {
-        paddingTopLeft: [FRAME.side, top + FRAME.top],
-        paddingBottomRight: [FRAME.side, bottom + FRAME.bottom],
+        paddingTopLeft: [side, top + FRAME.top],
+        paddingBottomRight: [side, bottom + FRAME.bottom],
         maxZoom: MAP_ZOOM.street + 1,
         animate,
       });
