@@ -19,13 +19,14 @@ const OWN_TABLES = `select oid from pg_class o
 const DROP_EVERYTHING = `
 set client_min_messages = warning;
 drop schema if exists pgboss cascade;
-do $$ declare command text; begin
-  for command in
-    select format('drop table if exists %s cascade', oid::regclass) from (${OWN_TABLES}) tables
-    union all
-    select format('drop routine if exists %s cascade', oid::regprocedure) from pg_proc o
+do $$ begin
+  execute coalesce('drop routine ' || (
+    select string_agg(oid::regprocedure::text, ',') from pg_proc o
     where pronamespace = 'public'::regnamespace and ${NOT_FROM_AN_EXTENSION}
-  loop execute command; end loop;
+  ) || ' cascade', '');
+  execute coalesce('drop table ' || (
+    select string_agg(oid::regclass::text, ',') from (${OWN_TABLES}) tables
+  ) || ' cascade', '');
 end $$;
 `;
 
@@ -102,7 +103,9 @@ async function runClient(
   const [complaint] = await ended;
   if (child.exitCode === 0 && transferred.status === 'fulfilled') return;
   const reason = transferred.status === 'rejected' ? String(transferred.reason) : '';
-  throw new UsageError([`${program} failed.`, complaint.trim(), reason].filter(Boolean).join('\n'));
+  // A broken pipe only follows from the program's own complaint.
+  const lines = [`${program} failed.`, complaint.trim(), reason.includes('EPIPE') ? '' : reason];
+  throw new UsageError(lines.filter(Boolean).join('\n'));
 }
 
 /** Other users of the machine can read a program's arguments, and not its environment. */
