@@ -45,6 +45,11 @@ export interface MapCluster extends Position {
   readonly spreadM: number | null;
 }
 
+/** An item of a tile. It carries its place when it holds only one. */
+export interface MapCell extends MapCluster {
+  readonly place: MapPlace | null;
+}
+
 export interface MapTile {
   readonly places: readonly MapPlace[];
   readonly clusters: readonly MapCluster[];

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { latSchema, numeric } from './common.schema';
+import { latSchema, numeric, pageSchema } from './common.schema';
 import {
   MAP_TILE_MAX_ZOOM,
   NEARBY_MAX_RADIUS_METERS,
   PLACE_LIST_LIMIT,
   SEARCH_MAX_LENGTH,
-  type MapTile,
+  type MapCell,
 } from './map.model';
 import { PLACE_CATEGORIES } from './place.model';
 import { placeSchema } from './place.schema';
@@ -63,24 +63,22 @@ export const tileAddressSchema = z
 
 export const tileQuerySchema = z.object({ category });
 
-export const mapTileSchema = z.object({
-  places: z.array(
-    placeSchema.pick({
-      id: true,
-      name: true,
-      nameEn: true,
-      kind: true,
-      lat: true,
-      lng: true,
-      coverPhotoUrl: true,
-    }),
-  ),
-  clusters: z.array(
-    z.object({
-      lat: z.number(),
-      lng: z.number(),
-      count: z.number(),
-      spreadM: z.number().nullable(),
-    }),
-  ),
-}) satisfies z.ZodType<MapTile>;
+export const mapTileSchema = pageSchema(
+  z.object({
+    lat: z.number(),
+    lng: z.number(),
+    count: z.number(),
+    spreadM: z.number().nullable(),
+    place: placeSchema
+      .pick({
+        id: true,
+        name: true,
+        nameEn: true,
+        kind: true,
+        lat: true,
+        lng: true,
+        coverPhotoUrl: true,
+      })
+      .nullable(),
+  }) satisfies z.ZodType<MapCell>,
+);

@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import type { Bounds, MapTile, TileAddress } from '../../models/map.model';
+import type { Bounds, MapCell, MapTile, TileAddress } from '../../models/map.model';
 import type { Page } from '../../models/page.model';
 import type { Place, PlaceCategory } from '../../models/place.model';
 import { HttpService } from './http.service';
@@ -16,11 +16,14 @@ export class MapTilesService {
 
   async tiles(addresses: readonly TileAddress[], category?: PlaceCategory): Promise<MapTile> {
     const tiles = await Promise.all(
-      addresses.map(({ z, x, y }) => this.get<MapTile>(`/api/map/${z}/${x}/${y}`, { category })),
+      addresses.map(({ z, x, y }) =>
+        this.get<Page<MapCell>>(`/api/map/${z}/${x}/${y}`, { category }),
+      ),
     );
+    const cells = tiles.flatMap(({ items }) => items);
     return {
-      places: tiles.flatMap((tile) => tile.places),
-      clusters: tiles.flatMap((tile) => tile.clusters),
+      places: cells.flatMap(({ place }) => place ?? []),
+      clusters: cells.filter(({ place }) => !place),
     };
   }
 

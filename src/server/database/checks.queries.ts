@@ -46,10 +46,10 @@ const collectionPage = jsonRead(/* sql */ `
     order by cursor desc limit ${COLLECTION_PAGE_SIZE}
   )
   select '{"items":' || ${jsonArray(`
-    select ${PLACE_FIELDS}, ${isoInstant('at')} as "checkedAt", ${jsonArray(EVENTS)}::json as events
+    select ${PLACE_FIELDS}, ${isoInstant('at')} as "checkedAt", ${jsonArray(EVENTS)} as events
     from page join places on id = place_id
     where status <> 'hidden'
-    order by cursor desc`)}
+    order by cursor desc`)}::text
     || coalesce((select ',"next":"' || cursor || '"' from page offset ${COLLECTION_PAGE_SIZE - 1}), '')
     || '}' as json`);
 

@@ -2,39 +2,38 @@ import type { TileAddress } from '../../models/map.model';
 import type { PlaceCategory } from '../../models/place.model';
 import type { Db } from './connection';
 import { COVER_PHOTO_URL } from './place-lists.queries';
-import { jsonArray, jsonRead, type JsonRead } from './prepared';
+import { listRead } from './prepared';
 
 const LAST_STORED_ZOOM = 10;
+/** Of `map_x` and `map_y`, at the equator. */
+const GRID_STEP_METERS = 0.1493;
 
 const IN_CATEGORIES = '($4::text[] is null or category = any ($4))';
 
 /** `cells` gives each cell's count, mean x and y, and spread. A lone place is found by its point. */
-function tileRead(cells: string): JsonRead {
-  const places = /* sql */ `
-    select place.* from cells, lateral (
-      select id, name, name_en as "nameEn", kind, lat, lng, ${COVER_PHOTO_URL} from places
-      where on_map and map_x(lng) >> 17 = x >> 17 and map_y(lat) = y and map_x(lng) = x
-        and ${IN_CATEGORIES}
-      limit 1
-    ) place
-    where count = 1`;
-  const clusters = /* sql */ `
+function tileRows(cells: string): string {
+  return /* sql */ `
     select map_lat(y) as lat, map_lng(x) as lng, count,
-      ceil(spread * 0.1493 * cos(radians(map_lat(y)))) as "spreadM"
-    from cells where count > 1`;
-  return jsonRead(/* sql */ `
-    with cells (count, x, y, spread) as (${cells})
-    select '{"places":' || ${jsonArray(places)} || ',"clusters":' || ${jsonArray(clusters)} || '}' as json`);
+      ceil(spread * ${GRID_STEP_METERS} * cos(radians(map_lat(y)))) as "spreadM",
+      case when count = 1 then (
+        select row_to_json(place) from (
+          select id, name, name_en as "nameEn", kind, lat, lng, ${COVER_PHOTO_URL} from places
+          where on_map and map_x(lng) >> 17 = x >> 17 and map_y(lat) = y and map_x(lng) = x
+            and ${IN_CATEGORIES}
+          limit 1
+        ) place
+      ) end as place
+    from (${cells}) cells (count, x, y, spread)`;
 }
 
-const storedTile = tileRead(/* sql */ `
+export const STORED_TILE_ROWS = tileRows(/* sql */ `
   select sum(places), (sum(sum_x::float8) / sum(places))::integer,
     (sum(sum_y::float8) / sum(places))::integer, null::float8
   from map_cells
   where zoom = $1::integer and tile_x = $2 and tile_y = $3 and ${IN_CATEGORIES}
   group by cell having sum(places) > 0`);
 
-const liveTile = tileRead(/* sql */ `
+export const LIVE_TILE_ROWS = tileRows(/* sql */ `
   select count(*), (sum(x) / count(*))::integer, (sum(y) / count(*))::integer,
     sqrt((max(x) - min(x) + 2)::float8 ^ 2 + (max(y) - min(y) + 2)::float8 ^ 2)
   from (
@@ -47,7 +46,10 @@ const liveTile = tileRead(/* sql */ `
   ) points
   group by x >> (25 - $1), y >> (25 - $1)`);
 
-/** A `MapTile` as JSON text. */
+const storedTile = listRead(STORED_TILE_ROWS);
+const liveTile = listRead(LIVE_TILE_ROWS);
+
+/** A page of `MapCell` as JSON text. */
 export function mapTileJson(
   db: Db,
   { z, x, y }: TileAddress,

@@ -1,10 +1,9 @@
 import { REFERENCE_SCHEMES } from '../../models/imported-place.model';
 import { PLACE_DETAIL_LIMITS as LIMITS } from '../../models/place-detail.model';
 import type { Db } from './connection';
-import { isoInstant as iso, jsonRead } from './prepared';
+import { isoInstant as iso, jsonArray as list, jsonRead } from './prepared';
 
-const list = (query: string): string => `array(select item from (${query}) item)`;
-const one = (query: string): string => `(select item from (${query}) item)`;
+const one = (query: string): string => `(select row_to_json(item) from (${query}) item)`;
 
 const link = (table: string): string => `
   ${table}.id, ${table}.name, ${table}.name_en as "nameEn", ${table}.category, ${table}.kind,
@@ -55,8 +54,7 @@ const INSIDE = `
   where child.parent_id = p.id and child.status <> 'hidden'
   order by child.prominence desc, child.name, child.id limit ${LIMITS.inside}`;
 
-const readDetail = jsonRead(`
-  select row_to_json(detail)::text as json from (
+export const DETAIL_ROW = `
     select ${link('p')}, lat, lng, address, commune, region, country_code as "countryCode",
       territory_id as "territoryId", status, discoverer_id as "discovererId",
       check_count as "checkCount", ${iso('created_at')} as "createdAt", description,
@@ -73,8 +71,9 @@ const readDetail = jsonRead(`
       ${list(INSIDE)} as inside,
       (select count(*) from comments where place_id = p.id and state = 'visible') as "commentCount"
     from places p
-    where id = $1::uuid and (status <> 'hidden' or $4::boolean)
-  ) detail`);
+    where id = $1::uuid and (status <> 'hidden' or $4::boolean)`;
+
+const readDetail = jsonRead(`select row_to_json(detail)::text as json from (${DETAIL_ROW}) detail`);
 
 /** A `PlaceDetail` as JSON text, written by PostgreSQL in one round trip. It follows no merge. */
 export async function findPlaceDetail(

@@ -2,7 +2,7 @@ import type { Bounds, Circle } from '../../models/map.model';
 import type { NearbyPlace, PlaceCategory } from '../../models/place.model';
 import type { Position } from '../../models/position.model';
 import type { Db } from './connection';
-import { isoInstant, jsonArray, jsonRead } from './prepared';
+import { isoInstant, listRead } from './prepared';
 
 export const COVER_PHOTO_URL = `'/api/photos/' || cover_photo_id as "coverPhotoUrl"`;
 
@@ -32,10 +32,6 @@ export interface SearchFilter extends ListFilter {
   readonly near?: Position;
 }
 
-function listRead(query: string): ReturnType<typeof jsonRead> {
-  return jsonRead(`select '{"items":' || ${jsonArray(query)} || '}' as json`);
-}
-
 // The index orders by distance on a sphere, up to 0.6 % off the ellipsoid's: hence the margins.
 const nearbyWhere = (condition: string): string => /* sql */ `
   select ${PLACE_FIELDS}, round(distance * 100) / 100 as "distanceM"
@@ -51,10 +47,10 @@ const nearbyWhere = (condition: string): string => /* sql */ `
   order by distance, parent_id is not null, name collate "C", id
   limit $4`;
 
-const nearby = listRead(
+export const NEARBY_ROWS =
   nearbyWhere(/* sql */ `(listed_at is not null or $7 or discoverer_id = $6)
-    and (parent_id is null or $8) and ($5::text[] is null or category = any ($5))`),
-);
+    and (parent_id is null or $8) and ($5::text[] is null or category = any ($5))`);
+const nearby = listRead(NEARBY_ROWS);
 
 /** `{items}` as JSON text, nearest first. Places on one point keep one order. */
 export function nearbyPlacesJson(db: Db, filter: NearbyFilter): Promise<string> {
@@ -88,11 +84,12 @@ export function undiscoveredPlacesJson(
   return undiscovered(db, [from.lat, from.lng, radiusM, limit, from.id, viewerId]);
 }
 
-const search = listRead(/* sql */ `
+export const SEARCH_ROWS = /* sql */ `
   select place.*, round(st_distance(geography_at(lat, lng), geography_at($4, $5)) * 100) / 100 as "distanceM"
   from unnest(search_places($1, $2, $3, geography_at($4, $5), $6)) with ordinality best (place_id, rank),
     lateral (select ${PLACE_FIELDS} from places where id = place_id offset 0) place
-  order by rank`);
+  order by rank`;
+const search = listRead(SEARCH_ROWS);
 
 export function searchPlacesJson(db: Db, filter: SearchFilter): Promise<string> {
   const { words, categories, viewerId, near, limit } = filter;

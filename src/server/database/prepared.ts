@@ -24,9 +24,14 @@ export function jsonRead(text: string): JsonRead {
   };
 }
 
-/** SQL for the JSON array of the rows of `query`, in their order, as text. */
+/** Reads the rows of a query as `{items}`. */
+export function listRead(rows: string): JsonRead {
+  return jsonRead(`select '{"items":' || ${jsonArray(rows)}::text || '}' as json`);
+}
+
+/** SQL for the JSON array of the rows of `query`, in their order. */
 export function jsonArray(query: string): string {
-  return `array_to_json(array(select item from (${query}) item))::text`;
+  return `array_to_json(array(select item from (${query}) item))`;
 }
 
 /** SQL for an instant as `toISOString` writes it. Sessions run in UTC. */

@@ -32,8 +32,8 @@ const list = async (query, viewerId?) =>
   JSON.parse(await listPlaces({ db }, query, viewerId)).items;
 const names = (places) => places.map((place) => place.name);
 const tileOf = async (position, z, categories?) =>
-  JSON.parse(await readMapTile({ db }, tileAt(position, z), categories));
-const total = ({ places, clusters }) => clusters.reduce((sum, c) => sum + c.count, places.length);
+  JSON.parse(await readMapTile({ db }, tileAt(position, z), categories)).items;
+const total = (cells) => cells.reduce((sum, { count }) => sum + count, 0);
 
 describe('nearby places', () => {
   it('lists those within the radius, nearest first, at their geodesic distance', async () => {
@@ -68,8 +68,14 @@ describe('nearby places', () => {
     const all = await list({ ...point, radius: 5, limit: 500 });
     expect(all).toHaveLength(58);
     expect(await list({ ...point, radius: 5, limit: 10 })).toEqual(all.slice(0, 10));
-    expect((await tileOf(point, 18)).clusters).toEqual([
-      { lat: expect.closeTo(30, 5), lng: expect.closeTo(30, 5), count: 58, spreadM: 1 },
+    expect(await tileOf(point, 18)).toEqual([
+      {
+        lat: expect.closeTo(30, 5),
+        lng: expect.closeTo(30, 5),
+        count: 58,
+        spreadM: 1,
+        place: null,
+      },
     ]);
   });
 
@@ -179,7 +185,11 @@ describe('the map', () => {
       const inside = places.filter((p) => p.onMap && JSON.stringify(tileAt(p, z)) === address);
       const tile = await tileOf(center, z);
       expect(total(tile)).toBe(inside.length);
-      expect(inside.map((p) => p.id)).toEqual(expect.arrayContaining(tile.places.map((p) => p.id)));
+      expect(inside.map((p) => p.id)).toEqual(
+        expect.arrayContaining(
+          tile.filter(({ count }) => count === 1).map(({ place }) => place.id),
+        ),
+      );
       expect(total(await tileOf(center, z, ['sculpture']))).toBe(
         inside.filter((p) => p.category === 'sculpture').length,
       );
