@@ -62,6 +62,11 @@ export class TerritoriesService {
     });
   }
 
+  async findPlaces(id: string, q: string, signal: AbortSignal): Promise<readonly InventoryPlace[]> {
+    const options = { query: { q, order: 'checks' }, signal };
+    return (await this.api.get<Page<InventoryPlace>>(`${pathOf(id)}/places`, options)).items;
+  }
+
   async save(id: string | undefined, input: TerritoryInput): Promise<TerritoryDetail> {
     const saved = await (id
       ? this.api.put<TerritoryDetail>(pathOf(id), input, PATIENT)

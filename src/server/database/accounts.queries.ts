@@ -13,6 +13,7 @@ export interface NewAccount {
   readonly createdAt: Date;
 }
 
+/** A suspended account counts as a plain member's until it is restored. */
 export function findAccount(db: Db, id: string): Promise<Account | undefined> {
   return db
     .selectFrom('users')
@@ -20,13 +21,13 @@ export function findAccount(db: Db, id: string): Promise<Account | undefined> {
       'id',
       'displayName',
       'avatarUrl',
-      'role',
+      sql<Account['role']>`case when suspended_at is null then role else 'member' end`.as('role'),
       'points',
       'status',
       'locale',
       'createdAt',
       sql<boolean>`suspended_at is not null`.as('suspended'),
-      sql<string[]>`case when role = 'professional'
+      sql<string[]>`case when role = 'professional' and suspended_at is null
         then array(select distinct territory_id from territory_reach where user_id = users.id)
         else '{}' end`.as('territoryIds'),
     ])

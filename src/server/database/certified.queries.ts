@@ -67,30 +67,25 @@ export async function removeCertified(db: Db, placeId: string, locale: Locale): 
 
 export async function insertRevision(
   db: Db,
-  revision: Omit<Insertable<Tables['contentRevisions']>, 'number'>,
+  revision: Insertable<Tables['contentRevisions']>,
 ): Promise<void> {
-  const number = sql<number>`(
-    select coalesce(max(number), 0) + 1 from content_revisions where place_id = ${revision.placeId})`;
-  await db
-    .insertInto('contentRevisions')
-    .values({ ...revision, number })
-    .execute();
+  await db.insertInto('contentRevisions').values(revision).execute();
 }
 
 /** Newest first, from the revision numbered `from`. */
-export function findRevisions(
+export async function findRevisions(
   db: Db,
   placeId: string,
   { from = Number.MAX_SAFE_INTEGER, limit }: { from?: number; limit: number },
-): Promise<ContentRevision[]> {
-  return db
-    .selectFrom('contentRevisions as r')
-    .leftJoin('users', 'users.id', 'r.authorId')
-    .select(['number', 'texts', 'authorityName', 'restores', 'r.createdAt'])
-    .select('users.displayName as authorName')
-    .where('placeId', '=', placeId)
-    .where('number', '<=', sql<number>`${from}::bigint`)
-    .orderBy('number', 'desc')
-    .limit(limit)
-    .execute();
+): Promise<(ContentRevision & { id: number })[]> {
+  const { rows } = await sql<ContentRevision & { id: number }>`
+    with numbered as (
+      select id, row_number() over (order by id) as number from content_revisions where place_id = ${placeId}
+    )
+    select r.id, number, texts, authority_name, r.created_at, u.display_name as author_name,
+      (select number from numbered where id = restored_id) as restores
+    from numbered join content_revisions r using (id) left join users u on u.id = author_id
+    where number <= ${from} order by number desc limit ${limit}
+  `.execute(db);
+  return rows;
 }

@@ -5,7 +5,6 @@ import { requireTerritories } from '../services/territories.service';
 import { Problem } from '../utils/problem';
 import { accountHolder, refuseSuspended, type Guard } from './session.guards';
 
-/** A suspension withdraws a role's reads as well as its writes. */
 function withRole(roles: readonly Account['role'][], refusal: string): Guard<Account> {
   return async (request) => {
     const user = await accountHolder(request);

@@ -14,7 +14,7 @@ import {
 import { LOCALES } from '../../models/locale.model';
 import type { Page } from '../../models/page.model';
 import type { User } from '../../models/user.model';
-import { hasText, sectionsOf, writtenLocales } from '../../utils/certified-texts';
+import { certifiedTextsOf, hasText, sectionsOf, writtenLocales } from '../../utils/certified-texts';
 import { findAuthorityName } from '../database/authority.queries';
 import * as queries from '../database/certified.queries';
 import type { Db } from '../database/connection';
@@ -92,7 +92,7 @@ export function restoreRevision(ctx: Ctx, edit: Edit, number: number): Promise<C
     const { db, place } = session;
     const [revision] = await queries.findRevisions(db, place.id, { from: number, limit: 1 });
     if (revision?.number !== number) throw new Problem('not_found', `No revision ${number}.`);
-    await publish(session, revision.texts, number);
+    await publish(session, revision.texts, revision.id);
     return draft;
   });
 }
@@ -136,7 +136,7 @@ function nextVersion(
 async function publish(
   { db, user, place, at }: Session,
   texts: CertifiedTexts,
-  restores: number | null = null,
+  restoredId: number | null = null,
 ): Promise<void> {
   if (place.status === 'hidden') {
     throw new Problem('invalid_transition', 'This place is hidden. Restore it first.');
@@ -144,6 +144,7 @@ async function publish(
   const authorityName = await authorityOf(db, user, place);
   const signed = { placeId: place.id, authorId: user.id, authorityName };
   const contents = await queries.findContents(db, place.id);
+  await recordOutsideChange(db, contents);
   for (const locale of LOCALES) {
     const sections = texts[locale];
     const current = contents.find((content) => content.locale === locale);
@@ -155,9 +156,26 @@ async function publish(
       await queries.putCertified(db, { ...content, certified: true });
     }
   }
-  await queries.insertRevision(db, { ...signed, texts, restores, createdAt: at });
+  await queries.insertRevision(db, { ...signed, texts, restoredId, createdAt: at });
   if (writtenLocales(texts).length > 0) await promotePlace(db, place, 'certified', at);
   else if (place.status === 'certified') await updatePlace(db, place, { status: 'identified' });
+}
+
+/** Text that an import or a merge certified gets its revision before it is replaced. */
+async function recordOutsideChange(db: Db, contents: readonly PlaceContent[]): Promise<void> {
+  const live = contents.find(({ certified }) => certified);
+  if (!live) return;
+  const { placeId, authorId, authorityName, updatedAt: createdAt } = live;
+  const texts = certifiedTextsOf(contents);
+  const [latest] = await queries.findRevisions(db, placeId, { limit: 1 });
+  if (isDeepStrictEqual(latest?.texts, texts)) return;
+  await queries.insertRevision(db, {
+    placeId,
+    texts,
+    authorId,
+    authorityName: authorityName ?? '',
+    createdAt,
+  });
 }
 
 /** Certifying a quoted text does not make it the authority's own: its licence still asks for credit. */

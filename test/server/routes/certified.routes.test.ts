@@ -101,6 +101,20 @@ describe('two editors', () => {
 });
 
 describe('revisions', () => {
+  it('keep a text that an import certified while the editor was open', async () => {
+    await aContent(db, place, {
+      certified: true,
+      authorityName: 'Ville de Vézelay',
+      history: 'Imported',
+    });
+    expect((await publish(0, { en: { history: 'Typed' } })).json().code).toBe('edit_conflict');
+    await publish((await helene.get(url)).json().version, { en: { history: 'Typed' } });
+    expect((await helene.get(`${url}/revisions`)).json().items).toMatchObject([
+      { number: 2, texts: { en: { history: 'Typed' } } },
+      { number: 1, texts: { en: { history: 'Imported' } } },
+    ]);
+  });
+
   it('list every publication, and an old one comes back as a new one', async () => {
     await publish(0, french('Un'));
     await publish(1, { ...french('Deux'), en: { history: 'Two' } }, marc);

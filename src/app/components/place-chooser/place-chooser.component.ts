@@ -14,6 +14,7 @@ import { PlaceListsService } from '../../services/place-lists.service';
 import { read } from '../../services/read';
 import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
+import { TerritoriesService } from '../../services/territories.service';
 import { settled } from '../../utils/settled';
 import { FieldComponent } from '../field/field.component';
 import { PlaceRowComponent } from '../place-row/place-row.component';
@@ -56,18 +57,26 @@ export class PlaceChooserComponent {
   private readonly lists = inject(PlaceListsService);
   private readonly me = inject(SessionService).me;
   private readonly sheets = inject(SheetService);
+  private readonly territories = inject(TerritoriesService);
 
   /** A translation key. */
   readonly heading = input.required<string>();
   readonly near = input<Position>();
   readonly suggestion = input('');
+  /** Looks only there, and offers its most loved places before anything is typed. */
+  readonly territoryId = input<string>();
 
   protected readonly query = linkedSignal(() => this.suggestion());
   private readonly asked = settled(() => this.query().trim());
   protected readonly found = read({
     request: () =>
-      this.asked() ? { q: this.asked(), near: this.near(), limit: SEARCHED } : undefined,
-    load: (request, signal) => this.lists.search(request, signal),
+      this.asked() || this.territoryId()
+        ? { q: this.asked(), near: this.near(), territoryId: this.territoryId() }
+        : undefined,
+    load: ({ q, near, territoryId }, signal): Promise<readonly Place[]> =>
+      territoryId
+        ? this.territories.findPlaces(territoryId, q, signal)
+        : this.lists.search({ q, near, limit: SEARCHED }, signal),
     keepPrevious: true,
   });
   protected readonly places = computed(() => {

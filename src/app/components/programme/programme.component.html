@@ -30,7 +30,7 @@
           <hd-event-row [event]="event">
             @if (of() === 'territories') {
               <a
-                class="hd-button plain small"
+                class="hd-button plain small venue"
                 [routerLink]="['/places', event.placeId, 'edit', 'events']"
                 >{{ event.place | placeName: locale() }}</a
               >
@@ -60,11 +60,7 @@
               </button>
             }
             @if (!event.fromFeed) {
-              <button
-                type="button"
-                class="hd-button plain small danger"
-                (click)="decide(event, 'delete')"
-              >
+              <button type="button" class="hd-button plain small" (click)="decide(event, 'delete')">
                 {{ 'common.delete' | translate }}
               </button>
             }

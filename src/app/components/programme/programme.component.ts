@@ -67,7 +67,16 @@ import { EventSheetComponent } from './event-sheet.component';
     }
     .controls {
       gap: 0 4px;
-      margin-left: 61px;
+      margin: -8px 0 4px 61px;
+    }
+    .controls > .hd-button {
+      color: var(--hd-ink);
+    }
+    a.venue {
+      color: var(--hd-ink-soft);
+      font-weight: 450;
+      text-align: start;
+      text-decoration: underline;
     }
   `,
 })

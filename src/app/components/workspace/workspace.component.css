@@ -35,11 +35,10 @@
   .rail {
     display: block;
     flex: none;
-    width: min(14.5rem, 30%);
+    width: min(13.5rem, 30%);
     padding: var(--hd-safe-top) 12px 24px max(12px, var(--hd-safe-left));
     overflow-y: auto;
     border-right: 1px solid var(--hd-line);
-    background: var(--hd-surface);
   }
   .rail > p {
     margin: 24px 12px 8px;

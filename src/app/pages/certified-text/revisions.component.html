@@ -34,7 +34,7 @@
               }
             </span>
           </span>
-          @if ($first && certified()) {
+          @if (revision.live && !revision.withdrawn) {
             <span class="hd-badge good">{{ 'certified.live' | translate }}</span>
           }
         </summary>
@@ -43,7 +43,7 @@
             <p class="hd-soft">{{ 'certified.withdrawMessage' | translate }}</p>
           } @else {
             <hd-text-preview [texts]="revision.texts" [authority]="revision.authorityName" />
-            @if (!$first || !certified()) {
+            @if (!revision.live) {
               <button type="button" class="hd-button" (click)="revert(revision.number)">
                 {{ 'certified.revert' | translate }}
               </button>

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { TranslatePipe } from '@ngx-translate/core';
 import { timeOutline } from 'ionicons/icons';
 import { NO_TEXTS, type CertifiedState } from '../../../models/certified.model';
-import { writtenLocales } from '../../../utils/certified-texts';
+import { certifiedTextsOf, writtenLocales } from '../../../utils/certified-texts';
 import { MoreComponent } from '../../components/more/more.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
 import { StateComponent } from '../../components/state/state.component';
@@ -65,12 +65,15 @@ export class RevisionsComponent {
   protected readonly certified = computed(() =>
     this.state().content.some(({ certified }) => certified),
   );
+  private readonly liveFields = computed(() => toFields(certifiedTextsOf(this.state().content)));
   protected readonly revisions = computed(() =>
     this.list.items().map((revision, index, all) => {
       const before = revision.number === 1 ? NO_TEXTS : all[index + 1]?.texts;
       const changed = before ? differingFields(toFields(revision.texts), toFields(before)) : [];
       return {
         ...revision,
+        live:
+          index === 0 && differingFields(toFields(revision.texts), this.liveFields()).length === 0,
         withdrawn: writtenLocales(revision.texts).length === 0,
         changes: changed.map((field) => field.split('_')),
       };

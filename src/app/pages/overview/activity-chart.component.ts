@@ -23,10 +23,12 @@ export interface LabelledStep extends Readonly<Record<ActivityKind, number>> {
     </p>
     <div aria-hidden="true">
       <p class="axis hd-caption">
+        <span class="reading">
+          @if (pointed(); as step) {
+            {{ step.label }} · {{ step[kind()] | count: locale() }}
+          }
+        </span>
         <span>{{ top() | count: locale() }}</span>
-        @if (pointed(); as step) {
-          <span class="reading">{{ step.label }} · {{ step[kind()] | count: locale() }}</span>
-        }
       </p>
       <div class="bars" (pointerleave)="leave($event)">
         @for (step of steps(); track $index) {

@@ -14,7 +14,7 @@ import { WorkspaceService } from '../../services/workspace.service';
   template: `
     <hd-workspace [heading]="'workspace.events.title' | translate" [scoped]="true">
       @if (territory(); as chosen) {
-        <hd-programme of="territories" [ownerId]="chosen.id" (creating)="create()" />
+        <hd-programme of="territories" [ownerId]="chosen.id" (creating)="create(chosen.id)" />
       }
     </hd-workspace>
   `,
@@ -30,8 +30,8 @@ export class TerritoryEventsPage {
     if (list?.value()) void list.reload();
   }
 
-  protected async create(): Promise<void> {
-    const inputs = { heading: 'programme.where' };
+  protected async create(territoryId: string): Promise<void> {
+    const inputs = { heading: 'programme.where', territoryId };
     const place = await this.sheets.open<Place>(PlaceChooserComponent, inputs, { size: 'tall' });
     if (place) await this.programme()?.create(place);
   }

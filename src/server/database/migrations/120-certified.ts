@@ -8,16 +8,27 @@ create table content_drafts (
 );
 create index on content_drafts (editor_id);
 
+-- An import can certify text too, and an editor who is open on that place must learn of it.
+create function bump_content_version() returns trigger language plpgsql as $$
+begin
+  insert into content_drafts (place_id, version, saved_at) values (new.place_id, 1, new.updated_at)
+  on conflict (place_id) do update set version = content_drafts.version + 1;
+  return null;
+end $$;
+create trigger bump_content_version after insert or update of history, use, meaning on place_contents
+for each row when (new.certified) execute function bump_content_version();
+
 create table content_revisions (
+  -- A place's revisions are numbered as they are read, so that a merge can interleave two histories.
+  id bigint generated always as identity primary key,
   place_id uuid not null references places on delete cascade,
-  number integer not null,
   texts jsonb not null,
   author_id text references users on delete set null,
   authority_name text not null,
-  restores integer,
-  created_at timestamptz not null,
-  primary key (place_id, number)
+  restored_id bigint,
+  created_at timestamptz not null
 );
+create index on content_revisions (place_id, id);
 create index on content_revisions (author_id);
 
 -- Uncertified text that a publication replaced. It returns if the certification is withdrawn.

@@ -1,3 +1,4 @@
+import type { GeneratedAlways } from 'kysely';
 import type { CertifiedTexts } from '../../../models/certified.model';
 import type { Instant } from './columns';
 
@@ -10,12 +11,12 @@ export interface CertifiedTables {
     savedAt: Instant;
   };
   contentRevisions: {
+    id: GeneratedAlways<number>;
     placeId: string;
-    number: number;
     texts: CertifiedTexts;
     authorId: string | null;
     authorityName: string;
-    restores: number | null;
+    restoredId: number | null;
     createdAt: Instant;
   };
 }

@@ -1,0 +1,113 @@
+import {
+  aCampaign,
+  aComment,
+  aContent,
+  aMember,
+  anAdmin,
+  anEvent,
+  aPlace,
+  aProfessional,
+  aTerritory,
+  metersFrom,
+  VEZELAY,
+} from '../../support/builders';
+import { aCalendar } from '../../support/calendars';
+import { aJpeg, anUploadedPhoto } from '../../support/images';
+import type { TestResponse, TestServer } from '../../support/test-server';
+
+export type Scene = Awaited<ReturnType<typeof buildScene>>;
+
+async function made(request: Promise<TestResponse>) {
+  const response = await request;
+  if (response.statusCode >= 300) throw new Error(`The scene failed: ${response.body}`);
+  return response.body ? response.json() : undefined;
+}
+
+/** One territory with one of everything. What a member can own belongs to `member`. */
+export async function buildScene(server: TestServer) {
+  const { db } = server;
+  const territory = await aTerritory(db);
+  const elsewhere = await aTerritory(db, { name: 'Arles', center: { lat: 43.68, lng: 4.63 } });
+  const suspendedAt = new Date();
+  const callers = {
+    visitor: undefined,
+    member: await aMember(db),
+    expert: await aMember(db, { status: 'expert', points: 1500 }),
+    suspended: await aMember(db, { suspendedAt }),
+    insider: await aProfessional(db, territory),
+    outsider: await aProfessional(db, elsewhere),
+    suspendedInsider: await aProfessional(db, territory, { suspendedAt }),
+    admin: await anAdmin(db),
+  };
+  const member = server.as(callers.member);
+  const insider = server.as(callers.insider);
+  const stranger = await aMember(db);
+
+  const place = await aPlace(db);
+  await aContent(db, place);
+  const certified = await aPlace(db, metersFrom(VEZELAY, 500));
+  const texts = { fr: { history: 'Texte certifié.' } };
+  await made(insider.put(`/api/places/${certified.id}/certified`, { version: 0, texts }));
+  const unverified = await aPlace(db, {
+    ...metersFrom(VEZELAY, 1000),
+    status: 'unverified',
+    listedAt: null,
+    discovererId: callers.member.id,
+    createdAt: new Date(),
+  });
+
+  const ownPhotos = new Map<string, string>();
+  for (const [name, caller] of Object.entries(callers)) {
+    const canUpload = caller && !caller.suspendedAt;
+    ownPhotos.set(name, (await anUploadedPhoto(server, canUpload ? caller : stranger)).id);
+  }
+  const offeredPhoto = await anUploadedPhoto(server, callers.member);
+  await made(member.post(`/api/places/${place.id}/photos`, { photoIds: [offeredPhoto.id] }));
+
+  const comment = await aComment(db, place, callers.member);
+  const suggestion = { locale: 'fr', section: 'use', text: 'Une église de pèlerinage.' };
+  await made(member.post(`/api/places/${unverified.id}/proposals`, suggestion));
+  await made(
+    member.post('/api/reports', { subjectType: 'place', subjectId: place.id, reason: 'damaged' }),
+  );
+  const calendar = await made(member.post('/api/me/calendar'));
+
+  const programme = Buffer.from(
+    aCalendar(['DTSTART:20990601T100000Z', 'LOCATION:Salle des fêtes']),
+  );
+  await made(insider.upload('/api/event-feeds/file', programme));
+  const inventory = Buffer.from('name,lat,lng\nLavoir,47.47,3.76\n');
+  const placeImport = await made(
+    insider.upload('/api/place-imports', inventory, { name: 'inventory.csv' }),
+  );
+  await server.runJobs();
+
+  const onlyId = async (table: 'proposals' | 'reports' | 'eventFeeds' | 'feedVenues') =>
+    (await db.selectFrom(table).select('id').executeTakeFirstOrThrow()).id;
+
+  return {
+    callers,
+    stranger,
+    territory,
+    place,
+    certified,
+    unverified,
+    hidden: await aPlace(db, { status: 'hidden', discovererId: callers.member.id }),
+    ownPhotos,
+    offeredPhoto,
+    comment,
+    calendar,
+    placeImport,
+    event: await anEvent(db, place),
+    campaign: await aCampaign(db, place),
+    draftCampaign: await aCampaign(db, certified, {
+      state: 'draft',
+      proposerId: callers.member.id,
+    }),
+    proposalId: await onlyId('proposals'),
+    reportId: await onlyId('reports'),
+    feedId: await onlyId('eventFeeds'),
+    venueId: await onlyId('feedVenues'),
+    files: { photo: await aJpeg(), programme, inventory },
+  };
+}
