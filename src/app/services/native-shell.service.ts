@@ -5,6 +5,7 @@ import { StatusBar, Style } from '@capacitor/status-bar';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
 import { backFrom } from '../utils/app-links';
+import { ReminderService } from './reminder.service';
 
 /** Ionic closes overlays at 100 and goes back at 0. This takes the place of the latter. */
 const BACK_PRIORITY = 1;
@@ -16,14 +17,18 @@ export class NativeShellService {
   private readonly platform = inject(Platform);
   private readonly router = inject(Router);
 
+  constructor() {
+    // It listens for a tap on an event's reminder, which may be what started the app.
+    inject(ReminderService);
+  }
+
   async start(): Promise<void> {
     const dark = matchMedia('(prefers-color-scheme: dark)');
     // `Style.Dark` means light text, for a dark background.
-    const paint = (): Promise<void> => StatusBar.setStyle({ style: dark.matches ? Style.Dark : Style.Light });
+    const paint = (): Promise<void> =>
+      StatusBar.setStyle({ style: dark.matches ? Style.Dark : Style.Light });
     dark.addEventListener('change', () => void paint());
     this.platform.backButton.subscribeWithPriority(BACK_PRIORITY, () => this.goBack());
-    // While nobody listens, Android moves through the WebView's history as well as telling Ionic.
-    await App.addListener('backButton', () => undefined);
     await paint();
   }
 

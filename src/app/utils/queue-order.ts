@@ -44,11 +44,11 @@ export function prerequisiteOf(
 export function unblocked(queue: readonly QueuedAction[]): QueuedAction[] {
   const busyPlaces = new Set<string | undefined>();
   return queue.filter((action) => {
-    if (action.state !== 'pending') return false;
+    if (action.state !== 'pending' || prerequisiteOf(action, queue)) return false;
     const placeId = placeIdOf(action);
     const isFirst = placeId === undefined || !busyPlaces.has(placeId);
     busyPlaces.add(placeId);
-    return isFirst && !prerequisiteOf(action, queue);
+    return isFirst;
   });
 }
 

@@ -4,7 +4,7 @@
       @if (manifest.failed(); as problem) {
         <p class="hd-note caution">{{ problems.key(problem) | translate: problem.problem }}</p>
       } @else {
-        <p class="hd-heading size">
+        <p class="size">
           @if (manifest.value(); as found) {
             {{ 'common.places' | translate: { count: count() } }}
             @if (count() > 0) {
@@ -16,7 +16,9 @@
           }
         </p>
         <p class="hd-soft">
-          {{ (manifest.value() && count() === 0 ? 'areas.nothingHere' : 'areas.contents') | translate }}
+          {{
+            (manifest.value() && count() === 0 ? 'areas.nothingHere' : 'areas.contents') | translate
+          }}
         </p>
       }
     </div>

@@ -1,4 +1,13 @@
-import { ChangeDetectionStrategy, Component, computed, ElementRef, inject, input, signal, type OnInit } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+  input,
+  signal,
+  type OnInit,
+} from '@angular/core';
 import { FormControl, FormGroup, ReactiveFormsModule, Validators } from '@angular/forms';
 import { TranslatePipe, TranslateService } from '@ngx-translate/core';
 import type { AreaChoice } from '../../models/area.model';
@@ -19,16 +28,23 @@ const NAME_MAX_LENGTH = 60;
 /** Gives an area's size before anything is downloaded. The download outlives the sheet. */
 @Component({
   selector: 'hd-area-sheet',
-  imports: [AreaProgressComponent, BytesPipe, FieldComponent, ReactiveFormsModule, SheetComponent, TranslatePipe],
+  imports: [
+    AreaProgressComponent,
+    BytesPipe,
+    FieldComponent,
+    ReactiveFormsModule,
+    SheetComponent,
+    TranslatePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './area-sheet.component.html',
   styles: `
     .size {
-      min-height: 1.2em;
+      font-weight: 600;
     }
     .hd-skeleton {
       width: 60%;
-      height: 1.2em;
+      height: 1lh;
     }
   `,
 })
@@ -47,7 +63,11 @@ export class AreaSheetComponent implements OnInit {
   protected readonly form = new FormGroup({
     name: new FormControl('', {
       nonNullable: true,
-      validators: [Validators.required, Validators.pattern(/\S/), Validators.maxLength(NAME_MAX_LENGTH)],
+      validators: [
+        Validators.required,
+        Validators.pattern(/\S/),
+        Validators.maxLength(NAME_MAX_LENGTH),
+      ],
     }),
   });
   protected readonly manifest = read({
@@ -68,7 +88,9 @@ export class AreaSheetComponent implements OnInit {
     const name = this.form.controls.name.value.trim();
     const { bounds } = this.choice();
     // Choosing the same town twice refreshes it.
-    const same = this.list.areas()?.find((area) => JSON.stringify(area.bounds) === JSON.stringify(bounds));
+    const same = this.list
+      .areas()
+      ?.find((area) => JSON.stringify(area.bounds) === JSON.stringify(bounds));
     this.failure.set(null);
     try {
       if (!(await this.downloads.download({ name, bounds, id: same?.id }))) return;

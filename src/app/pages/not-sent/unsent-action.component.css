@@ -2,9 +2,10 @@
   display: flex;
   align-items: flex-start;
   gap: 14px;
-  padding: 16px 0 8px;
+  padding: 16px 0;
 }
 .niche {
+  position: relative;
   display: grid;
   flex: none;
   place-items: center;
@@ -20,6 +21,7 @@
   font-size: 22px;
 }
 .niche img {
+  position: absolute;
   width: 48px;
   height: 58px;
   object-fit: cover;
@@ -48,6 +50,17 @@ blockquote {
   margin-bottom: 4px;
   padding: 0 12px;
 }
-.hd-button.plain:only-child {
-  margin: -4px 0 0 -9px;
+.hd-button {
+  justify-self: start;
+}
+.top {
+  display: flex;
+  justify-content: space-between;
+}
+.top .hd-name {
+  margin-top: 3px;
+}
+.top .hd-icon-button {
+  margin-right: -10px;
+  color: var(--hd-ink-soft);
 }

@@ -1,17 +1,32 @@
 @let item = action();
 <span class="niche">
+  <ion-icon [icon]="icon()" aria-hidden="true" />
   @if (summary().photoUrls[0]; as url) {
-    <img [hdPicture]="url" alt="" />
-  } @else {
-    <ion-icon [icon]="icon()" aria-hidden="true" />
+    <img #photo alt="" [hdPicture]="url" (error)="photo.hidden = true" />
   }
 </span>
 
 <div class="what">
-  <p class="hd-eyebrow">
-    {{ 'notSent.kinds.' + item.kind | translate }} · {{ item.createdAt | ago: locale() }}
-  </p>
-  <h3 class="hd-name">{{ summary().name || ('notSent.unidentified' | translate) }}</h3>
+  <div class="top">
+    <div>
+      <p class="hd-eyebrow">
+        {{ 'notSent.kinds.' + item.kind | translate }} · {{ item.createdAt | ago: locale() }}
+      </p>
+      <h3 class="hd-name" [id]="'name-' + item.id">
+        {{ summary().name || ('notSent.unidentified' | translate) }}
+      </h3>
+    </div>
+    <button
+      type="button"
+      class="hd-icon-button"
+      [title]="'notSent.discard.action' | translate"
+      [attr.aria-label]="'notSent.discard.action' | translate"
+      [attr.aria-describedby]="'name-' + item.id"
+      (click)="discard()"
+    >
+      <ion-icon [icon]="discardIcon" aria-hidden="true" />
+    </button>
+  </div>
   @if (summary().text; as text) {
     <blockquote>{{ text }}</blockquote>
   }
@@ -53,24 +68,17 @@
     </ul>
   }
 
-  <div class="hd-cluster">
-    @if (item.state === 'question') {
-      @if (item.kind === 'identification') {
-        <a class="hd-button small" routerLink="/identify" [queryParams]="{ queued: item.id }">
-          {{ 'notSent.choose' | translate }}
-        </a>
-      } @else {
-        <button type="button" class="hd-button small" (click)="queue.confirmNewPlace(item.id)">
-          {{ 'notSent.addAnyway' | translate }}
-        </button>
-      }
-    } @else if (item.state !== 'pending') {
-      <button type="button" class="hd-button small" (click)="queue.retry(item.id)">
-        {{ 'notSent.retry' | translate }}
-      </button>
-    }
-    <button type="button" class="hd-button plain small" (click)="discard()">
-      {{ 'notSent.discard.action' | translate }}
+  @if (item.state === 'question' && item.kind === 'identification') {
+    <a class="hd-button small" routerLink="/identify" [queryParams]="{ queued: item.id }">
+      {{ 'notSent.choose' | translate }}
+    </a>
+  } @else if (item.state === 'question') {
+    <button type="button" class="hd-button small" (click)="queue.confirmNewPlace(item.id)">
+      {{ 'notSent.addAnyway' | translate }}
     </button>
-  </div>
+  } @else if (item.state !== 'pending') {
+    <button type="button" class="hd-button small" (click)="queue.retry(item.id)">
+      {{ 'notSent.retry' | translate }}
+    </button>
+  }
 </div>

@@ -2,7 +2,13 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
-import { bookmark, bookmarkOutline, chatbubbleOutline, imageOutline } from 'ionicons/icons';
+import {
+  bookmark,
+  bookmarkOutline,
+  chatbubbleOutline,
+  imageOutline,
+  trashOutline,
+} from 'ionicons/icons';
 import { PictureDirective } from '../../components/picture.directive';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { MAX_ATTEMPTS, type ActionKind, type QueuedAction } from '../../models/queued-action.model';
@@ -41,6 +47,7 @@ export class UnsentActionComponent {
   protected readonly waitsFor = computed(
     () => prerequisiteOf(this.action(), this.queue.actions())?.kind,
   );
+  protected readonly discardIcon = trashOutline;
   protected readonly maxAttempts = MAX_ATTEMPTS;
 
   protected async discard(): Promise<void> {
