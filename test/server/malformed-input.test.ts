@@ -2,14 +2,11 @@ import type { InjectOptions } from 'fastify';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { routes } from '../../src/server/routes';
 import { aScene, describeOperation, requestFor } from '../support/fuzz/operations';
+import { FUZZ_RUNS, FUZZ_SEED } from '../support/fuzz/settings';
 import { awkwardValue, damaged } from '../support/fuzz/values';
 import { aJpeg } from '../support/images';
 import { seededRandom } from '../support/random';
 import { startTestServer, type TestServer } from '../support/test-server';
-
-// For a longer hunt: FUZZ_SEED=2 FUZZ_RUNS=1000 npx vitest run malformed-input
-const SEED = Number(process.env['FUZZ_SEED'] ?? 1);
-const RUNS = Number(process.env['FUZZ_RUNS'] ?? 30);
 
 const BROKEN_BODIES = ['{', '{"a":1}x', '\u0000', '['.repeat(100_000), '{"__proto__":{"a":1}}'];
 const ROUTES = routes.map((route) => [`${route.method} ${route.url}`, route] as const);
@@ -29,33 +26,46 @@ async function send(request: InjectOptions, caller?: { id: string }) {
 }
 
 describe('input made from the OpenAPI schemas, then spoilt', () => {
-  it.for(ROUTES)('never breaks %s', { timeout: 3000 * RUNS }, async ([name, route]) => {
+  it.for(ROUTES)('never breaks %s', { timeout: 3000 * FUZZ_RUNS }, async ([name, route]) => {
     // Seeded by name, so that a new route changes no other route's cases.
-    const random = seededRandom([...name].reduce((sum, letter) => sum + letter.charCodeAt(0), SEED * 10_000));
+    const random = seededRandom(
+      [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), FUZZ_SEED * 10_000),
+    );
     const operation = await describeOperation(server, route);
     const { callers, validInput } = await aScene(server, operation, random);
     const takesInput = operation.schema.required!.length > 0;
     let allowed = Object.entries(callers);
     const faults = [];
 
-    for (let run = 0; run < (takesInput ? RUNS : 4); run++) {
+    for (let run = 0; run < (takesInput ? FUZZ_RUNS : 4); run++) {
       const [role, caller] = allowed[run % allowed.length]!;
       const spoilsFile = operation.isUpload && run % 2 === 0;
-      const isPlain = spoilsFile || !takesInput || run === RUNS - 1;
-      const input = isPlain ? validInput() : (awkwardValue(operation.schema, validInput(), random) ?? {});
+      const isPlain = spoilsFile || !takesInput || run === FUZZ_RUNS - 1;
+      const input = isPlain
+        ? validInput()
+        : (awkwardValue(operation.schema, validInput(), random) ?? {});
       const request = requestFor(operation, input, spoilsFile ? damaged(jpeg, random) : jpeg);
       if (request.payload && run % 10 === 7) {
         request.payload = random.pick(BROKEN_BODIES);
-        request.headers = { 'content-type': operation.isUpload ? 'multipart/form-data; boundary=x' : 'application/json' };
+        request.headers = {
+          'content-type': operation.isUpload
+            ? 'multipart/form-data; boundary=x'
+            : 'application/json',
+        };
       }
       server.logs.length = 0;
       const { statusCode, headers } = await send(request, caller);
       if ([401, 403].includes(statusCode) && allowed.length > 1) {
         allowed = allowed.filter(([other]) => other !== role);
       }
-      const explains = statusCode < 400 || !name.includes('/api/') || /problem\+json/.test(`${headers['content-type']}`);
+      const explains =
+        statusCode < 400 ||
+        !name.includes('/api/') ||
+        /problem\+json/.test(`${headers['content-type']}`);
       if (statusCode >= 500 || !explains) {
-        faults.push(`${statusCode} as ${role}: ${JSON.stringify(input).slice(0, 400)} ${server.logs.join().slice(0, 500)}`);
+        faults.push(
+          `${statusCode} as ${role}: ${JSON.stringify(input).slice(0, 400)} ${server.logs.join().slice(0, 500)}`,
+        );
       }
     }
     expect(faults).toEqual([]);
@@ -64,10 +74,11 @@ describe('input made from the OpenAPI schemas, then spoilt', () => {
 
 describe('a shared cache', () => {
   const reads = ROUTES.filter(([, { method }]) => method === 'GET');
-  const isShareable = (cacheControl: unknown) => !/private|no-store|no-cache/.test(`${cacheControl}`);
+  const isShareable = (cacheControl: unknown) =>
+    !/private|no-store|no-cache/.test(`${cacheControl}`);
 
   it.for(reads)('is offered nothing of %s that a visitor would not get', async ([, route]) => {
-    const random = seededRandom(SEED);
+    const random = seededRandom(FUZZ_SEED);
     const operation = await describeOperation(server, route);
     const { callers, validInput } = await aScene(server, operation, random);
     const request = requestFor(operation, validInput(), jpeg);
