@@ -1,6 +1,7 @@
 import type { Routes } from '@angular/router';
 import { signedInGuard } from './guards/signed-in.guard';
 import { unsavedGuard } from './guards/unsaved.guard';
+import { ABOUT_PAGES } from './models/about.model';
 
 /** Adding to the catalogue, correcting it, and the rules that go with it. */
 export const contributionRoutes: Routes = [
@@ -24,4 +25,16 @@ export const contributionRoutes: Routes = [
     loadComponent: () =>
       import('./pages/suggest-text/suggest-text.page').then((m) => m.SuggestTextPage),
   },
+  {
+    path: 'profile/blocked',
+    title: 'profile.blocked',
+    canActivate: [signedInGuard],
+    loadComponent: () => import('./pages/blocked/blocked.page').then((m) => m.BlockedPage),
+  },
+  ...ABOUT_PAGES.map((name) => ({
+    path: `about/${name}`,
+    title: `profile.about.${name}`,
+    data: { name },
+    loadComponent: () => import('./pages/about/about.page').then((m) => m.AboutPage),
+  })),
 ];

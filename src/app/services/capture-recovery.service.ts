@@ -37,6 +37,10 @@ export class CaptureRecoveryService {
     }
   }
 
+  hasRestored(): boolean {
+    return this.restored !== null;
+  }
+
   takeRestored(): PickedFile | null {
     const file = this.restored;
     this.restored = null;

@@ -1,4 +1,11 @@
-import { calendarOutline, qrCodeOutline, ribbonOutline, timeOutline } from 'ionicons/icons';
+import {
+  calendarOutline,
+  createOutline,
+  gitMergeOutline,
+  qrCodeOutline,
+  ribbonOutline,
+  timeOutline,
+} from 'ionicons/icons';
 import type { Place } from '../../models/place.model';
 import type { User } from '../../models/user.model';
 import { canCertify, canManage } from '../../utils/rights';
@@ -6,9 +13,11 @@ import type { WorkspaceEntry } from '../models/workspace.model';
 
 const EDITORS = [
   { name: 'text', icon: ribbonOutline, allows: canCertify },
+  { name: 'details', icon: createOutline, allows: canManage },
   { name: 'practical', icon: timeOutline, allows: canManage },
   { name: 'events', icon: calendarOutline, allows: canManage },
   { name: 'plaque', icon: qrCodeOutline, allows: canManage },
+  { name: 'merge', icon: gitMergeOutline, allows: canManage },
 ] as const;
 
 /** The editors of a place that a user may open. */

@@ -5,7 +5,7 @@ import {
   PLACE_NAME_LENGTH,
   type PlaceCategory,
 } from '../../models/place.model';
-import { textValidator } from './text-validator';
+import { textOfLength } from './validators';
 
 export type PlaceForm = FormGroup<{
   name: FormControl<string>;
@@ -15,7 +15,7 @@ export type PlaceForm = FormGroup<{
 }>;
 
 export function textControl(length: { min?: number; max: number }): FormControl<string> {
-  return new FormControl('', { nonNullable: true, validators: textValidator(length) });
+  return new FormControl('', { nonNullable: true, validators: textOfLength(length) });
 }
 
 /** What adding a place and correcting it have in common. */

@@ -1,6 +1,6 @@
 import type { Db } from './connection';
 
-/** Uploads that led to nothing: on no place, and the proof of no discovery. Locks them. */
+/** Uploads that led to nothing: on no place, and the proof of no discovery or report. Locks them. */
 export async function lockUnusedPhotos(db: Db, before: Date, limit: number): Promise<string[]> {
   const photos = await db
     .selectFrom('photos')
@@ -10,6 +10,9 @@ export async function lockUnusedPhotos(db: Db, before: Date, limit: number): Pro
     .where('createdAt', '<', before.toISOString())
     .where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom('discoveries').select('at').whereRef('photoId', '=', 'photos.id'))),
+    )
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('reports').select('id').whereRef('photoId', '=', 'photos.id'))),
     )
     .limit(limit)
     .forUpdate()

@@ -8,6 +8,15 @@
   <button
     type="button"
     class="hd-icon-button"
+    aria-haspopup="dialog"
+    [attr.aria-label]="'menu.open' | translate"
+    (click)="openMenu()"
+  >
+    <ion-icon [icon]="icons.ellipsisHorizontal" aria-hidden="true" />
+  </button>
+  <button
+    type="button"
+    class="hd-icon-button"
     [attr.aria-label]="(zoomed() ? 'photos.zoomOut' : 'photos.zoomIn') | translate"
     (click)="toggleZoom(row)"
   >

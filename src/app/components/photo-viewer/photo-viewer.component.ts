@@ -11,12 +11,20 @@ import {
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
-import { add, chevronBack, chevronForward, close, remove } from 'ionicons/icons';
+import {
+  add,
+  chevronBack,
+  chevronForward,
+  close,
+  ellipsisHorizontal,
+  remove,
+} from 'ionicons/icons';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { resizedPhotoUrl } from '../../../utils/photo-url';
 import { PlaceNamePipe } from '../../pipes/place-name.pipe';
 import { LanguageService } from '../../services/language.service';
 import { SheetService } from '../../services/sheet.service';
+import { SubjectMenuService } from '../../services/subject-menu.service';
 import { PhotoCreditComponent } from '../credit/photo-credit.component';
 import { PictureDirective } from '../picture.directive';
 import { SlidesDirective } from './slides.directive';
@@ -39,6 +47,7 @@ import { SlidesDirective } from './slides.directive';
 })
 export class PhotoViewerComponent {
   private readonly injector = inject(Injector);
+  private readonly menus = inject(SubjectMenuService);
   protected readonly sheets = inject(SheetService);
   protected readonly locale = inject(LanguageService).locale;
 
@@ -46,11 +55,28 @@ export class PhotoViewerComponent {
   readonly start = input(0);
 
   private readonly slides = viewChild.required(SlidesDirective);
-  protected readonly icons = { add, chevronBack, chevronForward, close, remove };
+  protected readonly icons = {
+    add,
+    chevronBack,
+    chevronForward,
+    close,
+    ellipsisHorizontal,
+    remove,
+  };
   protected readonly resized = resizedPhotoUrl;
   protected readonly index = linkedSignal(this.start);
   protected readonly photo = computed(() => this.place().photos[this.index()]);
   protected readonly zoomed = linkedSignal({ source: this.index, computation: () => false });
+
+  /** The viewer closes with true when the photo is no longer among the place's. */
+  protected async openMenu(): Promise<void> {
+    const photo = this.photo();
+    if (!photo) return;
+    const { id, ownerId, credit } = photo;
+    const author = ownerId ? { id: ownerId, displayName: credit.author ?? '' } : null;
+    const changed = await this.menus.open({ type: 'photo', id, author, place: this.place() });
+    if (changed) await this.sheets.close(true);
+  }
 
   protected turn(by: number): void {
     if (!this.zoomed()) this.slides().step(by);

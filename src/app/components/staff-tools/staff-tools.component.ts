@@ -30,6 +30,7 @@ import { editorsOf } from '../../utils/place-editors';
             </a>
           }
         </div>
+        <ng-content />
       </nav>
     }
   `,

@@ -70,5 +70,17 @@
     >
       {{ 'common.save' | translate }}
     </button>
+    @if (shown.role !== 'admin') {
+      <div class="apart">
+        <button
+          type="button"
+          class="hd-button plain flush"
+          [class.danger]="!shown.suspended"
+          (click)="toggleSuspension()"
+        >
+          {{ (shown.suspended ? 'review.reinstate' : 'reason.suspend.action') | translate }}
+        </button>
+      </div>
+    }
   </div>
 </hd-sheet>

@@ -15,6 +15,7 @@ import { ROLES } from '../../../models/user.model';
 import { SheetComponent } from '../../components/sheet/sheet.component';
 import { TerritoryPickerComponent } from '../../components/territory-picker/territory-picker.component';
 import { AdministrationService } from '../../services/administration.service';
+import { ReviewService } from '../../services/review.service';
 import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
 import { submission } from '../../services/submission';
@@ -43,6 +44,7 @@ import { ToastService } from '../../services/toast.service';
 export class AccountSheetComponent {
   private readonly administration = inject(AdministrationService);
   private readonly me = inject(SessionService).me;
+  private readonly reviews = inject(ReviewService);
   private readonly sheets = inject(SheetService);
   private readonly toasts = inject(ToastService);
 
@@ -64,6 +66,14 @@ export class AccountSheetComponent {
 
   protected removeTerritory(removed: TerritoryName): void {
     this.territories.update((territories) => territories.filter(({ id }) => id !== removed.id));
+  }
+
+  protected async toggleSuspension(): Promise<void> {
+    const account = this.account();
+    const change = account.suspended
+      ? this.reviews.reinstate(account.id)
+      : this.reviews.suspend(account);
+    if (await change) await this.sheets.close(true);
   }
 
   protected async save(): Promise<void> {

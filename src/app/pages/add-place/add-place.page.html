@@ -49,16 +49,16 @@
   </form>
 
   <div hdFooter>
-    @if (failure(); as key) {
-      <p class="hd-note danger" role="alert">{{ key | translate }}</p>
+    @if (write.message(); as message) {
+      <p class="hd-note danger" role="alert">{{ message }}</p>
     }
     <button
       type="submit"
       form="add-place"
       class="hd-button primary block"
-      [attr.aria-disabled]="saving()"
+      [attr.aria-disabled]="write.busy()"
     >
-      {{ (saving() ? 'placeForm.saving' : 'addPlace.save') | translate }}
+      {{ (write.busy() ? 'placeForm.saving' : 'addPlace.save') | translate }}
     </button>
   </div>
 </hd-page>

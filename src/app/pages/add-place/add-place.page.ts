@@ -27,11 +27,11 @@ import { ContributionService } from '../../services/contribution.service';
 import { DraftService } from '../../services/draft.service';
 import { NewPlaceService } from '../../services/new-place.service';
 import { PositionService } from '../../services/position.service';
-import { ProblemService } from '../../services/problem.service';
 import { read } from '../../services/read';
 import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
 import { SightingService } from '../../services/sighting.service';
+import { submission } from '../../services/submission';
 import { positionFromFix } from '../../utils/photo-position';
 import { focusFirstError, placeForm, type PlaceForm } from '../../utils/place-form';
 import { settled } from '../../utils/settled';
@@ -77,7 +77,6 @@ export class AddPlacePage {
   private readonly injector = inject(Injector);
   private readonly navigation = inject(NavController);
   private readonly places = inject(NewPlaceService);
-  private readonly problems = inject(ProblemService);
   private readonly session = inject(SessionService);
   private readonly sheets = inject(SheetService);
   private readonly sightings = inject(SightingService);
@@ -89,8 +88,7 @@ export class AddPlacePage {
   protected readonly communeTyped = signal(false);
   private readonly isOpen = signal(false);
   protected readonly submitted = signal(false);
-  protected readonly saving = signal(false);
-  protected readonly failure = signal<string | null>(null);
+  protected readonly write = submission();
   protected readonly started = computed(
     () =>
       this.photos().length > 0 || Boolean(this.fields().name) || Boolean(this.fields().description),
@@ -155,18 +153,12 @@ export class AddPlacePage {
       afterNextRender(() => focusFirstError(form), { injector: this.injector });
       return;
     }
-    if (this.saving() || !(await this.session.requireSignIn({ action: 'new_place' }))) return;
-    this.saving.set(true);
-    this.failure.set(null);
-    try {
+    if (!(await this.session.requireSignIn({ action: 'new_place' }))) return;
+    await this.write.run(async () => {
       const { lat, lng } = position;
       const id = await this.places.add({ ...this.form.getRawValue(), lat, lng, photos });
       if (id) await this.leaveFor(id);
-    } catch (error) {
-      this.failure.set(this.problems.key(error));
-    } finally {
-      this.saving.set(false);
-    }
+    });
   }
 
   /** A photo from "Not listed" never replaces typed text without a question. */

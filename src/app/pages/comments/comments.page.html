@@ -51,6 +51,16 @@
                 >
                   {{ 'common.delete' | translate }}
                 </button>
+              } @else {
+                <button
+                  type="button"
+                  class="hd-icon-button"
+                  aria-haspopup="dialog"
+                  [attr.aria-label]="'menu.open' | translate"
+                  (click)="openMenu(comment)"
+                >
+                  <ion-icon [icon]="icons.ellipsisHorizontal" aria-hidden="true" />
+                </button>
               }
             </div>
           </hd-comment>

@@ -9,6 +9,7 @@ import {
   input,
   viewChild,
 } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe, TranslateService } from '@ngx-translate/core';
 import { RouterLink } from '@angular/router';
 import { chatbubblesOutline, ellipsisHorizontal } from 'ionicons/icons';
@@ -23,6 +24,7 @@ import { CommentService } from '../../services/comment.service';
 import { LanguageService } from '../../services/language.service';
 import { PlaceReadService } from '../../services/place-read.service';
 import { SessionService } from '../../services/session.service';
+import { SubjectMenuService } from '../../services/subject-menu.service';
 import { CommentFormComponent } from './comment-form.component';
 
 @Component({
@@ -30,6 +32,7 @@ import { CommentFormComponent } from './comment-form.component';
   imports: [
     CommentComponent,
     CommentFormComponent,
+    IonIcon,
     MoreComponent,
     NgTemplateOutlet,
     PageComponent,
@@ -66,6 +69,7 @@ import { CommentFormComponent } from './comment-form.component';
 })
 export class CommentsPage {
   private readonly injector = inject(Injector);
+  private readonly menus = inject(SubjectMenuService);
   private readonly reads = inject(PlaceReadService);
   private readonly translate = inject(TranslateService);
   private readonly locale = inject(LanguageService).locale;
@@ -106,6 +110,12 @@ export class CommentsPage {
 
   protected reply(comment: PlaceComment): void {
     this.form()?.answer({ id: comment.id, name: this.nameOf(comment) });
+  }
+
+  protected async openMenu({ id, author, state }: PlaceComment): Promise<void> {
+    const place = this.place.value();
+    const subject = { type: 'comment', id, author, place, hidden: state === 'hidden' } as const;
+    if (await this.menus.open(subject)) await this.thread.reload();
   }
 
   protected showNewest(): void {

@@ -77,16 +77,16 @@
 
   @if (shown && allowed()) {
     <div hdFooter class="hd-stack tight">
-      @if (failure(); as key) {
-        <p class="hd-note danger" role="alert">{{ key | translate }}</p>
+      @if (write.message(); as message) {
+        <p class="hd-note danger" role="alert">{{ message }}</p>
       }
       <button
         type="submit"
         form="edit-place"
         class="hd-button primary"
-        [attr.aria-disabled]="saving()"
+        [attr.aria-disabled]="write.busy()"
       >
-        {{ (saving() ? 'placeForm.saving' : 'common.save') | translate }}
+        {{ (write.busy() ? 'placeForm.saving' : 'common.save') | translate }}
       </button>
     </div>
   }

@@ -28,8 +28,8 @@ import type { HoldsUnsavedChanges } from '../../guards/unsaved.guard';
 import { ContributionService } from '../../services/contribution.service';
 import { NewPlaceService } from '../../services/new-place.service';
 import { PlaceReadService } from '../../services/place-read.service';
-import { ProblemService } from '../../services/problem.service';
 import { SessionService } from '../../services/session.service';
+import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
 import { focusFirstError, placeForm, textControl } from '../../utils/place-form';
 
@@ -55,7 +55,6 @@ export class EditPlacePage implements HoldsUnsavedChanges {
   private readonly me = inject(SessionService).me;
   private readonly navigation = inject(NavController);
   private readonly newPlaces = inject(NewPlaceService);
-  private readonly problems = inject(ProblemService);
   private readonly toasts = inject(ToastService);
 
   readonly id = input.required<string>();
@@ -71,8 +70,7 @@ export class EditPlacePage implements HoldsUnsavedChanges {
     coverPhotoId: new FormControl('', { nonNullable: true }),
   });
   protected readonly position = signal<Position | null>(null);
-  protected readonly saving = signal(false);
-  protected readonly failure = signal<string | null>(null);
+  protected readonly write = submission();
   private readonly rights = computed(() => {
     const [me, place] = [this.me(), this.place.value()];
     return {
@@ -101,17 +99,8 @@ export class EditPlacePage implements HoldsUnsavedChanges {
   protected async save(form: HTMLElement): Promise<void> {
     this.form.markAllAsTouched();
     this.extras.markAllAsTouched();
-    if (this.form.invalid || this.extras.invalid) return focusFirstError(form);
-    if (this.saving()) return;
-    this.saving.set(true);
-    this.failure.set(null);
-    try {
-      await this.send(this.changes());
-    } catch (error) {
-      this.failure.set(this.problems.key(error));
-    } finally {
-      this.saving.set(false);
-    }
+    if (this.form.invalid || this.extras.invalid) focusFirstError(form);
+    else await this.write.run(() => this.send(this.changes()));
   }
 
   private async send(edit: PlaceEdit): Promise<void> {

@@ -24,7 +24,7 @@
 <ion-content role="none">
   @if (place) {
     <article class="spread">
-      <hd-place-hero class="picture" [place]="place" />
+      <hd-place-hero class="picture" [place]="place" (changed)="reload()" />
 
       <div class="text">
         <div class="head">
@@ -67,7 +67,11 @@
           </div>
         }
 
-        <hd-staff-tools [place]="place" />
+        <hd-place-notes [place]="place" />
+
+        <hd-staff-tools [place]="place">
+          <hd-place-decisions [place]="place" (changed)="reload()" />
+        </hd-staff-tools>
 
         <hd-place-facts [facts]="place.facts" />
 
@@ -103,6 +107,7 @@
 
         @if (place.status !== 'hidden' && !place.unsent) {
           <hd-next-nearby [place]="place" />
+          <hd-place-help [place]="place" (changed)="reload()" />
           @if (!place.campaign) {
             <hd-propose-campaign [placeId]="place.id" />
           }

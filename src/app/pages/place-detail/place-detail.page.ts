@@ -39,8 +39,11 @@ import { SessionService } from '../../services/session.service';
 import { ShareService } from '../../services/share.service';
 import { CommentsPreviewComponent } from './comments-preview.component';
 import { ListenComponent } from './listen.component';
+import { PlaceDecisionsComponent } from './place-decisions.component';
 import { PlaceFactsComponent } from './place-facts.component';
+import { PlaceHelpComponent } from './place-help.component';
 import { PlaceHeroComponent } from './place-hero.component';
+import { PlaceNotesComponent } from './place-notes.component';
 import { PlaceStoryComponent } from './place-story.component';
 import { PlaceVisitComponent } from './place-visit.component';
 import { ShortListComponent } from './short-list.component';
@@ -62,8 +65,11 @@ const BAR_PX = 60;
     IonIcon,
     ListenComponent,
     NextNearbyComponent,
+    PlaceDecisionsComponent,
     PlaceFactsComponent,
+    PlaceHelpComponent,
     PlaceHeroComponent,
+    PlaceNotesComponent,
     PlaceRowComponent,
     PlaceStatusComponent,
     PlaceStoryComponent,

@@ -5,6 +5,7 @@ import {
   inject,
   input,
   linkedSignal,
+  output,
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe, TranslateService } from '@ngx-translate/core';
@@ -37,6 +38,7 @@ export class PlaceHeroComponent {
   private readonly translate = inject(TranslateService);
 
   readonly place = input.required<PlaceDetail>();
+  readonly changed = output();
 
   protected readonly nextIcon = chevronForward;
   protected readonly resized = resizedPhotoUrl;
@@ -50,10 +52,11 @@ export class PlaceHeroComponent {
     const { PhotoViewerComponent } =
       await import('../../components/photo-viewer/photo-viewer.component');
     const label = this.translate.instant('photos.title') as string;
-    await this.sheets.open(
+    const changed = await this.sheets.open<boolean>(
       PhotoViewerComponent,
       { place: this.place(), start },
       { size: 'screen', label },
     );
+    if (changed) this.changed.emit();
   }
 }

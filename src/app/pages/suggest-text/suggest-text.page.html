@@ -65,13 +65,13 @@
 
   @if (shown && !refusal()) {
     <div hdFooter class="hd-stack tight">
-      @if (failure(); as key) {
-        <p class="hd-note danger" role="alert">{{ key | translate }}</p>
+      @if (write.message(); as message) {
+        <p class="hd-note danger" role="alert">{{ message }}</p>
       }
       <button
         type="button"
         class="hd-button primary"
-        [attr.aria-disabled]="sending()"
+        [attr.aria-disabled]="write.busy()"
         (click)="send()"
       >
         {{ 'suggest.send' | translate }}

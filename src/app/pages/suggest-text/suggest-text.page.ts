@@ -28,9 +28,9 @@ import { ContributionService } from '../../services/contribution.service';
 import { DraftService } from '../../services/draft.service';
 import { LanguageService } from '../../services/language.service';
 import { PlaceReadService } from '../../services/place-read.service';
-import { ProblemService } from '../../services/problem.service';
 import { read } from '../../services/read';
 import { SessionService } from '../../services/session.service';
+import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
 import { textControl } from '../../utils/place-form';
 import { settled } from '../../utils/settled';
@@ -53,7 +53,6 @@ export class SuggestTextPage {
   private readonly contributions = inject(ContributionService);
   private readonly drafts = inject(DraftService);
   private readonly navigation = inject(NavController);
-  private readonly problems = inject(ProblemService);
   private readonly session = inject(SessionService);
   private readonly toasts = inject(ToastService);
 
@@ -73,8 +72,7 @@ export class SuggestTextPage {
   protected readonly locale = signal(inject(LanguageService).locale());
   protected readonly text = textControl({ min: 1, max: SECTION_MAX_LENGTH });
   protected readonly typed = settled(toSignal(this.text.valueChanges, { initialValue: '' }));
-  protected readonly sending = signal(false);
-  protected readonly failure = signal<string | null>(null);
+  protected readonly write = submission();
 
   private readonly draftKey = computed(() => `text.${this.id()}.${this.locale()}.${this.chosen()}`);
   private readonly content = computed(() =>
@@ -108,27 +106,21 @@ export class SuggestTextPage {
 
   protected async send(): Promise<void> {
     this.text.markAsTouched();
-    if (this.text.invalid || this.sending() || !(await this.session.requireSignIn())) return;
-    this.sending.set(true);
-    this.failure.set(null);
+    if (this.text.invalid || !(await this.session.requireSignIn())) return;
     const key = this.draftKey();
-    try {
+    await this.write.run(async () => {
       const proposal = { locale: this.locale(), section: this.chosen(), text: this.text.value };
       await this.contributions.propose(this.id(), proposal);
       await this.drafts.clear(key);
       this.toasts.show('suggest.sent');
       await this.navigation.navigateBack(['/places', this.id()], { replaceUrl: true });
-    } catch (error) {
-      this.failure.set(this.problems.key(error));
-    } finally {
-      this.sending.set(false);
-    }
+    });
   }
 
   private async open(key: string, start: string): Promise<void> {
     const before = this.text.value;
     const draft = await this.drafts.load<string>(key);
     if (key === this.draftKey() && this.text.value === before) this.text.reset(draft ?? start);
-    this.failure.set(null);
+    this.write.clear();
   }
 }

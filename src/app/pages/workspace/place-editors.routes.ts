@@ -34,4 +34,10 @@ export default [
     canActivate: forStaff,
     loadComponent: async () => (await import('../plaque/plaque.page')).PlaquePage,
   },
+  {
+    path: 'merge',
+    title: 'merge.title',
+    canActivate: forStaff,
+    loadComponent: async () => (await import('../merge-place/merge-place.page')).MergePlacePage,
+  },
 ] satisfies Routes;

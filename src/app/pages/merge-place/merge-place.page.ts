@@ -1,0 +1,91 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { Place } from '../../../models/place.model';
+import { distanceMeters } from '../../../utils/distance';
+import { canManage } from '../../../utils/rights';
+import { PageComponent } from '../../components/page/page.component';
+import { PlaceChooserComponent } from '../../components/place-chooser/place-chooser.component';
+import { PlaceRowComponent } from '../../components/place-row/place-row.component';
+import { PlaceStatusComponent } from '../../components/place-status/place-status.component';
+import { PlaceThumbComponent } from '../../components/place-thumb/place-thumb.component';
+import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import { DistancePipe } from '../../pipes/distance.pipe';
+import { LanguageService } from '../../services/language.service';
+import { PlaceReadService } from '../../services/place-read.service';
+import { ReviewService } from '../../services/review.service';
+import { SessionService } from '../../services/session.service';
+import { SheetService } from '../../services/sheet.service';
+import { SurroundingsService } from '../../services/surroundings.service';
+
+@Component({
+  selector: 'hd-merge-place',
+  imports: [
+    DistancePipe,
+    PageComponent,
+    PlaceRowComponent,
+    PlaceStatusComponent,
+    PlaceThumbComponent,
+    ReadStateComponent,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './merge-place.page.html',
+  styles: `
+    .hd-choice {
+      padding-block: 8px;
+    }
+    .hd-choice > span {
+      display: grid;
+      justify-items: start;
+      gap: 2px;
+      min-width: 0;
+    }
+  `,
+})
+export class MergePlacePage {
+  private readonly me = inject(SessionService).me;
+  private readonly navigation = inject(NavController);
+  private readonly reviews = inject(ReviewService);
+  private readonly sheets = inject(SheetService);
+
+  readonly id = input.required<string>();
+
+  protected readonly locale = inject(LanguageService).locale;
+  protected readonly distanceMeters = distanceMeters;
+  protected readonly place = inject(PlaceReadService).place(this.id);
+  protected readonly around = inject(SurroundingsService).around(this.place.value);
+  protected readonly neighbours = computed(() => {
+    const [me, place, around] = [this.me(), this.place.value(), this.around.value()];
+    const nearest = around ? [...around.candidates, ...around.further] : [];
+    return nearest.filter((other) => other.id !== place?.id && me && canManage(me, other));
+  });
+  protected readonly twin = signal<Place | null>(null);
+  protected readonly keptId = signal<string | null>(null);
+
+  /** The better established record is the one to keep, unless staff say otherwise. */
+  protected choose(place: Place, twin: Place | undefined): void {
+    if (!twin || twin.id === place.id) return;
+    const standing = ({ status }: Place): number => ['identified', 'certified'].indexOf(status);
+    this.twin.set(twin);
+    this.keptId.set(standing(place) > standing(twin) ? place.id : twin.id);
+  }
+
+  protected async search(place: Place): Promise<void> {
+    const inputs = {
+      heading: 'merge.search',
+      near: { lat: place.lat, lng: place.lng },
+      suggestion: place.name,
+    };
+    this.choose(
+      place,
+      await this.sheets.open<Place>(PlaceChooserComponent, inputs, { size: 'tall' }),
+    );
+  }
+
+  protected async merge(place: Place, twin: Place): Promise<void> {
+    const [duplicate, kept] = this.keptId() === place.id ? [twin, place] : [place, twin];
+    if (!(await this.reviews.merge(duplicate, kept))) return;
+    await this.navigation.navigateBack(['/places', kept.id], { replaceUrl: true });
+  }
+}

@@ -1,0 +1,83 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import { eyeOffOutline, hourglassOutline } from 'ionicons/icons';
+import type { PlaceDetail } from '../../../models/place-detail.model';
+import { MEMBERS_TO_IDENTIFY } from '../../../models/place.model';
+import { photoUrl } from '../../../utils/photo-url';
+import { canCorrect, canManage } from '../../../utils/rights';
+import { PictureDirective } from '../../components/picture.directive';
+import { LocalDatePipe } from '../../pipes/local-date.pipe';
+import { ContributionService } from '../../services/contribution.service';
+import { LanguageService } from '../../services/language.service';
+import { read } from '../../services/read';
+import { SessionService } from '../../services/session.service';
+import type { MaybeUnsent } from '../../utils/pending-overlay';
+
+/** What has become of the reader's own contributions to a place, and why. */
+@Component({
+  selector: 'hd-place-notes',
+  imports: [IonIcon, LocalDatePipe, PictureDirective, RouterLink, TranslatePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './place-notes.component.html',
+  styles: `
+    :host > * {
+      margin-top: 12px;
+    }
+    .hd-note > div > .hd-button {
+      margin-bottom: -10px;
+    }
+    .invitation {
+      display: flex;
+      align-items: flex-start;
+      gap: 12px;
+    }
+    .invitation img {
+      flex: none;
+      width: 56px;
+      aspect-ratio: 14 / 17;
+      border-radius: var(--hd-arch);
+      object-fit: cover;
+    }
+  `,
+})
+export class PlaceNotesComponent {
+  private readonly contributions = inject(ContributionService);
+  private readonly me = inject(SessionService).me;
+
+  readonly place = input.required<MaybeUnsent<PlaceDetail>>();
+
+  protected readonly locale = inject(LanguageService).locale;
+  protected readonly icons = { eyeOffOutline, hourglassOutline };
+  protected readonly needed = MEMBERS_TO_IDENTIFY;
+  protected readonly photoUrl = photoUrl;
+  protected readonly offered = signal<string | null>(null);
+  /** Each time the page is read again there may be news, though the place itself is the same. */
+  private readings = 0;
+  private readonly reading = computed(() => ({ place: this.place(), count: ++this.readings }));
+  protected readonly own = read({
+    request: () => {
+      const { place, count } = this.reading();
+      return this.me() && !place.unsent ? { id: place.id, count } : undefined;
+    },
+    load: ({ id }, abort) => this.contributions.own(id, abort),
+    keepPrevious: true,
+  }).value;
+  protected readonly isDiscoverer = computed(() => this.place().discovererId === this.me()?.id);
+  protected readonly mayCorrect = computed(() => {
+    const me = this.me();
+    return me !== null && canCorrect(me, this.place()) && !canManage(me, this.place());
+  });
+  protected readonly pendingPhotos = computed(
+    () => this.own()?.photos.filter(({ state }) => state === 'pending').length ?? 0,
+  );
+  /** Only the latest photo and text: older decisions are in the inbox. */
+  protected readonly lastPhoto = computed(() => this.own()?.photos[0]);
+  protected readonly lastProposal = computed(() => this.own()?.proposals[0]);
+
+  protected async offer(photoId: string): Promise<void> {
+    this.offered.set(photoId);
+    if (!(await this.contributions.addPhotos(this.place(), [], [photoId]))) this.offered.set(null);
+  }
+}

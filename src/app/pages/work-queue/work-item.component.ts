@@ -1,0 +1,130 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  output,
+  signal,
+} from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { TranslatePipe } from '@ngx-translate/core';
+import { CONDITION_REASONS } from '../../../models/moderation.model';
+import type { ReportWork, WorkItem } from '../../../models/work-queue.model';
+import { photoUrl } from '../../../utils/photo-url';
+import { PictureDirective } from '../../components/picture.directive';
+import { PlaceThumbComponent } from '../../components/place-thumb/place-thumb.component';
+import { TextDiffComponent } from '../../components/text-diff/text-diff.component';
+import { AgoPipe } from '../../pipes/ago.pipe';
+import { PlaceNamePipe } from '../../pipes/place-name.pipe';
+import { LanguageService } from '../../services/language.service';
+import { ReviewService } from '../../services/review.service';
+import { SessionService } from '../../services/session.service';
+
+interface Choice {
+  readonly label: string;
+  readonly danger?: boolean;
+  take(): Promise<boolean>;
+}
+
+/** One thing that waits, with all that it takes to decide and the decisions beside it. */
+@Component({
+  selector: 'hd-work-item',
+  imports: [
+    AgoPipe,
+    PictureDirective,
+    PlaceNamePipe,
+    PlaceThumbComponent,
+    RouterLink,
+    TextDiffComponent,
+    TranslatePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { role: 'group', tabindex: '-1', '[attr.aria-labelledby]': '"work-" + item().id' },
+  templateUrl: './work-item.component.html',
+  styleUrl: './work-item.component.css',
+})
+export class WorkItemComponent {
+  private readonly me = inject(SessionService).me;
+  private readonly reviews = inject(ReviewService);
+
+  readonly item = input.required<WorkItem>();
+  readonly decided = output();
+
+  protected readonly locale = inject(LanguageService).locale;
+  protected readonly photoUrl = photoUrl;
+  protected readonly busy = signal(false);
+  protected readonly enlarged = signal<string | null>(null);
+
+  protected readonly photoIds = computed(() => {
+    const { kind, id, newPlace, report } = this.item();
+    if (kind === 'photo') return [id];
+    if (!report) return newPlace?.photoIds ?? [];
+    const reported = report.subjectType === 'photo' ? report.subjectId : null;
+    return [reported, report.photoId].filter((photoId) => photoId !== null);
+  });
+
+  /** The editor that answers a report about a place. */
+  protected readonly editor = computed(() => {
+    const { report } = this.item();
+    if (report?.subjectType !== 'place') return null;
+    if (report.reason === 'duplicate') return 'merge';
+    return ['wrong', ...CONDITION_REASONS].includes(report.reason) ? 'details' : null;
+  });
+
+  protected readonly choices = computed((): Choice[] => {
+    const { kind, id, report, proposal } = this.item();
+    if (report) return this.reportChoices(id, report);
+    if (proposal) {
+      const accept = { label: 'review.accept', take: () => this.reviews.accept(id) };
+      const decline = {
+        label: 'review.decline',
+        danger: true,
+        take: () => this.reviews.decline(id),
+      };
+      return proposal.outdated ? [decline] : [accept, decline];
+    }
+    const subject = { type: kind === 'photo' ? 'photo' : 'place', id } as const;
+    const decisions = {
+      place: ['identify', 'approve'],
+      unverified: ['identify'],
+      photo: ['approve'],
+    } as const;
+    return [
+      ...decisions[kind as keyof typeof decisions].map((decision) => ({
+        label: `review.${decision}`,
+        take: () => this.reviews.decide(subject, decision),
+      })),
+      {
+        label: 'review.hide',
+        danger: true,
+        take: () => this.reviews.hide(subject, { fromMember: kind !== 'photo' }),
+      },
+    ];
+  });
+
+  protected async choose(choice: Choice): Promise<void> {
+    if (this.busy()) return;
+    this.busy.set(true);
+    const taken = await choice.take().finally(() => {
+      this.busy.set(false);
+    });
+    if (taken) this.decided.emit();
+  }
+
+  private reportChoices(id: string, report: ReportWork): Choice[] {
+    const { subjectType: type, subjectId, subjectAuthor: author } = report;
+    const choices: Choice[] = [{ label: 'review.close', take: () => this.reviews.closeReport(id) }];
+    if (type !== 'user') {
+      const fromMember = type === 'place' && author !== null;
+      const take = (): Promise<boolean> =>
+        this.reviews.hide({ type, id: subjectId }, { fromMember });
+      choices.push({ label: `reason.hide.${type}.action`, danger: true, take });
+    }
+    if (author && this.me()?.role === 'admin') {
+      const take = (): Promise<boolean> => this.reviews.suspend(author);
+      choices.push({ label: 'reason.suspend.action', danger: true, take });
+    }
+    return choices;
+  }
+}
