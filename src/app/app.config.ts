@@ -1,4 +1,3 @@
-import { provideHttpClient } from '@angular/common/http';
 import {
   type ApplicationConfig,
   inject,
@@ -12,8 +11,8 @@ import {
   withComponentInputBinding,
 } from '@angular/router';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
-import { provideIonicAngular } from '@ionic/angular/provide';
 import { routes } from './app.routes';
+import { provideIonic } from './services/ionic.providers';
 import { LanguageService } from './services/language.service';
 import { PageTitleService } from './services/page-title.service';
 import { provideSession } from './services/session.providers';
@@ -22,11 +21,10 @@ import { provideTranslations } from './services/translations';
 export const appConfig: ApplicationConfig = {
   providers: [
     provideBrowserGlobalErrorListeners(),
-    provideHttpClient(),
     provideRouter(routes, withComponentInputBinding()),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     { provide: TitleStrategy, useExisting: PageTitleService },
-    provideIonicAngular({
+    provideIonic({
       useSetInputAPI: true,
       animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
       focusManagerPriority: ['heading', 'content'],

@@ -2,6 +2,7 @@ import type { Routes } from '@angular/router';
 import { contributionRoutes } from './contribution.routes';
 import { signedInGuard } from './guards/signed-in.guard';
 import { unsavedGuard } from './guards/unsaved.guard';
+import { ExplorePage } from './pages/explore/explore.page';
 import { TabsPage } from './pages/tabs/tabs.page';
 
 /** Pages that keep the tab bar under them. A `title` is a translation key. */
@@ -12,7 +13,8 @@ const tabRoutes: Routes = [
   {
     path: 'explore',
     title: 'explore.title',
-    loadComponent: () => import('./pages/explore/explore.page').then((m) => m.ExplorePage),
+    // In the first bundle: fetched later, it comes as fifty small shared files.
+    component: ExplorePage,
   },
 
   // Collection

@@ -1,6 +1,4 @@
-import { HttpClient } from '@angular/common/http';
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { firstValueFrom } from 'rxjs';
 import type { Topology } from 'topojson-specification';
 import type { Outline } from '../models/map-view.model';
 import { ConfigService } from './config.service';
@@ -10,7 +8,6 @@ const WORK_SLICE_MS = 12;
 /** What lies under the pins: the operator's tiles, or else Natural Earth's countries. */
 @Injectable({ providedIn: 'root' })
 export class BaseMapService {
-  private readonly http = inject(HttpClient);
   private readonly config = inject(ConfigService).config;
   private readonly loaded = signal<readonly Outline[]>([]);
   private loading: Promise<void> | undefined;
@@ -27,7 +24,9 @@ export class BaseMapService {
   private async download(): Promise<void> {
     const [{ countryOutlines }, topology] = await Promise.all([
       import('../utils/outlines'),
-      firstValueFrom(this.http.get<Topology>('/map/countries-50m.json')),
+      fetch('/map/countries-50m.json', { priority: 'low' }).then(
+        (reply) => reply.json() as Promise<Topology>,
+      ),
     ]);
     const outlines: Outline[] = [];
     let sliceEnd = 0;

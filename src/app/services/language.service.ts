@@ -11,6 +11,10 @@ function toLocale(tag: string | null | undefined): Locale | undefined {
   return LOCALES.find((locale) => locale === language);
 }
 
+export function deviceLocale(): Locale {
+  return navigator.languages.map(toLocale).find(Boolean) ?? 'en';
+}
+
 /** The language of the interface: the one chosen on this device, else the device's own. */
 @Injectable({ providedIn: 'root' })
 export class LanguageService {
@@ -28,9 +32,7 @@ export class LanguageService {
   restore(): Promise<void> {
     return (this.restored ??= Preferences.get({ key: STORAGE_KEY })
       .catch(() => ({ value: null }))
-      .then(({ value }) =>
-        this.show([value, ...navigator.languages].map(toLocale).find(Boolean) ?? 'en'),
-      ));
+      .then(({ value }) => this.show(toLocale(value) ?? deviceLocale())));
   }
 
   async choose(locale: Locale): Promise<void> {

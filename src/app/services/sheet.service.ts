@@ -1,4 +1,4 @@
-import { inject, Injectable, Injector, type Type } from '@angular/core';
+import { inject, Injectable, Injector, runInInjectionContext, type Type } from '@angular/core';
 import type { ModalController } from '@ionic/angular/modal-controller';
 import type { Question } from '../models/question.model';
 
@@ -15,6 +15,7 @@ interface SheetOptions {
 @Injectable({ providedIn: 'root' })
 export class SheetService {
   private readonly injector = inject(Injector);
+  private controller?: ModalController;
 
   /** Resolves with what the content passed to `close`, or `undefined` when it was dismissed. */
   async open<Result = void>(
@@ -49,6 +50,6 @@ export class SheetService {
 
   private async modals(): Promise<ModalController> {
     const { ModalController } = await import('@ionic/angular/modal-controller');
-    return this.injector.get(ModalController);
+    return (this.controller ??= runInInjectionContext(this.injector, () => new ModalController()));
   }
 }

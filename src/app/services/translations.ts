@@ -7,19 +7,14 @@ import {
   type InterpolatableTranslation,
   type InterpolatableTranslationObject,
   type TranslateCompiler,
-  type TranslateLoader,
   type TranslationObject,
 } from '@ngx-translate/core';
-import { defer, type Observable } from 'rxjs';
+import { defer } from 'rxjs';
 import { typeset } from '../utils/typography';
 
 /** Each language is one chunk, named by its content, so it is fetched once and then cached for good. */
-class BundledLoader implements TranslateLoader {
-  getTranslation(language: string): Observable<TranslationObject> {
-    return defer(
-      async () => (await (language === 'fr' ? import('../i18n/fr') : import('../i18n/en'))).strings,
-    );
-  }
+export async function fetchStrings(language: string): Promise<TranslationObject> {
+  return (await (language === 'fr' ? import('../i18n/fr') : import('../i18n/en'))).strings;
 }
 
 /** Sets each string in its language's typography, and turns `{one, other}` into a choice by `count`. */
@@ -70,7 +65,9 @@ type PluralForms = Partial<Record<Intl.LDMLPluralRule, string>> & { other: strin
 
 export function provideTranslations(): Provider[] {
   return provideTranslateService({
-    loader: provideTranslateLoader(() => new BundledLoader()),
+    loader: provideTranslateLoader(() => ({
+      getTranslation: (language: string) => defer(() => fetchStrings(language)),
+    })),
     compiler: provideTranslateCompiler(() => new StringCompiler()),
   });
 }

@@ -1,18 +1,17 @@
+/* One weight, at under half the bytes of the variable font. The range stops browsers faking a bold. */
 @font-face {
   font-family: Newsreader;
-  font-weight: 200 800;
+  font-weight: 400 700;
   font-display: swap;
-  src: url('@fontsource-variable/newsreader/files/newsreader-latin-wght-normal.woff2')
-    format('woff2');
+  src: url('@fontsource/newsreader/files/newsreader-latin-500-normal.woff2') format('woff2');
   unicode-range: U+0000-00FF, U+0131, U+0152-0153, U+02BB-02BC, U+2000-206F, U+20AC, U+2122, U+2212;
 }
 
 @font-face {
   font-family: Newsreader;
-  font-weight: 200 800;
+  font-weight: 400 700;
   font-display: swap;
-  src: url('@fontsource-variable/newsreader/files/newsreader-latin-ext-wght-normal.woff2')
-    format('woff2');
+  src: url('@fontsource/newsreader/files/newsreader-latin-ext-500-normal.woff2') format('woff2');
   unicode-range: U+0100-0130, U+0132-0151, U+0154-02BA, U+1E00-1E9F;
 }
 

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { ModalController } from '@ionic/angular/modal-controller';
 import type { Question } from '../../models/question.model';
+import { SheetService } from '../../services/sheet.service';
 import { SheetComponent } from '../sheet/sheet.component';
 
 @Component({
@@ -33,11 +33,11 @@ import { SheetComponent } from '../sheet/sheet.component';
   `,
 })
 export class ConfirmComponent {
-  private readonly modals = inject(ModalController);
+  private readonly sheets = inject(SheetService);
 
   readonly question = input.required<Question>();
 
   protected answer(yes: boolean): void {
-    void this.modals.dismiss(yes);
+    void this.sheets.close(yes);
   }
 }
