@@ -52,6 +52,8 @@ export async function dumpDatabase(tx: Db, connection: pg.PoolConfig, file: stri
     '--no-comments',
     '--no-unlogged-table-data',
     '--exclude-table-data=spatial_ref_sys',
+    // The processes that were running, which are not those that will be.
+    '--exclude-table-data=pgboss.instance',
   ];
   await runClient('pg_dump', options, connection, ({ stdout }) =>
     pipeline(stdout, createGzip({ level: 3 }), createWriteStream(file, { flush: true })),
