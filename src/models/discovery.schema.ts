@@ -20,4 +20,5 @@ export const positionFieldsSchema = z.object({ lat: numeric(latSchema), lng: num
 export const identificationSchema = z.object({
   items: z.array(nearbyPlaceSchema.extend({ score: z.number() })).readonly(),
   matchId: z.string().nullable(),
+  otherMatchIds: z.array(z.string()).readonly(),
 }) satisfies z.ZodType<Identification>;

@@ -133,6 +133,14 @@ program
     (await import('./commands/grant.command')).grant(account, options),
   );
 
+program
+  .command('references')
+  .description('build the recognition references that are missing or out of date')
+  .option('--all', 'discard the existing ones first')
+  .action(async (options: { all?: boolean }) =>
+    (await import('./commands/references.command')).references(options),
+  );
+
 try {
   if (existsSync('.env')) process.loadEnvFile();
   await program.parseAsync();

@@ -8,7 +8,8 @@ export const identificationRoutes = [
   defineRoute({
     method: 'POST',
     url: '/api/identifications',
-    summary: 'The places within 300 m of where a photo was taken; nothing is stored',
+    summary:
+      'The places within 300 m of where a photo was taken, and which it looks like; nothing is stored',
     guard: anyone,
     upload: true,
     maxBytes: PHOTO_MAX_BYTES,

@@ -2,6 +2,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Db } from '../database/connection';
 import type { MediaStore } from '../models/media-store.model';
+import type { Recogniser } from '../models/recognition.model';
 import type { Clock } from '../utils/clock';
 import type { CognitoStandIn } from './demo/cognito-stand-in';
 import type { Jobs } from './jobs/job';
@@ -18,6 +19,7 @@ export interface Context {
   readonly log: Logger;
   readonly jobs: Jobs;
   readonly media: MediaStore;
+  readonly recogniser: Recogniser;
   readonly verifyToken: VerifyToken;
   /** The user pool of the demo and the tests; absent in production. */
   readonly standIn?: CognitoStandIn;

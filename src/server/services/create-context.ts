@@ -6,6 +6,7 @@ import type { Context } from './context';
 import { STAND_IN_POOL, type CognitoStandIn } from './demo/cognito-stand-in';
 import { JobQueue } from './jobs/job-queue';
 import { openMediaStore } from './media/open-media-store';
+import { PooledRecogniser } from './recognition/pooled-recogniser';
 import type { Settings } from './settings/settings';
 import { Problem } from '../utils/problem';
 import { tokenVerifier, type VerifyToken } from './token-verifier';
@@ -34,12 +35,14 @@ export function createContext(parts: ContextParts): OpenContext {
   const db = createDb(pool);
   const queue = new JobQueue({ connection, db, log, works });
   const media = openMediaStore(settings);
+  const recogniser = new PooledRecogniser(settings.recognitionWorkers);
   const verifyToken = verifierFor(parts);
   return {
-    ctx: { db, pool, clock, settings, log, jobs: queue, media, verifyToken, standIn },
+    ctx: { db, pool, clock, settings, log, jobs: queue, media, recogniser, verifyToken, standIn },
     queue,
     async close() {
       await queue.stop();
+      await recogniser.close();
       await pool.end();
     },
   };

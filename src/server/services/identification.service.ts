@@ -1,9 +1,15 @@
 import { MAX_CANDIDATES, type Identification } from '../../models/discovery.model';
 import { IDENTIFY_RADIUS_METERS, type NearbyPlace } from '../../models/place.model';
 import type { Position } from '../../models/position.model';
+import { findReferences } from '../database/references.queries';
+import { Problem } from '../utils/problem';
+import { chooseMatches } from '../utils/vision/ranking';
 import type { Needs } from './context';
 import { placesAround } from './explore.service';
 import { readImage } from './media/image-encoding';
+import { storedReferences } from './recognition/stored-references';
+
+type IdentifyNeeds = Needs<'db' | 'recogniser' | 'log'>;
 
 /** All that a photo taken here can be of, nearest first: places in review and objects too. */
 export function findCandidates(ctx: Needs<'db'>, center: Position): Promise<NearbyPlace[]> {
@@ -18,13 +24,41 @@ export function findCandidates(ctx: Needs<'db'>, center: Position): Promise<Near
 
 /** Keeps neither the photo nor the position. */
 export async function identifyPhoto(
-  ctx: Needs<'db'>,
+  ctx: IdentifyNeeds,
   photo: Uint8Array,
   position: Position,
 ): Promise<Identification> {
-  const [candidates] = await Promise.all([
-    findCandidates(ctx, position),
-    readImage(photo, (image) => image.resize(64, 64).raw().toBuffer()),
-  ]);
-  return { items: candidates.map((place) => ({ ...place, score: 0 })), matchId: null };
+  const candidates = await findCandidates(ctx, position);
+  const scores = await scorePlaces(ctx, photo, candidates);
+  const items = candidates.map((place) => ({
+    ...place,
+    score: Math.floor((scores?.get(place.id) ?? 0) * 1000) / 1000,
+  }));
+  return { items, ...chooseMatches(items) };
+}
+
+/** Null when the list has to do alone. Only a bad file is an error. */
+async function scorePlaces(
+  { db, recogniser, log }: IdentifyNeeds,
+  photo: Uint8Array,
+  places: readonly NearbyPlace[],
+): Promise<Map<string, number> | null> {
+  const references = await findReferences(
+    db,
+    places.map(({ id }) => id),
+  );
+  if (references.length === 0) {
+    // A bad file is refused wherever it was taken.
+    await readImage(photo, (image) => image.resize(64, 64).raw().toBuffer());
+    return null;
+  }
+  try {
+    const scores = await recogniser.score(photo, references, storedReferences(db));
+    if (!scores) log.warn('recognition is overloaded');
+    return scores;
+  } catch (error) {
+    if (error instanceof Problem) throw error;
+    log.error({ err: error }, 'recognition failed');
+    return null;
+  }
 }

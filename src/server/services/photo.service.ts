@@ -15,6 +15,7 @@ import { photoKey, photoKeys, storagePathFor } from '../utils/photo-keys';
 import type { Needs } from './context';
 import { defineJob } from './jobs/job';
 import { encodePhoto } from './media/image-encoding';
+import { requestReferences } from './recognition/references.service';
 
 export type PhotoNeeds = Needs<'db' | 'clock' | 'jobs'>;
 
@@ -92,6 +93,7 @@ export function erasePhotos(ctx: PhotoNeeds, photoIds: readonly string[]): Promi
 async function publicPhotosChanged(ctx: PhotoNeeds, placeIds: readonly string[]): Promise<void> {
   for (const placeId of new Set(placeIds.toSorted())) {
     await refreshCover(ctx.db, placeId);
+    await requestReferences(ctx, placeId);
   }
 }
 

@@ -12,13 +12,15 @@ export function packagePath(...segments: string[]): string {
   return join(PACKAGE_ROOT, ...segments);
 }
 
-/** Starts `<name>.worker.ts`, from wherever it lies under src/server, or its built twin. */
-export function startWorker(name: string, options: WorkerOptions = {}): Worker {
-  if (!RUNS_FROM_SOURCE) return new Worker(packagePath(`dist/server/${name}.worker.js`), options);
+/** Finds `<name>.worker.ts`, wherever it lies under src/server, or its built twin. */
+export function locateWorker(name: string): { filename: string; execArgv?: string[] } {
+  if (!RUNS_FROM_SOURCE) return { filename: packagePath(`dist/server/${name}.worker.js`) };
   const [source] = globSync(`src/server/**/${name}.worker.ts`, { cwd: PACKAGE_ROOT });
   if (!source) throw new Error(`There is no ${name}.worker.ts under src/server.`);
-  return new Worker(packagePath(source), {
-    ...options,
-    execArgv: ['--import', import.meta.resolve('tsx')],
-  });
+  return { filename: packagePath(source), execArgv: ['--import', import.meta.resolve('tsx')] };
+}
+
+export function startWorker(name: string, options: WorkerOptions = {}): Worker {
+  const { filename, ...launch } = locateWorker(name);
+  return new Worker(filename, { ...options, ...launch });
 }

@@ -16,6 +16,7 @@ import photoFiles from './800-photo-files';
 import eventFeeds from './900-event-feeds';
 import wikimedia from './910-wikimedia';
 import demo from './600-demo';
+import recognition from './610-recognition';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -34,6 +35,7 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '410-geocoding': geocoding,
   '500-identity-deletions': identityDeletions,
   '600-demo': demo,
+  '610-recognition': recognition,
   '800-photo-files': photoFiles,
   '900-event-feeds': eventFeeds,
   '910-wikimedia': wikimedia,

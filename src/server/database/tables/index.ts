@@ -10,6 +10,7 @@ import type { IdentityTables } from './identity.tables';
 import type { PlaceImportTables } from './place-imports.tables';
 import type { PlaceTables } from './places.tables';
 import type { ProgrammeTables } from './programme.tables';
+import type { RecognitionTables } from './recognition.tables';
 import type { RequestTables } from './request.tables';
 import type { WikimediaTables } from './wikimedia.tables';
 
@@ -27,5 +28,6 @@ export interface Tables
     PlaceImportTables,
     PlaceTables,
     ProgrammeTables,
+    RecognitionTables,
     RequestTables,
     WikimediaTables {}

@@ -8,12 +8,14 @@ import { removePhotoFilesJob } from '../photo.service';
 import { fillAreaJob } from '../wikimedia/area-fill.service';
 import { commonsPhotosJob } from '../wikimedia/commons-photos.service';
 import { reassignPlacesJob } from '../territories.service';
+import { catchUpReferencesJob, refreshReferencesJob } from '../recognition/references.service';
 import { forgetRequestsJob } from './forget-requests.job';
 import { placeImportJobs } from '../imports/place-import.jobs';
 import type { Job } from './job';
 
 /** Every job that a server works on. */
 export const jobs: readonly Job<unknown>[] = [
+  catchUpReferencesJob,
   deleteIdentitiesJob,
   digestJob,
   fillLocalitiesJob,
@@ -26,6 +28,7 @@ export const jobs: readonly Job<unknown>[] = [
   refreshFeedJob,
   refreshFeedsJob,
   reassignPlacesJob,
+  refreshReferencesJob,
   removePhotoFilesJob,
   sweepPhotosJob,
 ];

@@ -9,6 +9,7 @@ import { nationalBaseSettings } from './national-base.settings';
 import { operatorSettings } from './operator.settings';
 import { phoneSettings } from './phone.settings';
 import { processSettings } from './process.settings';
+import { recognitionSettings } from './recognition.settings';
 import { s3Settings } from './s3.settings';
 import { storageSettings } from './storage.settings';
 import { tileSettings } from './tile.settings';
@@ -25,6 +26,7 @@ const PIECES = [
   operatorSettings,
   phoneSettings,
   processSettings,
+  recognitionSettings,
   s3Settings,
   storageSettings,
   tileSettings,

@@ -1,0 +1,8 @@
+export interface RecognitionTables {
+  photoReferences: {
+    photoId: string;
+    version: number;
+    sketch: Uint8Array | null;
+    detail: Uint8Array | null;
+  };
+}
