@@ -5,6 +5,7 @@ import {
   mapOutline,
   peopleOutline,
   statsChartOutline,
+  swapVerticalOutline,
   syncOutline,
   trophyOutline,
 } from 'ionicons/icons';
@@ -22,6 +23,7 @@ export const WORKSPACE_ENTRIES: readonly WorkspaceEntry[] = [
   { path: '/workspace/places', label: 'workspace.places.title', icon: businessOutline },
   { path: '/workspace/events', label: 'workspace.events.title', icon: calendarOutline },
   { path: '/workspace/event-feeds', label: 'feeds.title', icon: syncOutline },
+  { path: '/workspace/imports', label: 'imports.title', icon: swapVerticalOutline },
 ];
 
 export const ADMIN_ENTRIES: readonly WorkspaceEntry[] = [

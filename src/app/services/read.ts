@@ -201,6 +201,6 @@ export function read<Value, Request = null>(options: ReadOptions<Request, Value>
   };
 }
 
-function sameJson(a: unknown, b: unknown): boolean {
+export function sameJson(a: unknown, b: unknown): boolean {
   return a === b || JSON.stringify(a) === JSON.stringify(b);
 }

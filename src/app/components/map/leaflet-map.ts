@@ -81,6 +81,10 @@ export class LeafletMap {
       host.markerPicked.bind(host),
     );
     this.pin = new PinLayer(map, host.pinMoved.bind(host));
+    // Leaflet's own focus would scroll a half-shown map from under the pointer, and lose the click.
+    map.getContainer().addEventListener('pointerdown', () => {
+      map.getContainer().focus({ preventScroll: true });
+    });
     map.on('click', host.groundTapped.bind(host));
     map.on('moveend', () => {
       host.viewChanged(this.shownView());

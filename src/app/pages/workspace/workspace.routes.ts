@@ -26,6 +26,17 @@ const pages: Routes = [
     title: 'feeds.title',
     loadComponent: async () => (await import('../event-feeds/event-feeds.page')).EventFeedsPage,
   },
+  {
+    path: 'imports',
+    title: 'imports.title',
+    loadComponent: async () =>
+      (await import('../place-imports/place-imports.page')).PlaceImportsPage,
+  },
+  {
+    path: 'imports/:id',
+    title: 'imports.title',
+    loadComponent: async () => (await import('../place-import/place-import.page')).PlaceImportPage,
+  },
 ];
 
 export default [
