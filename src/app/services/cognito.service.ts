@@ -66,7 +66,14 @@ export class CognitoService {
       return result;
     };
     try {
-      await signInWithRedirect({ provider, options: { lang, authSessionOpener } });
+      await signInWithRedirect({
+        provider,
+        options: {
+          lang,
+          authSessionOpener,
+          ...(provider === 'Google' && { prompt: 'SELECT_ACCOUNT' }),
+        },
+      });
     } catch (error) {
       if (outcome.cancelled) return 'cancelled';
       throw error;
@@ -104,6 +111,14 @@ export class CognitoService {
     } finally {
       this.apply(settings, { hostedUi: true });
     }
+  }
+
+  /** The hosted UI's own cookie would sign the next person at this browser in as the last. */
+  async leaveHostedUi(): Promise<void> {
+    const { standIn, domain, clientId } = await this.configure();
+    if (this.native || standIn) return;
+    const query = { client_id: clientId, logout_uri: location.origin + WEB_CALLBACK_PATH };
+    location.assign(`https://${domain}/logout?${new URLSearchParams(query).toString()}`);
   }
 
   private async configure(): Promise<SignInConfig> {

@@ -24,6 +24,11 @@ function ignoreMissing(error: unknown): undefined {
 export class FileStoreService {
   private readonly folders = new Map<StorageScope, Promise<unknown>>();
 
+  constructor() {
+    // The web plugin is a chunk of its own: fetch it while the session is being read, not after.
+    void Filesystem.getUri(locate('cache')).catch(() => undefined);
+  }
+
   async readJson<T>(scope: StorageScope, name: string): Promise<T | undefined> {
     const options = { ...locate(scope, name), encoding: Encoding.UTF8 };
     const file = await Filesystem.readFile(options).catch(ignoreMissing);

@@ -2,6 +2,7 @@ import { Injectable, inject } from '@angular/core';
 import { within } from '../utils/async';
 import { scopeOf } from '../utils/storage-scope';
 import { AccountService } from './account.service';
+import { ConnectivityService } from './connectivity.service';
 import { CacheService } from './offline/cache.service';
 import { QueueStoreService } from './queue/queue-store.service';
 import { RecordStoreService } from './record-store.service';
@@ -15,6 +16,7 @@ const REVOKE_PATIENCE_MS = 2000;
 export class SignOutService {
   private readonly account = inject(AccountService);
   private readonly cache = inject(CacheService);
+  private readonly connectivity = inject(ConnectivityService);
   private readonly queue = inject(QueueStoreService);
   private readonly records = inject(RecordStoreService);
   private readonly sheets = inject(SheetService);
@@ -48,8 +50,9 @@ export class SignOutService {
     await this.cache.open();
     // Should this fail, the next sign-in starts by dropping whatever Amplify still holds.
     const revoked = this.loadCognito()
-      .then((cognito) => cognito.signOut())
+      .then((cognito) => cognito.signOut().then(() => cognito))
       .catch(() => undefined);
-    await within(REVOKE_PATIENCE_MS, revoked, () => undefined);
+    const cognito = await within(REVOKE_PATIENCE_MS, revoked, () => undefined);
+    if (this.connectivity.online()) await cognito?.leaveHostedUi();
   }
 }

@@ -5,7 +5,7 @@ import { failureOf } from '../utils/failure';
 import { AccountService } from './account.service';
 import type { CognitoService } from './cognito.service';
 
-export type Cognito = Pick<CognitoService, 'idToken' | 'signIn' | 'completeRedirect' | 'signOut'>;
+export type Cognito = Pick<CognitoService, keyof CognitoService>;
 
 /** Loads Amplify on first use. */
 export const LOAD_COGNITO = new InjectionToken<() => Promise<Cognito>>('load Cognito', {

@@ -110,10 +110,10 @@ const AGO_UNITS = [
 export function formatAgo(date: string | number, locale: Locale, now: number): string {
   const elapsed = now - new Date(date).getTime();
   if (elapsed >= 7 * DAY_MS) return formatDate(date, locale, 'short');
-  const [unit, size] = AGO_UNITS.find(([, ms]) => elapsed >= ms) ?? ['second', Infinity];
-  return new Intl.RelativeTimeFormat(TAGS[locale], {
-    numeric: unit === 'second' ? 'auto' : 'always',
-  }).format(-Math.floor(Math.max(0, elapsed) / size), unit);
+  const [unit, size] = AGO_UNITS.find(([, ms]) => elapsed >= ms) ?? [];
+  // Intl's "now" and "maintenant" cannot follow a verb in the past.
+  if (!unit || !size) return locale === 'fr' ? 'à l’instant' : 'just now';
+  return new Intl.RelativeTimeFormat(TAGS[locale]).format(-Math.floor(elapsed / size), unit);
 }
 
 export function formatCountry(countryCode: string, locale: Locale): string {

@@ -72,8 +72,8 @@ describe('on a phone in Martinique', () => {
 });
 
 it.each([
-  [-5, 'now'],
-  [0.9, 'now'],
+  [-5, 'just now'],
+  [0.9, 'just now'],
   [59, '59 minutes ago'],
   [60 * 47, '1 day ago'],
   [60 * 24 * 7, '13 May 2027'],

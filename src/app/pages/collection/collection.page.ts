@@ -30,6 +30,8 @@ import { firstRows, groupByRegion, upcomingEvents } from '../../utils/collection
 import { CollectedPlaceComponent } from './collected-place.component';
 
 /** Rows are drawn this many at a time, as the scroll nears them. */
+/** One screenful, so that a slow phone shows it sooner. */
+const FIRST_ROWS = 8;
 const ROWS_AT_ONCE = 25;
 
 @Component({
@@ -92,7 +94,7 @@ export class CollectionPage {
   );
   private readonly rows = linkedSignal({
     source: () => [this.query(), this.withEvents()],
-    computation: () => ROWS_AT_ONCE,
+    computation: () => FIRST_ROWS,
   });
   private readonly allGroups = computed(() => groupByRegion(this.matches(), this.locale()));
   protected readonly groups = computed(() => firstRows(this.allGroups(), this.rows()));

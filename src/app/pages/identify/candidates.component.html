@@ -15,9 +15,9 @@
   <section aria-labelledby="candidates-heading">
     <div role="status">
       <h2 id="candidates-heading" class="hd-heading">
-        {{ 'identify.choose' | translate: { count: rows().length } }}
+        {{ 'identify.choose' | translate: { count: candidates().length } }}
       </h2>
-      <p class="hd-caption">{{ 'identify.within' | translate: { count: rows().length } }}</p>
+      <p class="hd-caption">{{ 'identify.within' | translate: { count: candidates().length } }}</p>
     </div>
     <ul class="hd-list">
       @for (row of rows(); track row.place.id) {

@@ -10,6 +10,7 @@ import type { PhotoPosition } from '../../models/position.model';
 import { DistancePipe } from '../../pipes/distance.pipe';
 import { LanguageService } from '../../services/language.service';
 import { compassPoint } from '../../utils/compass';
+import { gradually } from '../../utils/gradually';
 
 /** Nearer than this, a direction says more about the position's error than about the place. */
 const NO_DIRECTION_METERS = 5;
@@ -43,8 +44,9 @@ export class CandidatesComponent {
 
   protected readonly locale = inject(LanguageService).locale;
   protected readonly icons = { arrowUp, warningOutline };
+  private readonly drawn = gradually(this.candidates);
   protected readonly rows = computed(() =>
-    this.candidates().map((place) => {
+    this.drawn().map((place) => {
       const { bearingDegrees } = courseBetween(this.position(), place);
       const direction = place.distanceM < NO_DIRECTION_METERS ? null : compassPoint(bearingDegrees);
       return { place, bearingDegrees, direction };

@@ -27,7 +27,7 @@ export class CacheService {
     if (this.opened?.accountId !== accountId) {
       this.opened = {
         accountId,
-        done: this.tabs.exclusively('cache', () => this.claim(accountId)),
+        done: this.claim(accountId),
       };
     }
     await this.opened.done;
@@ -69,9 +69,18 @@ export class CacheService {
     });
   }
 
-  /** A visitor's cache holds only public things, so whoever signs in inherits it. */
+  private async owner(): Promise<string | null> {
+    return (await this.values.read<string>('cache', OWNER_KEY)) ?? null;
+  }
+
   private async claim(accountId: string | null): Promise<void> {
-    const owner = (await this.values.read<string>('cache', OWNER_KEY)) ?? null;
+    if ((await this.owner()) === accountId) return;
+    await this.tabs.exclusively('cache', () => this.handOver(accountId));
+  }
+
+  /** A visitor's cache holds only public things, so whoever signs in inherits it. */
+  private async handOver(accountId: string | null): Promise<void> {
+    const owner = await this.owner();
     if (owner === accountId) return;
     if (owner) {
       const areas = (await this.values.read<Area[]>('cache', AREAS_KEY)) ?? [];
