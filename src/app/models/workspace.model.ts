@@ -1,7 +1,9 @@
 import {
   businessOutline,
   calendarOutline,
+  fileTrayOutline,
   heartOutline,
+  journalOutline,
   mapOutline,
   peopleOutline,
   statsChartOutline,
@@ -19,11 +21,13 @@ export interface WorkspaceEntry {
 
 /** For professionals and admins. */
 export const WORKSPACE_ENTRIES: readonly WorkspaceEntry[] = [
+  { path: '/workspace/queue', label: 'queue.title', icon: fileTrayOutline },
   { path: '/workspace/overview', label: 'workspace.overview.title', icon: statsChartOutline },
   { path: '/workspace/places', label: 'workspace.places.title', icon: businessOutline },
   { path: '/workspace/events', label: 'workspace.events.title', icon: calendarOutline },
   { path: '/workspace/event-feeds', label: 'feeds.title', icon: syncOutline },
   { path: '/workspace/imports', label: 'imports.title', icon: swapVerticalOutline },
+  { path: '/workspace/decisions', label: 'decisions.title', icon: journalOutline },
 ];
 
 export const ADMIN_ENTRIES: readonly WorkspaceEntry[] = [

@@ -2,7 +2,9 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import type { Identification } from '../../../src/models/discovery.model';
 import type { Position } from '../../../src/models/position.model';
 import { aMember, aPlace, metersFrom } from '../../support/builders';
+import { discover } from '../../support/contributions';
 import { aJpeg, anUploadedPhoto } from '../../support/images';
+import { placeRow, pointsOf } from '../../support/standing';
 import { startTestServer, type TestServer } from '../../support/test-server';
 
 let server: TestServer;
@@ -11,19 +13,6 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 afterAll(() => server.close());
-
-async function discover(user: { id: string }, place: Position & { id: string }, distanceM = 50) {
-  const { id: photoId } = await anUploadedPhoto(server, user);
-  const body = { placeId: place.id, photoId, ...metersFrom(place, distanceM) };
-  return server.as(user).post('/api/discoveries', body);
-}
-
-const pointsOf = async (user: { id: string }) =>
-  (await server.as(user).get('/api/me')).json<{ points: number }>().points;
-
-const statusOf = async ({ id }: { id: string }) =>
-  (await server.db.selectFrom('places').selectAll().where('id', '=', id).executeTakeFirstOrThrow())
-    .status;
 
 describe('identifying', () => {
   const identify = async (position: Position) =>
@@ -74,14 +63,18 @@ describe('a discovery', () => {
     );
     const earned = responses.map((each) => each.json<{ pointsEarned: number }>().pointsEarned);
     expect(earned.filter(Boolean)).toEqual([10]);
-    expect(await pointsOf(member)).toBe(10);
+    expect(await pointsOf(server.db, member)).toBe(10);
     expect(responses[0]?.body).not.toContain('lat');
   });
 
   it('counts at 300 m and not at 301 m', async () => {
     const [member, place] = [await aMember(server.db), await aPlace(server.db)];
-    expect((await discover(member, place, 301)).json()).toMatchObject({ code: 'too_far' });
-    expect((await discover(member, place, 300)).statusCode).toBe(201);
+    expect(
+      (await discover(server, member, { ...place, ...metersFrom(place, 301) })).json(),
+    ).toMatchObject({ code: 'too_far' });
+    expect(
+      (await discover(server, member, { ...place, ...metersFrom(place, 300) })).statusCode,
+    ).toBe(201);
   });
 
   it("refuses somebody else's photo", async () => {
@@ -102,13 +95,13 @@ describe('a discovery', () => {
     });
     const first = await aMember(server.db);
     for (const user of [discoverer, first, first, await aMember(server.db)]) {
-      await discover(user, place);
+      await discover(server, user, place);
     }
-    expect(await statusOf(place)).toBe('unverified');
+    expect((await placeRow(server.db, place)).status).toBe('unverified');
 
-    await discover(await aMember(server.db), place);
-    await discover(await aMember(server.db), place);
-    expect(await statusOf(place)).toBe('identified');
-    expect(await pointsOf(discoverer)).toBe(10 + 20);
+    await discover(server, await aMember(server.db), place);
+    await discover(server, await aMember(server.db), place);
+    expect((await placeRow(server.db, place)).status).toBe('identified');
+    expect(await pointsOf(server.db, discoverer)).toBe(10 + 20);
   });
 });

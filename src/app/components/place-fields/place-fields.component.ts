@@ -71,7 +71,7 @@ import { EmblemComponent } from '../place-thumb/emblem.component';
       border-color: var(--hd-accent);
       box-shadow: inset 0 0 0 1px var(--hd-accent);
     }
-    input {
+    label > input {
       position: absolute;
       top: 8px;
       left: 8px;

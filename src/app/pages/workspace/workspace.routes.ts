@@ -6,6 +6,16 @@ import { WORKSPACE_ENTRIES } from '../../models/workspace.model';
 const pages: Routes = [
   // One page an entry of WORKSPACE_ENTRIES.
   {
+    path: 'queue',
+    title: 'queue.title',
+    loadComponent: async () => (await import('../work-queue/work-queue.page')).WorkQueuePage,
+  },
+  {
+    path: 'decisions',
+    title: 'decisions.title',
+    loadComponent: async () => (await import('../decision-log/decision-log.page')).DecisionLogPage,
+  },
+  {
     path: 'overview',
     title: 'workspace.overview.title',
     loadComponent: async () => (await import('../overview/overview.page')).OverviewPage,
