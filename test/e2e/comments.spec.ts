@@ -26,6 +26,7 @@ test('a reply typed as a visitor is sent after signing in, and can be deleted', 
   await expectAccessible(page);
 
   await reply.getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('dialog', { name: 'Delete this comment?' })).toBeVisible();
   await page.locator('ion-modal').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByRole('listitem')).toHaveCount(1);
 });

@@ -70,7 +70,8 @@ body {
   color: var(--hd-ink-soft);
 }
 .hd-prose {
-  max-width: 66ch;
+  /* About 66 characters: `ch` is the zero's width, well above the average letter's. */
+  max-width: 33em;
   font-size: 1.0625rem;
   line-height: 1.6;
 }

@@ -57,7 +57,9 @@ export class SheetComponent {
 
   constructor() {
     afterRenderEffect(() => {
-      this.host.closest('ion-modal')?.setAttribute('aria-label', this.heading());
+      // Ionic copies a label to the dialog inside its shadow root only once, before this renders.
+      const dialog = this.host.closest('ion-modal')?.shadowRoot?.querySelector('[role=dialog]');
+      dialog?.setAttribute('aria-label', this.heading());
     });
   }
 

@@ -48,13 +48,6 @@ import { editorsOf } from '../../utils/place-editors';
       justify-content: flex-start;
       text-align: start;
     }
-    @media (width >= 600px) {
-      div {
-        display: flex;
-        flex-wrap: wrap;
-        justify-content: space-between;
-      }
-    }
   `,
 })
 export class StaffToolsComponent {

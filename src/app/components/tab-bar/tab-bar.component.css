@@ -75,7 +75,8 @@ a[aria-current] svg {
   height: 32px;
 }
 
-:host(.rail) {
+:host(.rail),
+:host(.bar) .workspace {
   display: none;
 }
 
@@ -96,6 +97,10 @@ a[aria-current] svg {
   a {
     gap: 6px;
     padding: 16px 4px;
+  }
+  .workspace {
+    margin-top: 8px;
+    border-top: 1px solid var(--hd-line);
   }
   a:hover {
     background: var(--hd-sunken);

@@ -24,6 +24,9 @@ const TABS = [
   },
 ] as const;
 
+/** Staff reach it from the rail; on a phone, from their profile. */
+const WORKSPACE = { name: 'workspace', path: 'M3.5 8h17v11.5h-17zM9 8V5h6v3M3.5 13h17M12 12v2.5' };
+
 /** The five tabs: a bottom `bar` on phones, a `rail` from 992 px, chosen by the host's class. */
 @Component({
   selector: 'hd-tab-bar',
@@ -31,7 +34,7 @@ const TABS = [
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <nav [attr.aria-label]="'tabs.label' | translate">
-      @for (tab of tabs; track tab.name) {
+      @for (tab of tabs(); track tab.name) {
         <a
           [href]="'/' + tab.name"
           [class]="tab.name"
@@ -57,7 +60,9 @@ export class TabBarComponent {
   private readonly session = inject(SessionService);
   private readonly navigation = inject(NavController);
 
-  protected readonly tabs = TABS;
+  protected readonly tabs = computed(() =>
+    (this.session.me()?.role ?? 'member') === 'member' ? TABS : [...TABS, WORKSPACE],
+  );
   protected readonly unread = computed(() => this.session.me()?.unreadNotices);
   protected readonly section = toSignal(
     this.router.events.pipe(
@@ -74,6 +79,7 @@ export class TabBarComponent {
   }
 
   private currentSection(): string | undefined {
-    return this.router.url.split(/[/?#;]/)[1];
+    const section = this.router.url.split(/[/?#;]/)[1];
+    return section === 'admin' ? WORKSPACE.name : section;
   }
 }

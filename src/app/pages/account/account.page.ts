@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import {
   FormControl,
   FormGroup,
@@ -10,21 +10,18 @@ import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
 import { DISPLAY_NAME_LENGTH } from '../../../models/user.model';
 import { isReadableName } from '../../../utils/readable-name';
-import { textLength } from '../../../utils/text-length';
 import { FieldComponent } from '../../components/field/field.component';
 import { PageComponent } from '../../components/page/page.component';
 import type { HoldsUnsavedChanges } from '../../guards/unsaved.guard';
 import { FileSaveService } from '../../services/file-save.service';
-import { ProblemService } from '../../services/problem.service';
 import { ProfileService } from '../../services/profile.service';
 import { SessionService } from '../../services/session.service';
+import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
+import { textOfLength } from '../../utils/validators';
 
-function validateName({ value }: AbstractControl<string>): ValidationErrors | null {
-  const { max } = DISPLAY_NAME_LENGTH;
-  if (!value.trim()) return { required: true };
-  if (textLength(value, max) > max) return { maxlength: { requiredLength: max } };
-  return isReadableName(value) ? null : { message: 'account.name.unreadable' };
+function readable({ value }: AbstractControl<string>): ValidationErrors | null {
+  return !value.trim() || isReadableName(value) ? null : { message: 'account.name.unreadable' };
 }
 
 @Component({
@@ -40,7 +37,10 @@ function validateName({ value }: AbstractControl<string>): ValidationErrors | nu
         >
           <input formControlName="displayName" autocomplete="nickname" enterkeyhint="done" />
         </hd-field>
-        <button type="submit" class="hd-button primary" [disabled]="busy() === 'name'">
+        @if (saving.message(); as message) {
+          <p class="hd-note danger" role="alert">{{ message }}</p>
+        }
+        <button type="submit" class="hd-button primary" [attr.aria-disabled]="saving.busy()">
           {{ 'common.save' | translate }}
         </button>
       </form>
@@ -51,11 +51,14 @@ function validateName({ value }: AbstractControl<string>): ValidationErrors | nu
         <button
           type="button"
           class="hd-button block"
-          [disabled]="busy() === 'data'"
+          [attr.aria-disabled]="downloading.busy()"
           (click)="downloadData()"
         >
-          {{ (busy() === 'data' ? 'account.data.preparing' : 'account.data.action') | translate }}
+          {{ (downloading.busy() ? 'account.data.preparing' : 'account.data.action') | translate }}
         </button>
+        @if (downloading.message(); as message) {
+          <p class="hd-note danger" role="alert">{{ message }}</p>
+        }
       </section>
 
       <section class="hd-section">
@@ -68,23 +71,23 @@ function validateName({ value }: AbstractControl<string>): ValidationErrors | nu
     </hd-page>
   `,
   styles: `
-    section .hd-button {
+    section :is(.hd-button, .hd-note) {
       margin-top: 12px;
     }
   `,
 })
 export class AccountPage implements HoldsUnsavedChanges {
   private readonly files = inject(FileSaveService);
-  private readonly problems = inject(ProblemService);
   private readonly profile = inject(ProfileService);
   private readonly toasts = inject(ToastService);
   private readonly me = inject(SessionService).me;
 
-  protected readonly busy = signal<'name' | 'data' | undefined>(undefined);
+  protected readonly saving = submission();
+  protected readonly downloading = submission();
   protected readonly form = new FormGroup({
     displayName: new FormControl(this.me()?.displayName ?? '', {
       nonNullable: true,
-      validators: validateName,
+      validators: [textOfLength(DISPLAY_NAME_LENGTH), readable],
     }),
   });
 
@@ -96,26 +99,15 @@ export class AccountPage implements HoldsUnsavedChanges {
   protected async saveName(): Promise<void> {
     this.form.markAllAsTouched();
     if (this.form.invalid) return;
-    await this.run('name', async () => {
+    await this.saving.run(async () => {
       await this.profile.change(this.form.getRawValue());
       this.toasts.show('account.name.saved');
     });
   }
 
-  protected downloadData(): Promise<void> {
-    return this.run('data', async () => {
+  protected async downloadData(): Promise<void> {
+    await this.downloading.run(async () => {
       await this.files.save('heritage-discovery.zip', await this.profile.downloadData());
     });
-  }
-
-  private async run(task: 'name' | 'data', work: () => Promise<void>): Promise<void> {
-    this.busy.set(task);
-    try {
-      await work();
-    } catch (error) {
-      this.problems.toast(error);
-    } finally {
-      this.busy.set(undefined);
-    }
   }
 }

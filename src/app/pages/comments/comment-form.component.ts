@@ -117,7 +117,7 @@ export class CommentFormComponent {
   constructor() {
     effect(() => {
       const key = this.draftKey();
-      untracked(() => (this.restored = this.restore(key)));
+      this.restored = untracked(() => this.restore(key));
     });
     this.session.onResume<{ send?: boolean } | undefined>('comment', async (intent) => {
       await this.restored;

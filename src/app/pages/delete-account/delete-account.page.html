@@ -37,14 +37,14 @@
   }
 
   <div hdFooter>
-    @if (failure(); as key) {
-      <p class="hd-note danger" role="alert">{{ key | translate }}</p>
+    @if (deleting.message(); as message) {
+      <p class="hd-note danger" role="alert">{{ message }}</p>
     }
     @if (me) {
       <button
         type="button"
         class="hd-button primary danger block"
-        [disabled]="!held || deleting()"
+        [disabled]="!held || deleting.busy()"
         (click)="deleteAccount()"
       >
         {{ 'deletion.action' | translate }}

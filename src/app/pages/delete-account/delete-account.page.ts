@@ -3,11 +3,11 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { PageComponent } from '../../components/page/page.component';
 import { StateComponent } from '../../components/state/state.component';
-import { ProblemService } from '../../services/problem.service';
 import { ProfileService } from '../../services/profile.service';
 import { QueueService } from '../../services/queue/queue.service';
 import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
+import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
 
 /** Says what goes and what stays before anything does. Open to visitors: the stores link here. */
@@ -39,7 +39,6 @@ import { ToastService } from '../../services/toast.service';
 })
 export class DeleteAccountPage {
   private readonly navigation = inject(NavController);
-  private readonly problems = inject(ProblemService);
   private readonly profile = inject(ProfileService);
   private readonly sheets = inject(SheetService);
   private readonly toasts = inject(ToastService);
@@ -48,8 +47,7 @@ export class DeleteAccountPage {
 
   protected readonly counts = this.profile.counts();
   protected readonly erase = signal(false);
-  protected readonly deleting = signal(false);
-  protected readonly failure = signal<string | undefined>(undefined);
+  protected readonly deleting = submission();
   protected readonly lines = computed(() => {
     const held = { ...this.counts.value(), unsent: this.unsent().length };
     const list = (...kinds: (keyof typeof held)[]): { what: string; count: number }[] =>
@@ -71,17 +69,9 @@ export class DeleteAccountPage {
       action: 'deletion.confirm.action',
       danger: true,
     });
-    if (!confirmed) return;
-    this.deleting.set(true);
-    this.failure.set(undefined);
-    try {
-      await this.profile.deleteAccount(this.erase());
-      this.toasts.show('deletion.done');
-      await this.navigation.navigateRoot('/profile');
-    } catch (error) {
-      this.failure.set(this.problems.key(error));
-    } finally {
-      this.deleting.set(false);
-    }
+    if (!confirmed || !(await this.deleting.run(() => this.profile.deleteAccount(this.erase()))))
+      return;
+    this.toasts.show('deletion.done');
+    await this.navigation.navigateRoot('/profile');
   }
 }

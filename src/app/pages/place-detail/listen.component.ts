@@ -8,13 +8,16 @@ import {
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe, TranslateService } from '@ngx-translate/core';
-import { headsetOutline, pause, play, stop } from 'ionicons/icons';
+import { pause, play, stop } from 'ionicons/icons';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { placeName } from '../../../utils/place-name';
 import { LanguageService } from '../../services/language.service';
 import { SpeechService } from '../../services/speech.service';
 import { type Phrase, toPhrases } from '../../utils/speech';
 import { tellStory } from '../../../utils/story';
+
+/** About 150 words, the pace of the usual voices. */
+const CHARACTERS_A_MINUTE = 900;
 
 /** Reads the place aloud, each section in the language that it is written in. */
 @Component({
@@ -23,11 +26,20 @@ import { tellStory } from '../../../utils/story';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[hidden]': '!hasText()' },
   template: `
-    <button type="button" class="hd-button small" (click)="toggle()">
-      <ion-icon [icon]="icons[step()]" aria-hidden="true" />
-      {{ 'listen.' + step() | translate }}
+    <button type="button" class="hd-row" (click)="toggle()">
+      <span class="key"
+        ><ion-icon [icon]="step() === 'pause' ? icons.pause : icons.play" aria-hidden="true"
+      /></span>
+      <b>{{ 'listen.' + step() | translate }}</b>
+      @if (step() === 'start') {
+        <span class="hd-caption">{{ 'listen.minutes' | translate: { count: minutes() } }}</span>
+      }
     </button>
     @if (step() !== 'start') {
+      <progress
+        [value]="speech.progress()"
+        [attr.aria-label]="'listen.progress' | translate"
+      ></progress>
       <button
         type="button"
         class="hd-icon-button"
@@ -36,27 +48,49 @@ import { tellStory } from '../../../utils/story';
       >
         <ion-icon [icon]="icons.stop" aria-hidden="true" />
       </button>
-      <progress
-        [value]="speech.progress()"
-        [attr.aria-label]="'listen.progress' | translate"
-      ></progress>
     }
   `,
   styles: `
     :host {
-      position: relative;
       display: flex;
+      align-items: center;
+      gap: 12px;
+      border-bottom: 1px solid var(--hd-line);
     }
-    .hd-button {
-      flex: 1;
+    .hd-row {
+      flex-wrap: wrap;
+      gap: 4px 12px;
+    }
+    .hd-row:not(:only-child) {
+      flex: none;
+      width: auto;
+      max-width: 70%;
+    }
+    .key {
+      display: grid;
+      flex: none;
+      place-items: center;
+      width: 36px;
+      height: 40px;
+      padding-top: 6px;
+      border-radius: var(--hd-arch);
+      background: var(--hd-ink);
+      color: var(--hd-ground);
+      font-size: 16px;
+    }
+    b {
+      font-weight: 600;
+    }
+    .hd-caption {
+      margin-left: auto;
     }
     .hd-icon-button {
       font-size: 16px;
     }
     progress {
-      position: absolute;
-      bottom: -7px;
-      height: 3px;
+      flex: 1;
+      min-width: 0;
+      height: 4px;
     }
   `,
 })
@@ -67,13 +101,17 @@ export class ListenComponent {
 
   readonly place = input.required<PlaceDetail>();
 
-  protected readonly icons = { start: headsetOutline, pause, resume: play, stop };
+  protected readonly icons = { pause, play, stop };
   private readonly story = computed(() =>
     tellStory(this.place().content, this.locale()).filter((part) => part.paragraphs.length > 0),
   );
   protected readonly hasText = computed(
     () => this.story().length > 0 || this.place().description !== '',
   );
+  protected readonly minutes = computed(() => {
+    const text = [this.place().description, ...this.story().flatMap((part) => part.paragraphs)];
+    return Math.max(1, Math.round(text.join('').length / CHARACTERS_A_MINUTE));
+  });
   /** What the main button does next. */
   protected readonly step = computed(() => {
     const reading = this.speech.reading();

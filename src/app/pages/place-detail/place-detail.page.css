@@ -51,7 +51,7 @@ ion-content::part(scroll) {
     max(var(--hd-gutter), var(--hd-safe-left));
 }
 .head {
-  padding-bottom: 20px;
+  padding-bottom: 16px;
   border-bottom: 1px solid var(--hd-line);
 }
 .head .hd-eyebrow {
@@ -71,12 +71,6 @@ h1.long {
   margin-top: 6px;
 }
 .standing:empty {
-  display: none;
-}
-.tools {
-  margin-top: 16px;
-}
-.tools:not(:has(> :not([hidden]))) {
   display: none;
 }
 .description {
@@ -144,7 +138,7 @@ h1.long {
     font-size: 2rem;
   }
   .main-actions {
-    padding-block: 8px 24px;
+    padding-block: 20px 24px;
     border-bottom: 1px solid var(--hd-line);
   }
   .bar:not(.solid) button:not(:active, :hover) {

@@ -49,10 +49,6 @@
               <span>{{ 'place.checkCount' | translate: { count: place.checkCount } }}</span>
             }
           </p>
-
-          <div class="hd-actions tools">
-            <hd-listen [place]="place" />
-          </div>
         </div>
 
         <hd-stale-note [storedAt]="detail.storedAt()" (retry)="reload()" />
@@ -66,6 +62,8 @@
             </button>
           </div>
         }
+
+        <hd-listen [place]="place" />
 
         <hd-place-notes [place]="place" />
 
