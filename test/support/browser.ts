@@ -82,17 +82,22 @@ export async function givePhoto(button: Locator, photo?: string | Buffer): Promi
   );
 }
 
-/** No WCAG 2.2 AA violation on what is on screen, in either theme. */
-export async function expectAccessible(page: Page): Promise<void> {
-  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** What axe finds on screen, in either theme, against WCAG 2.2 AA and any further sets of rules. */
+export async function findViolations(page: Page, ...moreTags: string[]): Promise<string[]> {
+  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', ...moreTags];
+  const found: string[] = [];
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     const axe = new AxeBuilder({ page }).setLegacyMode();
     // Only colours differ between the themes.
     const rules = colorScheme === 'dark' ? axe.withRules('color-contrast') : axe.withTags(tags);
-    const found = (await rules.analyze()).violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html}`),
-    );
-    expect(found, `accessibility, ${colorScheme} theme`).toEqual([]);
+    for (const { id, nodes } of (await rules.analyze()).violations) {
+      found.push(...nodes.map(({ html }) => `${id}, ${colorScheme}: ${html}`));
+    }
   }
+  return found;
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  expect(await findViolations(page), 'accessibility').toEqual([]);
 }
