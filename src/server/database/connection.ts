@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { PreparingClient } from './prepared';
+import { pipelineReads } from './prepared';
 import type { Tables } from './tables';
 
 /** The pool, or a transaction on it. */
@@ -23,7 +23,6 @@ export function createPool(
     // Compiling a plan costs more than any of our queries gains from it.
     options: '-c timezone=UTC -c jit=off',
     types,
-    Client: PreparingClient,
     ...connection,
   });
   // A lost connection also rejects its running query; unheard, its event would end the process.
@@ -33,8 +32,9 @@ export function createPool(
 }
 
 export function createDb(pool: pg.Pool): Db {
-  return new Kysely<Tables>({
+  const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  return pipelineReads(db, pool);
 }

@@ -32,29 +32,37 @@ export interface SearchFilter extends ListFilter {
   readonly near?: Position;
 }
 
+// In this file, `(select …)` hides a value from the planner, which then keeps one plan for all calls.
+
 // The index orders by distance on a sphere, up to 0.6 % off the ellipsoid's: hence the margins.
 const nearbyWhere = (condition: string): string => /* sql */ `
   select ${PLACE_FIELDS}, round(distance * 100) / 100 as "distanceM"
   from (
-    select * from places
-    where geography_at(lat, lng) && _st_expand(geography_at($1, $2), $3::float8 * 1.01)
+    select *, st_distance(geography_at(lat, lng), (select geography_at($1, $2))) as distance
+    from places
+    where geography_at(lat, lng) && (select _st_expand(geography_at($1, $2), $3::float8 * 1.01))
       and status <> 'hidden'
       and ${condition}
-    order by geography_at(lat, lng) <-> geography_at($1, $2)
-    fetch first ($4::integer + 2 + $4 / 25) rows with ties
-  ) closest, st_distance(geography_at(lat, lng), geography_at($1, $2)) distance
+    order by geography_at(lat, lng) <-> (select geography_at($1, $2))
+    fetch first (select $4::integer + 2 + $4 / 25) rows with ties
+  ) closest
   where distance <= $3
   order by distance, parent_id is not null, name collate "C", id
-  limit $4`;
+  limit (select $4)`;
 
-export const NEARBY_ROWS =
-  nearbyWhere(/* sql */ `(listed_at is not null or $7 or discoverer_id = $6)
-    and (parent_id is null or $8) and ($5::text[] is null or category = any ($5))`);
+const AS_FILTERED = /* sql */ `(listed_at is not null or $7 or discoverer_id = $6)
+    and (parent_id is null or $8) and ($5::text[] is null or category = any ($5))`;
+
+export const NEARBY_ROWS = nearbyWhere(AS_FILTERED);
 const nearby = listRead(NEARBY_ROWS);
+const nearbyMinor = listRead(
+  nearbyWhere(`${AS_FILTERED} and category <> 'building' and parent_id is null`),
+);
 
 /** `{items}` as JSON text, nearest first. Places on one point keep one order. */
 export function nearbyPlacesJson(db: Db, filter: NearbyFilter): Promise<string> {
-  return nearby(db, [
+  const minor = filter.categories?.includes('building') === false && !filter.includeParts;
+  return (minor ? nearbyMinor : nearby)(db, [
     filter.center.lat,
     filter.center.lng,
     filter.radiusM,
@@ -85,8 +93,8 @@ export function undiscoveredPlacesJson(
 }
 
 export const SEARCH_ROWS = /* sql */ `
-  select place.*, round(st_distance(geography_at(lat, lng), geography_at($4, $5)) * 100) / 100 as "distanceM"
-  from unnest(search_places($1, $2, $3, geography_at($4, $5), $6)) with ordinality best (place_id, rank),
+  select place.*, round(st_distance(geography_at(lat, lng), (select geography_at($4, $5))) * 100) / 100 as "distanceM"
+  from unnest((select search_places($1, $2, $3, geography_at($4, $5), $6))) with ordinality best (place_id, rank),
     lateral (select ${PLACE_FIELDS} from places where id = place_id offset 0) place
   order by rank`;
 const search = listRead(SEARCH_ROWS);

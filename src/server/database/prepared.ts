@@ -1,24 +1,26 @@
 import { CompiledQuery } from 'kysely';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Db } from './connection';
+import { ReadPipeline } from './read-pipeline';
 
 export type JsonRead = (db: Db, values: unknown[]) => Promise<string>;
 
-const statementNames = new Map<string, string>();
+const pipelines = new WeakMap<Db, ReadPipeline>();
+let statements = 0;
 
-/** Kysely cannot name a statement, so the client names the ones it knows. Each is then planned once. */
-export class PreparingClient extends pg.Client {
-  override query = ((text: string, ...rest: unknown[]): unknown => {
-    const name = statementNames.get(text);
-    const send = super.query.bind(this) as (...parts: unknown[]) => unknown;
-    return send(name ? { name, text } : text, ...rest);
-  }) as pg.Client['query'];
+/** Kysely can neither name a statement nor pipeline it, so hot reads go round it, to its pool. */
+export function pipelineReads(db: Db, pool: pg.Pool): Db {
+  pipelines.set(db, new ReadPipeline(pool));
+  return db;
 }
 
 /** A hot read whose one row and column, `json`, is the reply as PostgreSQL wrote it. */
 export function jsonRead(text: string): JsonRead {
-  if (!statementNames.has(text)) statementNames.set(text, `read_${statementNames.size}`);
+  const statement = { name: `read_${statements++}`, text };
   return async (db, values) => {
+    const pipeline = pipelines.get(db);
+    if (pipeline) return (await pipeline.read(statement, values)) ?? 'null';
+    // A transaction must see its own writes.
     const { rows } = await db.executeQuery<{ json: string }>(CompiledQuery.raw(text, values));
     return rows[0]?.json ?? 'null';
   };

@@ -37,6 +37,8 @@ import { arrangeMarkers, openMarker } from '../../utils/map-markers';
 import type { LeafletMap, Shapes } from './leaflet-map';
 import { MapMarkerComponent } from './map-marker.component';
 
+const UNSEEN_VIEW: ShownView = { center: { lat: 46.6, lng: 2.3 }, zoom: 5, bounds: FRANCE };
+
 /** The app's one map. Give it a height. Children are extra controls, shown above the zoom buttons. */
 @Component({
   selector: 'hd-map',
@@ -147,6 +149,10 @@ export class MapComponent {
   private openOnceSized(): void {
     const loading = import('./leaflet-map');
     const destroyed = inject(DestroyRef);
+    // Whatever lists the places of the view carries on when the map itself cannot be downloaded.
+    loading.catch(() => {
+      this.viewChanged.emit(UNSEEN_VIEW);
+    });
     const observer = new ResizeObserver(() => {
       void loading.then(({ LeafletMap }) => {
         if (destroyed.destroyed) return;

@@ -15,8 +15,8 @@
         }}</a>
       }
     </div>
-    @if (action.error(); as error) {
-      <p class="hd-note danger" role="alert">{{ problems.key(error) | translate }}</p>
+    @if (action.message(); as message) {
+      <p class="hd-note danger" role="alert">{{ message }}</p>
     }
 
     @if (!isAdmin()) {

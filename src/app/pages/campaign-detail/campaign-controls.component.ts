@@ -6,11 +6,10 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { CAMPAIGN_REASON_MAX_LENGTH, type CampaignWithPlace } from '../../../models/campaign.model';
 import { FieldComponent } from '../../components/field/field.component';
 import { CampaignsService } from '../../services/campaigns.service';
-import { ProblemService } from '../../services/problem.service';
 import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
+import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
-import { attempt } from '../../utils/attempt';
 
 /** What an admin can do with a campaign, and a proposer with their draft. */
 @Component({
@@ -25,12 +24,11 @@ export class CampaignControlsComponent {
   private readonly navigation = inject(NavController);
   private readonly sheets = inject(SheetService);
   private readonly toasts = inject(ToastService);
-  protected readonly problems = inject(ProblemService);
 
   readonly campaign = input.required<CampaignWithPlace>();
 
   protected readonly isAdmin = computed(() => this.me()?.role === 'admin');
-  protected readonly action = attempt();
+  protected readonly action = submission();
   protected readonly declining = signal(false);
   protected readonly reason = new FormControl('', {
     nonNullable: true,
@@ -59,7 +57,7 @@ export class CampaignControlsComponent {
     if (this.reason.valid) void this.remove(this.reason.value);
   }
 
-  private remove(reason?: string): Promise<void> {
+  private remove(reason?: string): Promise<boolean> {
     return this.action.run(async () => {
       await this.campaigns.removeDraft(this.campaign().id, reason);
       this.toasts.show('campaigns.removed');

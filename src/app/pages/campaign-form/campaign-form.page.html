@@ -33,7 +33,9 @@
         <hd-field
           [label]="'campaigns.form.deadline' | translate"
           [error]="
-            refusal() === 'deadline_passed' ? ('problems.deadline_passed' | translate) : null
+            saving.failure()?.code === 'deadline_passed'
+              ? ('problems.deadline_passed' | translate)
+              : null
           "
         >
           <input type="date" formControlName="deadline" [attr.min]="id() ? null : today" />
@@ -54,8 +56,8 @@
 
   @if (subject) {
     <div hdFooter class="hd-stack tight">
-      @if (saving.error(); as error) {
-        <p class="hd-note danger" role="alert">{{ problems.key(error) | translate }}</p>
+      @if (saving.message(); as message) {
+        <p class="hd-note danger" role="alert">{{ message }}</p>
       }
       @let canPublish = isAdmin() && !id();
       <div class="hd-actions">

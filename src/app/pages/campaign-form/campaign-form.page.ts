@@ -18,12 +18,10 @@ import { ReadStateComponent } from '../../components/read-state/read-state.compo
 import type { HoldsUnsavedChanges } from '../../guards/unsaved.guard';
 import { CampaignsService } from '../../services/campaigns.service';
 import { PlaceReadService } from '../../services/place-read.service';
-import { ProblemService } from '../../services/problem.service';
 import { read } from '../../services/read';
 import { SessionService } from '../../services/session.service';
+import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
-import { attempt } from '../../utils/attempt';
-import { asFailure } from '../../utils/failure';
 import { newId } from '../../utils/new-id';
 import { campaignForm } from './campaign-form';
 
@@ -54,7 +52,6 @@ export class CampaignFormPage implements HoldsUnsavedChanges {
   private readonly me = inject(SessionService).me;
   private readonly navigation = inject(NavController);
   private readonly toasts = inject(ToastService);
-  protected readonly problems = inject(ProblemService);
 
   readonly id = input<string>();
   readonly placeId = input<string>();
@@ -62,7 +59,7 @@ export class CampaignFormPage implements HoldsUnsavedChanges {
   private idempotencyKey = newId();
   protected readonly today = campaignDay(new Date());
   protected readonly form = campaignForm();
-  protected readonly saving = attempt();
+  protected readonly saving = submission();
   protected readonly isAdmin = computed(() => this.me()?.role === 'admin');
   protected readonly chosenPlace = inject(PlaceReadService).place(this.placeId);
   protected readonly campaign = read({
@@ -72,10 +69,6 @@ export class CampaignFormPage implements HoldsUnsavedChanges {
   protected readonly place = computed(
     () => this.campaign.value()?.place ?? this.chosenPlace.value(),
   );
-  protected readonly refusal = computed(() => {
-    const error = this.saving.error();
-    return error ? asFailure(error).code : undefined;
-  });
 
   constructor() {
     effect(() => {

@@ -5,6 +5,7 @@ import {
   CAMPAIGN_TITLE_LENGTH,
 } from '../../../models/campaign.model';
 import { isDonationAddress } from '../../../utils/campaign';
+import { textOfLength } from '../../utils/validators';
 
 export type CampaignForm = FormGroup<{
   title: FormControl<string>;
@@ -33,12 +34,8 @@ function euros(initial: number | null, min: number): FormControl<number | null> 
 
 export function campaignForm(): CampaignForm {
   return new FormGroup({
-    title: text(
-      Validators.required,
-      Validators.minLength(CAMPAIGN_TITLE_LENGTH.min),
-      Validators.maxLength(CAMPAIGN_TITLE_LENGTH.max),
-    ),
-    description: text(Validators.maxLength(CAMPAIGN_DESCRIPTION_MAX_LENGTH)),
+    title: text(textOfLength(CAMPAIGN_TITLE_LENGTH)),
+    description: text(textOfLength({ max: CAMPAIGN_DESCRIPTION_MAX_LENGTH })),
     targetEur: euros(null, 1),
     raisedEur: euros(0, 0),
     deadline: text(Validators.required, Validators.pattern(/^\d{4}-\d\d-\d\d$/)),

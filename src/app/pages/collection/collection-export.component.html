@@ -1,6 +1,6 @@
 <hd-sheet [heading]="'collection.export.title' | translate">
-  @if (action.error(); as error) {
-    <p class="hd-note danger" role="alert">{{ problems.key(error) | translate }}</p>
+  @if (action.message(); as message) {
+    <p class="hd-note danger" role="alert">{{ message }}</p>
   }
   <section class="hd-stack tight">
     <h3 class="hd-name">{{ 'collection.export.gpx' | translate }}</h3>

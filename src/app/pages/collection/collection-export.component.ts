@@ -6,9 +6,8 @@ import { SheetComponent } from '../../components/sheet/sheet.component';
 import { ApiService } from '../../services/api.service';
 import { CalendarFeedService } from '../../services/calendar-feed.service';
 import { FileSaveService } from '../../services/file-save.service';
-import { ProblemService } from '../../services/problem.service';
+import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
-import { attempt } from '../../utils/attempt';
 
 @Component({
   selector: 'hd-collection-export',
@@ -31,9 +30,8 @@ export class CollectionExportComponent {
   private readonly files = inject(FileSaveService);
   private readonly toasts = inject(ToastService);
   protected readonly calendar = inject(CalendarFeedService);
-  protected readonly problems = inject(ProblemService);
 
-  protected readonly action = attempt();
+  protected readonly action = submission();
 
   protected saveGpx(): void {
     void this.action.run(async () =>

@@ -18,6 +18,9 @@ return round(degrees(atan(sinh((0.5 - y / 268435456) * 2 * pi()))) * 1e6) / 1e6;
 
 -- From zoom 11 a tile lies in one column of this index, and is clustered as it is read.
 create index places_map_column on places ((map_x(lng) >> 17), map_y(lat), map_x(lng)) where on_map;
+-- Most places are buildings: the nearest sculpture is found without walking past them all.
+create index places_minor_position on places using gist (geography_at(lat, lng))
+where category <> 'building' and parent_id is null;
 create index places_prominence on places (prominence desc, id) where on_map and prominence > 0;
 
 -- Up to zoom 10, a tile is read from its 8 x 8 cells. A cell is the sum of its rows: a writer

@@ -1,5 +1,4 @@
 export default /* sql */ `
-create extension if not exists pg_trgm;
 create extension if not exists fuzzystrmatch;
 
 -- The text arrives folded (see placeSearchText), so no parser or dictionary is involved.
@@ -23,7 +22,13 @@ create table search_words (
   places integer not null
 ) with (autovacuum_vacuum_scale_factor = 0.02);
 create index on search_words (word) include (places);
-create index search_words_spelling on search_words using gin (word gin_trgm_ops)
+
+-- A word, and that word less each of its letters. Two words that differ by a slip share one of these.
+create function spellings(word text) returns text[]
+language sql immutable parallel safe
+return array(select overlay(word placing '' from letter for 1) from generate_series(1, length(word) + 1) letter);
+
+create index search_words_spelling on search_words using gin (spellings(word))
 with (gin_pending_list_limit = 256) where word !~ '[0-9]';
 
 create function count_search_words() returns trigger language plpgsql
@@ -84,7 +89,7 @@ begin
   if words is null and length(typed) >= 4 and typed !~ '[0-9]' then
     select array_agg(word), sum(held) into words, places from (
       select word, sum(w.places) as held from search_words w
-      where word % typed and word !~ '[0-9]'
+      where spellings(word) && spellings(typed collate "C") and word !~ '[0-9]'
         and levenshtein_less_equal(word, typed, 2) <= case when length(typed) < 7 then 1 else 2 end
       group by word order by levenshtein(word, typed), held desc, word fetch first 3 rows only
     ) corrections;
