@@ -1,6 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { expect, it } from 'vitest';
+import { fromBufferPromise } from 'yauzl';
 import type { ZodObject } from 'zod';
 import type { Route } from '../../../../src/server/routes/define-route';
 import { routes } from '../../../../src/server/routes/index';
@@ -18,7 +20,7 @@ import {
 } from '../../../support/builders';
 import { anAddedPlace, anOfferedPhoto, discover } from '../../../support/contributions';
 import { aJpeg } from '../../../support/images';
-import { startTestServer, type TestClient } from '../../../support/test-server';
+import { startTestServer, type TestClient, type TestResponse } from '../../../support/test-server';
 
 const MARK = 'Zorglub';
 
@@ -41,6 +43,17 @@ function addressesOf(
   const fitting = queries.filter((query) => Object.keys(query).every((key) => known.includes(key)));
   const search = (query: object) => new URLSearchParams(Object.entries(query)).toString();
   return paths.flatMap((path) => fitting.map((query) => `${path}?${search(query)}`));
+}
+
+/** A photo is known by its tag, and an archive by what it holds. */
+async function textOf({ body, rawPayload, headers }: TestResponse): Promise<string> {
+  const parts = [body, String(headers.etag)];
+  if (body.startsWith('PK')) {
+    const zip = await fromBufferPromise(rawPayload);
+    for await (const entry of zip.eachEntry())
+      parts.push(await text(await zip.openReadStreamPromise(entry)));
+  }
+  return parts.join();
 }
 
 it('a hidden comment, photo and place leave no mark in any route, export, feed or preview', async ({
@@ -121,15 +134,12 @@ it('a hidden comment, photo and place leave no mark in any route, export, feed o
       const responses = await Promise.all(
         clients.flatMap((client) => addresses.map((address) => client.get(address))),
       );
-      for (const { statusCode, body, headers } of responses) {
-        expect(statusCode, route.url).toBeLessThan(500);
-        // A member's own history may still point at the place, by its id alone.
-        const byId =
-          !route.url.startsWith('/api/me/') &&
-          body.includes(marked.id) &&
-          !route.url.includes(':id');
-        if (statusCode < 400 && (byId || marks.test(body + String(headers.etag))))
-          found.add(route.url);
+      // Nor may a public list hold the place's id, though a member's own history does.
+      const isPublicList = /^\/api\/(?!me\/)(?!.*:id)/.test(route.url);
+      for (const response of responses) {
+        expect(response.statusCode, route.url).toBeLessThan(500);
+        const said = response.statusCode < 400 ? await textOf(response) : '';
+        if (marks.test(said) || (isPublicList && said.includes(marked.id))) found.add(route.url);
       }
     }
     const identified = await server.visitor.upload('/api/identifications', await aJpeg(), VEZELAY);
@@ -150,6 +160,7 @@ it('a hidden comment, photo and place leave no mark in any route, export, feed o
       '/api/offline/area',
       '/api/me/collection.gpx',
       '/api/me/notices',
+      '/api/me/export',
       '/api/calendars/:token/events.ics',
       '/api/place-export',
     ]),
