@@ -34,6 +34,13 @@ export async function preparePhoto(original: Blob, source: PhotoSource): Promise
   }
 }
 
+/** A lighter copy of a prepared photo, of about that many pixels at most. */
+export async function shrinkPhoto(photo: Blob, pixels: number): Promise<Blob> {
+  const bitmap = await decode(photo);
+  const elongation = Math.max(bitmap.width / bitmap.height, bitmap.height / bitmap.width);
+  return (await encode(bitmap, Math.sqrt(pixels * elongation))).blob;
+}
+
 async function decode(original: Blob): Promise<ImageBitmap> {
   try {
     return await createImageBitmap(original, { imageOrientation: 'from-image' });
@@ -48,8 +55,9 @@ async function decode(original: Blob): Promise<ImageBitmap> {
 
 async function encode(
   bitmap: ImageBitmap,
+  longEdge = PHOTO_EDGES.full,
 ): Promise<Pick<CapturedPhoto, 'blob' | 'width' | 'height'>> {
-  const scale = Math.min(1, PHOTO_EDGES.full / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(1, longEdge / Math.max(bitmap.width, bitmap.height));
   const width = Math.max(1, Math.round(bitmap.width * scale));
   const height = Math.max(1, Math.round(bitmap.height * scale));
   const canvas = Object.assign(document.createElement('canvas'), { width, height });

@@ -13,6 +13,7 @@
       [photos]="photos()"
       (photosChange)="setPhotos($event)"
     />
+    <hd-photo-match purpose="warning" [photos]="photos()" [position]="restingPosition()" />
 
     <hd-place-fields [form]="form" />
 

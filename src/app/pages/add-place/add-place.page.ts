@@ -15,6 +15,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { Position } from '../../../models/position.model';
 import { FieldComponent } from '../../components/field/field.component';
 import { PageComponent } from '../../components/page/page.component';
+import { PhotoMatchComponent } from '../../components/photo-match/photo-match.component';
 import { PhotoPickerComponent } from '../../components/photo-picker/photo-picker.component';
 import { PinPickerComponent } from '../../components/pin-picker/pin-picker.component';
 import { PlaceFieldsComponent } from '../../components/place-fields/place-fields.component';
@@ -52,6 +53,7 @@ interface Draft {
   imports: [
     FieldComponent,
     PageComponent,
+    PhotoMatchComponent,
     PhotoPickerComponent,
     PinPickerComponent,
     PlaceFieldsComponent,
@@ -96,7 +98,7 @@ export class AddPlacePage {
   protected readonly skipsReview = computed(() =>
     this.session.me()?.privileges.includes('skip_review'),
   );
-  private readonly restingPosition = settled(this.position, PIN_AT_REST_MS);
+  protected readonly restingPosition = settled(this.position, PIN_AT_REST_MS);
   protected readonly locality = read({
     request: () => (this.communeTyped() ? undefined : (this.restingPosition() ?? undefined)),
     load: (position, abort) => this.contributions.locality(position, abort),

@@ -11,6 +11,10 @@
   </p>
 }
 
+@if (comparable()) {
+  <hd-photo-match [photos]="[photo()]" [position]="position()" (chosen)="chosen.emit($event)" />
+}
+
 @if (rows().length > 0) {
   <section aria-labelledby="candidates-heading">
     <div role="status">

@@ -4,6 +4,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { arrowUp, warningOutline } from 'ionicons/icons';
 import type { NearbyPlace } from '../../../models/place.model';
 import { courseBetween } from '../../../utils/distance';
+import { PhotoMatchComponent } from '../../components/photo-match/photo-match.component';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import type { CapturedPhoto } from '../../models/captured-photo.model';
 import type { PhotoPosition } from '../../models/position.model';
@@ -17,7 +18,7 @@ const NO_DIRECTION_METERS = 5;
 
 @Component({
   selector: 'hd-candidates',
-  imports: [DistancePipe, IonIcon, PlaceRowComponent, TranslatePipe],
+  imports: [DistancePipe, IonIcon, PhotoMatchComponent, PlaceRowComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './candidates.component.html',
   styles: `
@@ -45,6 +46,10 @@ export class CandidatesComponent {
   protected readonly locale = inject(LanguageService).locale;
   protected readonly icons = { arrowUp, warningOutline };
   private readonly drawn = gradually(this.candidates);
+  /** Without a picture to compare it with, the photo need not leave the device. */
+  protected readonly comparable = computed(() =>
+    this.candidates().some((place) => place.coverPhotoUrl),
+  );
   protected readonly rows = computed(() =>
     this.drawn().map((place) => {
       const { bearingDegrees } = courseBetween(this.position(), place);
