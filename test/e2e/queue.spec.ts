@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, givePhoto, test } from '../support/browser';
 import { seedStorage } from '../support/browser-session';
-import { aMember, aPlace, metersFrom, VEZELAY } from '../support/builders';
+import { aContent, aMember, aPlace, metersFrom, VEZELAY } from '../support/builders';
 import { aJpeg } from '../support/images';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
@@ -116,6 +117,27 @@ test('a photo taken offline is identified later, where it was taken', async ({
   await expect
     .poll(() => db.selectFrom('discoveries').select('placeId').execute())
     .toEqual([{ placeId: place.id }]);
+});
+
+test('a browser that is out of room says so, and keeps no half of an area', async ({
+  page,
+  context,
+  db,
+  demo,
+}) => {
+  await aContent(db, await aPlace(db), { history: randomBytes(9000).toString('hex') });
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: demo.url, quotaSize: 1 });
+  await page.goto('/profile/offline');
+  await page.getByLabel('Add a town').fill('Vézelay');
+  await button(page, /^Vézelay/).click();
+  await button(page, 'Download').click();
+  await expect(page.locator('hd-area-sheet').getByRole('alert')).toContainText(
+    'This device is full',
+  );
+  await page.reload();
+  await expect(page.getByText('Always on this device')).toBeVisible();
+  await expect(button(page, 'Refresh Vézelay')).toBeHidden();
 });
 
 // Phones in the field hold this format. If this fails, write a migration: do not edit the fixture.

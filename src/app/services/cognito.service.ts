@@ -43,7 +43,7 @@ export class CognitoService {
         (token.payload.exp ?? 0) * 1000 - EXPIRY_MARGIN_MS,
         Date.now() + EXPIRY_MARGIN_MS,
       );
-      // eslint-disable-next-line @typescript-eslint/no-base-to-string -- Amplify's JWT defines it.
+
       return { jwt: token.toString(), sub: token.payload.sub, expiresAt };
     } catch (error) {
       if (error instanceof Error && REFUSALS.test(error.name)) return undefined;

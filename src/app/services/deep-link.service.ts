@@ -15,27 +15,22 @@ export class DeepLinkService {
   private readonly server = inject(SERVER_ADDRESS);
   private readonly sheets = inject(SheetService);
   private readonly signIn = inject(SignInService);
+  private readonly heard = new Set<string>();
 
-  /** A launch link can come as an event, from `getLaunchUrl`, or both. It opens once. */
+  /** A launch link can come as an event, from `getLaunchUrl`, or both. */
   async listen(): Promise<void> {
-    const heard = new Set<string>();
-    let launchLink: string | undefined;
-    await App.addListener('appUrlOpen', ({ url }) => {
-      const isEcho = url === launchLink && !heard.has(url) && url.includes(`${WEB_CALLBACK_PATH}?`);
-      heard.add(url);
-      if (!isEcho) void this.open(url);
-    });
+    await App.addListener('appUrlOpen', ({ url }) => void this.open(url));
     const launch = await App.getLaunchUrl();
-    if (!launch?.url || heard.has(launch.url)) return;
-    launchLink = launch.url;
-    await this.open(launch.url);
+    if (launch?.url && !this.heard.has(launch.url)) await this.open(launch.url);
   }
 
   private async open(link: string): Promise<void> {
     const route = routeOfLink(link, this.server);
     if (!route) return;
-    // A sign-in that this launch began hears its own callback.
-    if (route.startsWith(WEB_CALLBACK_PATH) && this.signIn.isAsking) return;
+    const isRepeat = this.heard.has(link);
+    this.heard.add(link);
+    // A code works once, and a sign-in that this launch began hears its own callback.
+    if (route.startsWith(WEB_CALLBACK_PATH) && (isRepeat || this.signIn.isAsking)) return;
     if (!this.router.navigated) {
       await firstValueFrom(this.router.events.pipe(filter(() => this.router.navigated)));
     }

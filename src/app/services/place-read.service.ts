@@ -34,10 +34,20 @@ export class PlaceReadService {
   private readonly queue = inject(QueueService);
   private readonly author = computed(() => this.account.session()?.me ?? null);
 
+  /** A new place that proved to be listed leaves a page in the history, under the id it would have had. */
+  private readonly aliases = signal<ReadonlyMap<string, string>>(new Map());
+
+  constructor() {
+    this.queue.sent$.subscribe((action) => {
+      if (action.kind !== 'discovery') return;
+      this.aliases.update((known) => new Map(known).set(action.id, action.payload.placeId));
+    });
+  }
+
   /** Call it where `inject` works. `unsent` is set while the place is only in the queue. */
   place(id: () => string | undefined): Read<MaybeUnsent<PlaceDetail>> {
     const place = read<MaybeUnsent<PlaceDetail>, string>({
-      request: id,
+      request: () => this.resolve(id()),
       load: async (placeId, signal) => {
         const queued = await this.queue.find('new_place', placeId);
         if (queued) return unsentPlace(queued, this.author());
@@ -66,7 +76,7 @@ export class PlaceReadService {
   /** Call it where `inject` works. */
   comments(id: () => string | undefined): ThreadRead {
     const thread = readPages<PlaceComment, string>({
-      request: id,
+      request: () => this.resolve(id()),
       load: async (placeId, cursor, signal) => {
         if (await this.queue.find('new_place', placeId)) return { items: [] };
         const path = `/api/places/${encodeURIComponent(placeId)}/comments`;
@@ -108,6 +118,10 @@ export class PlaceReadService {
       return thread.update(change);
     };
     return { ...thread, items, update };
+  }
+
+  private resolve(id: string | undefined): string | undefined {
+    return id && (this.aliases().get(id) ?? id);
   }
 
   private async keep(id: string, page: PlaceDetail): Promise<void> {

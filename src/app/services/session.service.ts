@@ -46,7 +46,7 @@ export class SessionService {
   }
 
   /** Runs `carryOn` once, after a sign-in that reloaded the app. Call it where `inject` works. */
-  // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- It names what the caller stored.
+
   onResume<Data = unknown>(action: string, carryOn: (data: Data) => unknown): void {
     effect(() => {
       const { intent, until = 0 } = this.interrupted() ?? {};

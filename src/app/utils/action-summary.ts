@@ -17,7 +17,10 @@ export function summarise(action: QueuedAction): ActionSummary {
     case 'comment':
       return { name: action.payload.placeName, text: action.payload.text, photoUrls: [] };
     case 'discovery':
-      return { name: action.payload.placeName, photoUrls: [deviceUrl(action, action.payload.photo)] };
+      return {
+        name: action.payload.placeName,
+        photoUrls: [deviceUrl(action, action.payload.photo)],
+      };
     case 'identification':
       return { name: '', photoUrls: [deviceUrl(action, action.payload.photo)] };
     case 'place_photo':

@@ -3,6 +3,7 @@ import type { PlaceComment } from '../../models/comment.model';
 import type { PlaceDetail } from '../../models/place-detail.model';
 import type { Place } from '../../models/place.model';
 import type { PublicUser } from '../../models/user.model';
+import { kindWithin } from '../../utils/kind-within';
 import type { ActionState, QueuedAction } from '../models/queued-action.model';
 import { DEVICE_URL_PREFIX, type StoredFile } from '../models/storage.model';
 import { isCheckOrUncheck } from './queue-order';
@@ -92,7 +93,7 @@ export function unsentPlace(
   }));
   return {
     ...{ id: action.id, name, category, lat, lng, commune, description, photos, discoverer },
-    kind: category === 'building' ? 'house' : 'object',
+    kind: kindWithin(category, name),
     status: 'unverified',
     unsent: action.state,
     discovererId: action.accountId,

@@ -41,7 +41,8 @@ export async function describeArea({ db }: Needs<'db'>, bounds: Bounds): Promise
     });
   }
   const bytes = places.reduce(
-    (sum, { hasCover, textBytes }) => sum + PAGE_BYTES + textBytes + (hasCover ? THUMBNAIL_BYTES : 0),
+    (sum, { hasCover, textBytes }) =>
+      sum + PAGE_BYTES + textBytes + (hasCover ? THUMBNAIL_BYTES : 0),
     0,
   );
   return { placeIds: places.map(({ id }) => id), bytes };

@@ -42,7 +42,9 @@ export class NotSentPage {
     this.queue.actions().filter(({ state }) => state === 'not_sent'),
   );
   protected readonly needsSignIn = computed(
-    () => !this.session.signedIn() && this.queue.actions().some(({ kind }) => kind !== 'identification'),
+    () =>
+      !this.session.signedIn() &&
+      this.queue.actions().some(({ kind }) => kind !== 'identification'),
   );
   protected readonly icons = { checkmarkDoneOutline, cloudOfflineOutline, logInOutline };
 

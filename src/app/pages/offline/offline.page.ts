@@ -2,7 +2,14 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
-import { chevronForward, cloudUploadOutline, bookmarkOutline, refreshOutline, timeOutline, trashOutline } from 'ionicons/icons';
+import {
+  chevronForward,
+  cloudUploadOutline,
+  bookmarkOutline,
+  refreshOutline,
+  timeOutline,
+  trashOutline,
+} from 'ionicons/icons';
 import { AreaProgressComponent } from '../../components/area-sheet/area-progress.component';
 import { PageComponent } from '../../components/page/page.component';
 import type { Area } from '../../models/area.model';
@@ -25,7 +32,16 @@ import { TownSearchComponent } from './town-search.component';
 /** What is on the device, and the areas to take along. */
 @Component({
   selector: 'hd-offline',
-  imports: [AgoPipe, AreaProgressComponent, BytesPipe, IonIcon, PageComponent, RouterLink, TownSearchComponent, TranslatePipe],
+  imports: [
+    AgoPipe,
+    AreaProgressComponent,
+    BytesPipe,
+    IonIcon,
+    PageComponent,
+    RouterLink,
+    TownSearchComponent,
+    TranslatePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './offline.page.html',
   styles: `
@@ -71,7 +87,14 @@ export class OfflinePage {
     const ready = places.filter(({ id }) => this.refresher.readyIds().has(id)).length;
     return { count: places.length, ready };
   });
-  protected readonly icons = { bookmarkOutline, chevronForward, cloudUploadOutline, refreshOutline, timeOutline, trashOutline };
+  protected readonly icons = {
+    bookmarkOutline,
+    chevronForward,
+    cloudUploadOutline,
+    refreshOutline,
+    timeOutline,
+    trashOutline,
+  };
 
   async ionViewWillEnter(): Promise<void> {
     this.viewed.set(await this.pages.viewedIds());
@@ -79,7 +102,8 @@ export class OfflinePage {
 
   protected async refresh(area: Area): Promise<void> {
     try {
-      if (await this.downloads.download(area)) this.toasts.show('areas.refreshed', { name: area.name });
+      if (await this.downloads.download(area))
+        this.toasts.show('areas.refreshed', { name: area.name });
     } catch (error) {
       this.problems.toast(error);
     }

@@ -24,7 +24,13 @@ const TYPING_PAUSE_MS = 200;
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <hd-field [label]="'areas.town.label' | translate" [hint]="'areas.town.hint' | translate">
-      <input type="search" autocomplete="off" enterkeyhint="search" [formControl]="field" [attr.maxlength]="maxLength" />
+      <input
+        type="search"
+        autocomplete="off"
+        enterkeyhint="search"
+        [formControl]="field"
+        [attr.maxlength]="maxLength"
+      />
     </hd-field>
     <div role="status">
       @if (towns.failed(); as failure) {
@@ -40,7 +46,9 @@ const TYPING_PAUSE_MS = 200;
             <button type="button" class="hd-row" (click)="choose(town)">
               <span class="grow">
                 <span class="hd-name">{{ town.name }}</span>
-                <span class="hd-caption">{{ town.region || (town.countryCode | country: locale()) }}</span>
+                <span class="hd-caption">{{
+                  town.region || (town.countryCode | country: locale())
+                }}</span>
               </span>
               <ion-icon [icon]="icon" aria-hidden="true" />
             </button>
@@ -78,7 +86,8 @@ export class TownSearchComponent {
   );
   protected readonly towns = read({
     request: this.query,
-    load: (q, signal) => this.api.getPublic<Page<Town>>('/api/offline/towns', { query: { q }, signal }),
+    load: (q, signal) =>
+      this.api.getPublic<Page<Town>>('/api/offline/towns', { query: { q }, signal }),
     keepPrevious: true,
   });
   protected readonly maxLength = SEARCH_MAX_LENGTH;

@@ -1,4 +1,10 @@
-import { createEnvironmentInjector, EnvironmentInjector, Injectable, inject, signal } from '@angular/core';
+import {
+  createEnvironmentInjector,
+  EnvironmentInjector,
+  Injectable,
+  inject,
+  signal,
+} from '@angular/core';
 import { NavigationEnd, Router } from '@angular/router';
 import { provideServiceWorker, SwUpdate } from '@angular/service-worker';
 import { App } from '@capacitor/app';
@@ -26,7 +32,9 @@ export class AppUpdateService {
   async install(): Promise<void> {
     if (Capacitor.isNativePlatform() || !('serviceWorker' in navigator)) return;
     // Provided here rather than at the root, to stay out of the first bundle.
-    const updates = createEnvironmentInjector([provideServiceWorker(WORKER)], this.injector).get(SwUpdate);
+    const updates = createEnvironmentInjector([provideServiceWorker(WORKER)], this.injector).get(
+      SwUpdate,
+    );
     updates.versionUpdates.pipe(filter(({ type }) => type === 'VERSION_READY')).subscribe(() => {
       this.noteUpdate();
     });

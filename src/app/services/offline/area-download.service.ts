@@ -75,7 +75,16 @@ export class AreaDownloadService {
     if (this.running()) throw localFailure('area_busy');
     const { signal } = (this.stop = new AbortController());
     const folder = `area-${newId()}` as const;
-    const area: Area = { id, name, bounds, folder, complete: false, places: 0, bytes: 0, storedAt: 0 };
+    const area: Area = {
+      id,
+      name,
+      bounds,
+      folder,
+      complete: false,
+      places: 0,
+      bytes: 0,
+      storedAt: 0,
+    };
     this.running.set({ id, name, bounds, progress: 0 });
     this.records.askToPersist();
     try {

@@ -40,10 +40,12 @@ export class CacheRefreshService {
   readonly readyIds = this.ready.asReadonly();
 
   readonly refresh = coalesced(() =>
-    this.tabs.exclusively('cache-refresh', () => this.run()).catch((error: unknown) => {
-      // The next reconnection, or the next change to the collection, carries on from here.
-      if (!isTemporary(error)) ignoreFullDevice(error);
-    }),
+    this.tabs
+      .exclusively('cache-refresh', () => this.run())
+      .catch((error: unknown) => {
+        // The next reconnection, or the next change to the collection, carries on from here.
+        if (!isTemporary(error)) ignoreFullDevice(error);
+      }),
   );
 
   constructor() {
@@ -65,7 +67,9 @@ export class CacheRefreshService {
     const stored = Object.entries((await this.cache.read<Refreshed>(REFRESHED_FILE))?.value ?? {});
     const refreshed = new Map(stored.filter(([id]) => wanted.has(id)));
     const record = async (): Promise<void> => {
-      await this.pages.withRoom(() => this.cache.write(REFRESHED_FILE, Object.fromEntries(refreshed)));
+      await this.pages.withRoom(() =>
+        this.cache.write(REFRESHED_FILE, Object.fromEntries(refreshed)),
+      );
       this.ready.set(new Set(refreshed.keys()));
     };
     this.ready.set(new Set(refreshed.keys()));
@@ -78,7 +82,9 @@ export class CacheRefreshService {
       UUID.test(id) && Math.abs(Date.now() - (refreshed.get(id) ?? 0)) > FRESH_FOR_MS;
     for (const ids of inBatches([...wanted].filter(isDue), PAGES_PER_REQUEST)) {
       const query = { ids };
-      const { items } = await this.api.getPublic<Page<PlaceDetail>>('/api/offline/places', { query });
+      const { items } = await this.api.getPublic<Page<PlaceDetail>>('/api/offline/places', {
+        query,
+      });
       const isSameAccount = (): boolean => accountId === this.account.id();
       await inParallel(items, PAGES_AT_ONCE, async (page) => {
         if (isSameAccount()) await this.pages.save(page.id, page);
