@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import assert from 'node:assert/strict';
 import type { Db } from '../../src/server/database/connection';
 
 /** A member's points, checked against their ledger. */
@@ -13,7 +13,11 @@ export async function pointsOf(db: Db, { id }: { id: string }): Promise<number> 
     .select('points')
     .where('userId', '=', id)
     .execute();
-  expect(entries.reduce((sum, entry) => sum + entry.points, 0)).toBe(points);
+  assert.equal(
+    entries.reduce((sum, entry) => sum + entry.points, 0),
+    points,
+    'the ledger differs',
+  );
   return points;
 }
 

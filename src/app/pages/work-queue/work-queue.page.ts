@@ -3,6 +3,7 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
+  DestroyRef,
   ElementRef,
   inject,
   Injector,
@@ -66,6 +67,7 @@ import { WorkItemComponent } from './work-item.component';
 export class WorkQueuePage {
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly injector = inject(Injector);
+  private readonly life = inject(DestroyRef);
   private readonly me = inject(SessionService).me;
   private readonly reviews = inject(ReviewService);
   protected readonly territory = inject(WorkspaceService).territory;
@@ -106,6 +108,7 @@ export class WorkQueuePage {
   protected async afterDecision(item: WorkItem): Promise<void> {
     const index = this.work.items().indexOf(item);
     await this.work.reload();
+    if (this.life.destroyed) return;
     afterNextRender(
       () => {
         const items = [...this.host.querySelectorAll<HTMLElement>('hd-work-item')];
