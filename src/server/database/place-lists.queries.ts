@@ -38,7 +38,7 @@ export interface SearchFilter extends ListFilter {
 const nearbyWhere = (condition: string): string => /* sql */ `
   select ${PLACE_FIELDS}, round(distance * 100) / 100 as "distanceM"
   from (
-    select *, st_distance(geography_at(lat, lng), (select geography_at($1, $2))) as distance
+    select *, meters_between(lat, lng, $1, $2) as distance
     from places
     where geography_at(lat, lng) && (select _st_expand(geography_at($1, $2), $3::float8 * 1.01))
       and status <> 'hidden'

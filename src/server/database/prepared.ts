@@ -28,7 +28,9 @@ export function jsonRead(text: string): JsonRead {
 
 /** Reads the rows of a query as `{items}`. */
 export function listRead(rows: string): JsonRead {
-  return jsonRead(`select '{"items":' || ${jsonArray(rows)}::text || '}' as json`);
+  return jsonRead(`
+    select '{"items":[' || coalesce(string_agg(row_to_json(item)::text, ','), '') || ']}' as json
+    from (${rows}) item`);
 }
 
 /** SQL for the JSON array of the rows of `query`, in their order. */

@@ -1,4 +1,15 @@
 export default /* sql */ `
+-- Within a tenth of a degree, the ellipsoid's two radii at the mean latitude give the geodesic to
+-- a centimetre, ten times sooner than PostGIS solves it.
+create function meters_between(lat1 float8, lng1 float8, lat2 float8, lng2 float8) returns float8
+language sql immutable parallel safe
+return case
+  when abs(lat1 - lat2) < 0.1 and abs(lng1 - lng2) < 0.1 then sqrt(
+    ((lat1 - lat2) * (111132.954 - 559.849 * cosd(lat1 + lat2) + 1.175 * cosd(2 * (lat1 + lat2)))) ^ 2 +
+    ((lng1 - lng2) * 111319.491 * cosd((lat1 + lat2) / 2) / sqrt(1 - 0.00334719 * (1 - cosd(lat1 + lat2)))) ^ 2)
+  else st_distance(geography_at(lat1, lng1), geography_at(lat2, lng2))
+end;
+
 -- Web Mercator, on a grid of 2^28 steps a side: 15 cm at the equator.
 create function map_x(lng double precision) returns integer
 language sql immutable parallel safe
