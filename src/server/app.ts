@@ -27,8 +27,9 @@ export async function buildApp(
   routes: readonly Route[] = allRoutes,
 ): Promise<FastifyInstance> {
   const { settings } = ctx;
+  const loggerInstance: FastifyBaseLogger = ctx.log;
   const app = Fastify({
-    loggerInstance: ctx.log as FastifyBaseLogger,
+    loggerInstance,
     // Fastify's own lines hold the whole address, positions and searches included.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,

@@ -191,6 +191,7 @@ it('describes every API route in OpenAPI', async () => {
     const operation = paths[url.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()];
     expect(operation?.summary, `${method} ${url}`).toBe(summary);
   }
+  expect(paths['/api/discoveries'].post['x-rate-limit']).toEqual({ max: 300, per: 'day' });
   expect(
     paths['/api/photos'].post.requestBody.content['multipart/form-data'].schema.required,
   ).toContain('file');

@@ -53,8 +53,7 @@ export function eventForm(event?: PlaceEvent): EventForm {
   const { title, bookingUrl, startDate, endDate } = form.controls;
   title.setValidators(textOfLength({ min: 1, max: EVENT_TITLE_MAX_LENGTH }));
   bookingUrl.setValidators(webLink);
-  for (const date of [startDate, endDate])
-    date.setValidators((control) => Validators.required(control));
+  for (const date of [startDate, endDate]) date.setValidators(Validators.required);
   return form;
 }
 

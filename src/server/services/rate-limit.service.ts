@@ -1,21 +1,29 @@
 import { hash } from 'node:crypto';
+import type { User } from '../../models/user.model';
 import { addToCounter } from '../database/rate-limit.queries';
 import { WINDOW_MS, type RateLimit } from '../models/rate-limit.model';
+import { isLoopback, subscriberOf } from '../utils/client-address';
 import { Problem } from '../utils/problem';
 import type { Needs } from './context';
 
 /** An address is counted in memory until it has made this many requests since its last report. */
 const REPORT_EVERY = 50;
 const MAX_TRACKED_ADDRESSES = 200_000;
-const LOOPBACK = new Set(['127.0.0.1', '::1', '::ffff:127.0.0.1']);
+
+interface Caller {
+  readonly user: User | undefined;
+  readonly ip: string;
+}
 
 /** Counts one call, exactly. Inside a transaction, a call that fails gives its count back. */
 export async function spendAllowance(
   { db, clock }: Needs<'db' | 'clock'>,
   action: string,
-  caller: string,
+  { user, ip }: Caller,
   { max, per }: RateLimit,
 ): Promise<void> {
+  const caller = user?.id ?? subscriberOf(ip);
+  if (user ? user.role === 'admin' : isLoopback(caller)) return;
   const now = clock.now().getTime();
   const end = windowEnd(now, per);
   const count = await addToCounter(db, counterKey(action, caller), new Date(end), 1);
@@ -40,7 +48,8 @@ export class AddressThrottle {
   constructor(private readonly ctx: Needs<'db' | 'clock' | 'settings' | 'log'>) {}
 
   /** The refusal, if this request is one too many. */
-  count(address: string): Problem | undefined {
+  count(ip: string): Problem | undefined {
+    const address = subscriberOf(ip);
     const now = this.ctx.clock.now().getTime();
     if (now >= this.end || this.tallies.size >= MAX_TRACKED_ADDRESSES) {
       this.end = windowEnd(now, 'minute');
@@ -51,8 +60,7 @@ export class AddressThrottle {
 
     const max = this.ctx.settings.requestsPerMinute;
     if (tally.shared + tally.unreported >= max) {
-      // The operator's own probes and scripts are never refused.
-      if (LOOPBACK.has(address)) return undefined;
+      if (isLoopback(address)) return undefined;
       return tooMany(`At most ${max} requests a minute.`, this.end - now);
     }
     tally.unreported += 1;

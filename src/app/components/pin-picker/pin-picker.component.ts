@@ -111,6 +111,10 @@ export class PinPickerComponent {
       if (center) this.view.set({ center, zoom: untracked(this.zoom) });
       if (position) this.fillCoordinates(position);
     });
+    effect(() => {
+      const [zoom, center] = [this.zoom(), untracked(this.position)];
+      if (center) this.view.set({ center, zoom });
+    });
     this.coordinates.valueChanges.pipe(takeUntilDestroyed()).subscribe(({ lat = '', lng = '' }) => {
       const typed = { lat: parseCoordinate(lat, 90), lng: parseCoordinate(lng, 180) };
       if (typed.lat === null || typed.lng === null) return;

@@ -7,17 +7,15 @@
     <hd-field [label]="'programme.name' | translate">
       <input type="text" autocomplete="off" formControlName="title" />
     </hd-field>
-    <div class="pair">
-      <hd-field [label]="'programme.type' | translate">
-        <select formControlName="type">
-          @for (type of types; track type) {
-            <option [value]="type">
-              {{ (type === 'other' ? 'programme.other' : 'eventType.' + type) | translate }}
-            </option>
-          }
-        </select>
-      </hd-field>
-    </div>
+    <hd-field [label]="'programme.type' | translate">
+      <select formControlName="type">
+        @for (type of types; track type) {
+          <option [value]="type">
+            {{ (type === 'other' ? 'programme.other' : 'eventType.' + type) | translate }}
+          </option>
+        }
+      </select>
+    </hd-field>
 
     <label class="hd-choice">
       <input type="checkbox" formControlName="allDay" />{{ 'programme.allDay' | translate }}
@@ -89,11 +87,10 @@
             <button
               type="button"
               class="hd-chip"
-              [attr.aria-label]="weekday.long"
               [attr.aria-pressed]="weekday.chosen"
               (click)="toggleWeekday(weekday.day)"
             >
-              {{ weekday.short }}
+              {{ weekday.name }}
             </button>
           }
         </div>
@@ -133,13 +130,13 @@
       <p class="hd-note">{{ 'programme.leavesFeed' | translate }}</p>
     }
 
-    @if (write.message(); as message) {
-      <p class="hd-note danger" role="alert">{{ message }}</p>
-    } @else if (group.touched && group.invalid) {
-      <p class="hd-caption" role="status">{{ 'workspace.checkFields' | translate }}</p>
-    }
-    <button class="hd-button primary" [attr.aria-disabled]="write.busy()">
-      {{ (event() ? 'common.save' : 'programme.create') | translate }}
-    </button>
+    <div class="foot hd-stack tight">
+      @if (write.message(); as message) {
+        <p class="hd-note danger" role="alert">{{ message }}</p>
+      }
+      <button class="hd-button primary" [attr.aria-disabled]="write.busy()">
+        {{ (event() ? 'common.save' : 'programme.create') | translate }}
+      </button>
+    </div>
   </form>
 </hd-sheet>

@@ -3,6 +3,7 @@ import {
   Component,
   computed,
   effect,
+  ElementRef,
   inject,
   input,
   signal,
@@ -54,7 +55,20 @@ const WHOLE_DATE = /^2\d{3}-\d\d-\d\d$/;
       gap: 16px 12px;
     }
     .hd-chips {
-      gap: 4px;
+      gap: 4px clamp(0px, 10vw - 36px, 4px);
+    }
+    .foot {
+      position: sticky;
+      bottom: calc(-20px - var(--hd-safe-bottom));
+      margin: 0 -20px calc(-20px - var(--hd-safe-bottom));
+      padding: 12px 20px calc(12px + var(--hd-safe-bottom));
+      border-top: 1px solid var(--hd-line);
+      background: var(--hd-surface);
+    }
+    input,
+    select,
+    .hd-chip {
+      scroll-margin-block: 96px;
     }
     .hd-chip {
       flex: 1;
@@ -64,6 +78,7 @@ const WHOLE_DATE = /^2\d{3}-\d\d-\d\d$/;
   `,
 })
 export class EventSheetComponent {
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly programme = inject(ProgrammeService);
   private readonly sheets = inject(SheetService);
   protected readonly locale = inject(LanguageService).locale;
@@ -86,15 +101,14 @@ export class EventSheetComponent {
   protected readonly weekdays = computed(() => {
     const { startDate = '', weekdays = [] } = this.values() ?? {};
     const chosen = weekdays.length > 0 ? weekdays : [weekdayOf(startDate)];
-    const name = (day: number, weekday: 'short' | 'long'): string =>
+    const name = (day: number): string =>
       new Date(addDays(A_MONDAY, day - 1)).toLocaleDateString(languageTag(this.locale()), {
-        weekday,
+        weekday: 'short',
         timeZone: 'UTC',
       });
     return [1, 2, 3, 4, 5, 6, 7].map((day) => ({
       day,
-      short: name(day, 'short'),
-      long: name(day, 'long'),
+      name: name(day),
       chosen: chosen.includes(day),
     }));
   });
@@ -145,7 +159,11 @@ export class EventSheetComponent {
   protected async save(): Promise<void> {
     const [form, event] = [this.form(), this.event()];
     form.markAllAsTouched();
-    if (form.invalid || this.repeatFault()) return;
+    if (form.invalid || this.repeatFault()) {
+      const fault = form.errors ? 'endDate' : 'until';
+      this.host.querySelector<HTMLElement>(`input.ng-invalid, [formControlName=${fault}]`)?.focus();
+      return;
+    }
     const values = form.getRawValue();
     await this.write.run(async () => {
       const { items } = await (event

@@ -63,7 +63,7 @@ import { EventSheetComponent } from './event-sheet.component';
       min-width: 0;
     }
     .about {
-      margin: 4px 0 8px 9px;
+      margin-inline: 9px 4px;
     }
     .controls {
       gap: 0 4px;

@@ -14,6 +14,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 4px 8px;
+  min-height: 1.5rem;
 }
 .head + .hd-note {
   margin-bottom: 16px;

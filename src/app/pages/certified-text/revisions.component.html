@@ -26,10 +26,12 @@
               } @else if (revision.restores; as number) {
                 {{ 'certified.restores' | translate: { number } }}
               } @else {
-                @for (change of revision.changes; track $index) {
-                  <span class="change"
-                    >{{ 'story.' + change[1] | translate }} ({{ change[0] }})</span
-                  >
+                @for (part of revision.parts; track $index) {
+                  @if (part.before !== part.after) {
+                    <span class="change"
+                      >{{ 'story.' + part.section | translate }} ({{ part.locale }})</span
+                    >
+                  }
                 }
               }
             </span>
@@ -42,7 +44,19 @@
           @if (revision.withdrawn) {
             <p class="hd-soft">{{ 'certified.withdrawMessage' | translate }}</p>
           } @else {
-            <hd-text-preview [texts]="revision.texts" [authority]="revision.authorityName" />
+            @for (part of revision.parts; track $index) {
+              <section class="hd-stack tight">
+                <h3 class="hd-eyebrow">
+                  {{ 'story.' + part.section | translate }} ·
+                  {{ 'certified.languages.' + part.locale | translate }}
+                </h3>
+                @defer (on viewport) {
+                  <hd-text-diff [before]="part.before" [after]="part.after" [lang]="part.locale" />
+                } @placeholder {
+                  <p class="hd-panel">{{ part.after }}</p>
+                }
+              </section>
+            }
             @if (!revision.live) {
               <button type="button" class="hd-button" (click)="revert(revision.number)">
                 {{ 'certified.revert' | translate }}

@@ -2,10 +2,13 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { TranslatePipe } from '@ngx-translate/core';
 import { timeOutline } from 'ionicons/icons';
 import { NO_TEXTS, type CertifiedState } from '../../../models/certified.model';
+import { CONTENT_SECTIONS } from '../../../models/content.model';
+import { LOCALES } from '../../../models/locale.model';
 import { certifiedTextsOf, writtenLocales } from '../../../utils/certified-texts';
 import { MoreComponent } from '../../components/more/more.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
 import { StateComponent } from '../../components/state/state.component';
+import { TextDiffComponent } from '../../components/text-diff/text-diff.component';
 import { LocalDatePipe } from '../../pipes/local-date.pipe';
 import { LanguageService } from '../../services/language.service';
 import { PlaceEditingService } from '../../services/place-editing.service';
@@ -13,7 +16,6 @@ import { SheetService } from '../../services/sheet.service';
 import { TextEditorService } from '../../services/text-editor.service';
 import { ToastService } from '../../services/toast.service';
 import { differingFields, toFields } from '../../utils/text-fields';
-import { TextPreviewComponent } from './text-preview.component';
 
 @Component({
   selector: 'hd-revisions',
@@ -22,7 +24,7 @@ import { TextPreviewComponent } from './text-preview.component';
     MoreComponent,
     ReadStateComponent,
     StateComponent,
-    TextPreviewComponent,
+    TextDiffComponent,
     TranslatePipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -43,8 +45,8 @@ import { TextPreviewComponent } from './text-preview.component';
       align-items: flex-start;
       padding-bottom: 16px;
     }
-    hd-text-preview {
-      width: 100%;
+    section {
+      width: min(100%, 48rem);
     }
   `,
 })
@@ -68,14 +70,21 @@ export class RevisionsComponent {
   private readonly liveFields = computed(() => toFields(certifiedTextsOf(this.state().content)));
   protected readonly revisions = computed(() =>
     this.list.items().map((revision, index, all) => {
-      const before = revision.number === 1 ? NO_TEXTS : all[index + 1]?.texts;
-      const changed = before ? differingFields(toFields(revision.texts), toFields(before)) : [];
+      const before = revision.number === 1 ? NO_TEXTS : (all[index + 1] ?? revision).texts;
+      const parts = LOCALES.flatMap((locale) =>
+        CONTENT_SECTIONS.map((section) => ({
+          locale,
+          section,
+          before: before[locale][section],
+          after: revision.texts[locale][section],
+        })),
+      );
       return {
         ...revision,
         live:
           index === 0 && differingFields(toFields(revision.texts), this.liveFields()).length === 0,
         withdrawn: writtenLocales(revision.texts).length === 0,
-        changes: changed.map((field) => field.split('_')),
+        parts: parts.filter((part) => part.before || part.after),
       };
     }),
   );

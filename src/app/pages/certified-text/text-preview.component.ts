@@ -4,7 +4,7 @@ import type { CertifiedTexts } from '../../../models/certified.model';
 import type { PlaceContent } from '../../../models/content.model';
 import { LOCALES } from '../../../models/locale.model';
 import { writtenLocales } from '../../../utils/certified-texts';
-import { tellStory } from '../../../utils/story';
+import { haveSameSource, tellStory } from '../../../utils/story';
 import { typeset } from '../../utils/typography';
 
 /** What a French reader and an English reader would get, were these texts published. */
@@ -30,9 +30,10 @@ import { typeset } from '../../utils/typography';
                   <p>{{ typeset(paragraph, part.locale) }}</p>
                 }
               </div>
-              @if (part.certifiedBy; as authority) {
+              @let credited = !haveSameSource(part, reader.story[$index + 1]);
+              @if (credited && part.certifiedBy; as authority) {
                 <p class="hd-badge good">{{ 'story.certifiedBy' | translate: { authority } }}</p>
-              } @else {
+              } @else if (credited) {
                 <p class="hd-badge">{{ 'certified.notCertified' | translate }}</p>
               }
             } @else {
@@ -64,8 +65,9 @@ export class TextPreviewComponent {
   readonly texts = input.required<CertifiedTexts>();
   readonly authority = input.required<string>();
   /** What is on the page now: its uncertified languages stay unless these texts cover them. */
-  readonly content = input<readonly PlaceContent[]>([]);
+  readonly content = input.required<readonly PlaceContent[]>();
 
+  protected readonly haveSameSource = haveSameSource;
   protected readonly typeset = typeset;
   protected readonly readers = computed(() => {
     const written = writtenLocales(this.texts());

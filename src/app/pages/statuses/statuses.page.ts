@@ -1,10 +1,5 @@
 import { ChangeDetectionStrategy, Component, effect, inject } from '@angular/core';
-import {
-  NonNullableFormBuilder,
-  ReactiveFormsModule,
-  Validators,
-  type AbstractControl,
-} from '@angular/forms';
+import { NonNullableFormBuilder, ReactiveFormsModule, Validators } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { THRESHOLD_MAX_POINTS } from '../../../models/managed-user.model';
 import type { StatusThresholds } from '../../../models/points.model';
@@ -20,7 +15,7 @@ import { ToastService } from '../../services/toast.service';
 
 const STATUSES = ['enthusiast', 'connoisseur', 'expert'] as const;
 const RULES = [
-  (control: AbstractControl) => Validators.required(control),
+  Validators.required,
   Validators.min(1),
   Validators.max(THRESHOLD_MAX_POINTS),
   Validators.pattern(/^\d+$/),

@@ -9,12 +9,7 @@ import {
   signal,
 } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import {
-  NonNullableFormBuilder,
-  ReactiveFormsModule,
-  Validators,
-  type AbstractControl,
-} from '@angular/forms';
+import { NonNullableFormBuilder, ReactiveFormsModule, Validators } from '@angular/forms';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Circle } from '../../../models/map.model';
@@ -79,7 +74,7 @@ export class TerritoryPage implements HoldsUnsavedChanges {
     radiusKm: [
       DEFAULT_RADIUS_KM,
       [
-        (control: AbstractControl) => Validators.required(control),
+        Validators.required,
         Validators.min(CIRCLE_RADIUS_METERS.min / 1000),
         Validators.max(CIRCLE_RADIUS_METERS.max / 1000),
       ],

@@ -12,7 +12,6 @@ import { describeRoute } from './openapi';
 import { parseInput, readUpload } from './read-input';
 
 const MAX_JSON_BYTES = 256 * 1024;
-
 const JSON_TYPE = 'application/json; charset=utf-8';
 const IDEMPOTENCY_KEY = /^[\x20-\x7e]{1,255}$/;
 
@@ -45,9 +44,7 @@ export function mountRoute(app: FastifyInstance, ctx: Context, route: Route): vo
     const body = parseInput(route.body, upload?.fields ?? request.body ?? {}, 'body');
 
     const run = async (scope: Context): Promise<unknown> => {
-      if (limit && user?.role !== 'admin') {
-        await spendAllowance(scope, name, user?.id ?? request.ip, limit);
-      }
+      if (limit) await spendAllowance(scope, name, { user, ip: request.ip }, limit);
       if (route.status) reply.code(route.status);
       const input = { ctx: scope, user, params, query, body, file, request, reply };
       return encode(await route.handle(input), reply);

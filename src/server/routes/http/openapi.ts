@@ -48,6 +48,7 @@ export function describeRoute(route: Route): FastifySchema {
     summary: route.summary,
     tags: [root === 'api' && subject ? subject : 'pages'],
     security: securityOf(route),
+    ...(route.limit && { 'x-rate-limit': route.limit }),
     ...(route.method !== 'GET' && { headers: toJson(writeHeadersSchema) }),
     ...(route.params && { params: toJson(route.params) }),
     ...(route.query && { querystring: toJson(route.query) }),

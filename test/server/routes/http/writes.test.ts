@@ -147,13 +147,19 @@ describe("a route's limit", () => {
     expect(await notesOf(admin)).toHaveLength(6);
   });
 
-  it('counts visitors by address', async () => {
-    const post = async (remoteAddress: string) =>
-      (await first.app.inject({ method: 'POST', url: '/api/open', remoteAddress })).statusCode;
-    const from = '192.0.2.1';
-    expect([await post(from), await post(from), await post(from), await post('192.0.2.2')]).toEqual(
-      [204, 204, 429, 204],
-    );
+  it.each([
+    ['holds for an address', ['192.0.2.1', '::ffff:192.0.2.1', '192.0.2.1'], 429],
+    ['holds for an IPv6 network', ['2001:db8::1', '2001:db8::2', '2001:db8::3'], 429],
+    ['spares the next address', ['192.0.2.2', '192.0.2.2', '192.0.2.3'], 204],
+    ['spares loopback', ['::1', '::1', '::1'], 204],
+  ])('for visitors %s', async (_, addresses, third) => {
+    const statuses = [];
+    for (const remoteAddress of addresses) {
+      statuses.push(
+        (await first.app.inject({ method: 'POST', url: '/api/open', remoteAddress })).statusCode,
+      );
+    }
+    expect(statuses).toEqual([204, 204, third]);
   });
 });
 
