@@ -20,10 +20,14 @@ import {
 import { PLACE_KINDS } from './place.model';
 
 const fieldSchema = z.enum(IMPORT_FIELDS).nullable();
+const columnNameSchema = z
+  .string()
+  .max(700)
+  .refine((name) => name.isWellFormed() && !name.includes('\0'), 'is not the name of a column');
 const creditLine = textSchema({ min: 1, max: IMPORT_CREDIT_MAX_LENGTH });
 
 export const importSettingsSchema = z.object({
-  columns: z.record(z.string().max(700), fieldSchema).optional(),
+  columns: z.record(columnNameSchema, fieldSchema).optional(),
   axes: z.enum(AXIS_ORDERS).optional(),
   crs: z.string().max(60).optional(),
   encoding: z.string().max(40).optional(),

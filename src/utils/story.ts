@@ -30,12 +30,15 @@ export function tellStory(content: readonly PlaceContent[], locale: Locale): Sto
     const written = content.filter((entry) => entry[section].trim() !== '');
     const chosen = written.find((entry) => entry.locale === locale) ?? written[0];
     if (!chosen) return { section, paragraphs: [], locale };
+    const credit = chosen.credits[section];
+    // An authority's file may certify one section and leave the others as they were.
+    const isCertified = chosen.certified && (credit?.origin ?? 'authority') === 'authority';
     return {
       section,
       paragraphs: toParagraphs(chosen[section]),
       locale: chosen.locale,
-      credit: chosen.credits[section],
-      certifiedBy: chosen.certified ? (chosen.authorityName ?? '') : undefined,
+      credit,
+      certifiedBy: isCertified ? (chosen.authorityName ?? '') : undefined,
     };
   });
 }

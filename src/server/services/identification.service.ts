@@ -11,15 +11,19 @@ import { storedReferences } from './recognition/stored-references';
 
 type IdentifyNeeds = Needs<'db' | 'recogniser' | 'log'>;
 
-/** All that a photo taken here can be of, nearest first: places in review and objects too. */
-export function findCandidates(ctx: Needs<'db'>, center: Position): Promise<NearbyPlace[]> {
-  return placesAround(ctx, {
-    center,
-    radiusM: IDENTIFY_RADIUS_METERS,
-    limit: MAX_CANDIDATES,
-    includeUnlisted: true,
-    includeParts: true,
-  });
+/**
+ * All that a photo taken here can be of, nearest first, places in review too. A cathedral holds
+ * hundreds of objects on its own point, so an object joins only once it has a photo to know it by.
+ */
+export async function findCandidates(ctx: Needs<'db'>, center: Position): Promise<NearbyPlace[]> {
+  const around = { center, radiusM: IDENTIFY_RADIUS_METERS, limit: MAX_CANDIDATES };
+  const places = await placesAround(ctx, { ...around, includeUnlisted: true });
+  const withParts = await placesAround(ctx, { ...around, includeParts: true });
+  const listed = new Set(places.map(({ id }) => id));
+  const pictured = withParts.filter(({ id, coverPhotoUrl }) => coverPhotoUrl && !listed.has(id));
+  return [...places, ...pictured]
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .slice(0, MAX_CANDIDATES);
 }
 
 /** Keeps neither the photo nor the position. */

@@ -46,6 +46,15 @@ export async function uncertifyPlaces(tx: Db, ids: readonly string[]): Promise<v
   `.execute(tx);
 }
 
+/** A row in one of these does not by itself show that a person cares about the place. */
+const FILLED_BY_MACHINES = [
+  'place_references',
+  'place_contents',
+  'place_import_changes',
+  'content_drafts',
+  'geocoded_places',
+];
+
 /**
  * Deletes the places that an import created, except those that anybody has built on: whatever
  * refers to places is asked, so that a table added later is never overlooked.
@@ -55,7 +64,7 @@ export async function deleteUnusedPlaces(tx: Db, scope: UndoScope): Promise<numb
     select conrelid::regclass::text as relation, attname as field
     from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
     where contype = 'f' and confrelid = 'places'::regclass
-      and conrelid::regclass::text not in ('place_references', 'place_contents', 'place_import_changes')
+      and conrelid::regclass::text <> all (${FILLED_BY_MACHINES}::text[])
   `.execute(tx);
   const unlinked = links.map(
     ({ relation, field }) =>
@@ -68,6 +77,7 @@ export async function deleteUnusedPlaces(tx: Db, scope: UndoScope): Promise<numb
       select from place_contents where place_id = p.id and updated_at <> p.created_at
         and (author_id is not null or certified or credits @? '$.* ? (@.origin == "member")')
     )
+    and not exists (select from content_drafts where place_id = p.id and editor_id is not null)
     and not exists (
       select from place_import_changes where place_id = p.id and import_id <> p.import_id
     )

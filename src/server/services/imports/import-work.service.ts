@@ -19,6 +19,7 @@ import {
   type ImportWork,
 } from '../../database/imports/history.queries';
 import { inTransaction } from '../../database/transaction';
+import { cleanText } from '../../utils/clean-text';
 import { isOutage } from '../../utils/failure-kind';
 import { listedSkips, summarise } from '../../utils/imports/import-summary';
 import { Problem } from '../../utils/problem';
@@ -132,7 +133,7 @@ async function runFile(
   });
   const skipped = listedSkips(report.skipped).map((row) => ({
     ...row,
-    name: shorten(names.get(row.row) ?? '', PLACE_NAME_LENGTH.max) || undefined,
+    name: shorten(cleanText(names.get(row.row) ?? ''), PLACE_NAME_LENGTH.max) || undefined,
   }));
   return { reading, summary: summarise(report), rows: { places, skipped } };
 }
@@ -147,7 +148,7 @@ async function* inChunks(file: Buffer): AsyncGenerator<Buffer> {
 /** An outage is thrown on, for the job to try again. */
 function failureOf({ log }: WorkNeeds, error: unknown): PlaceImportDetail['failure'] {
   if (error instanceof Problem) {
-    return { code: error.code, detail: error.message, ...error.extensions };
+    return { code: error.code, detail: cleanText(error.message), ...error.extensions };
   }
   if (isOutage(error)) throw error;
   log.error({ err: error }, 'import failed');

@@ -105,7 +105,7 @@ const KEYWORDS: readonly (readonly [ImportField, RegExp])[] = [
 const OTHER_SUBJECT =
   /\b(?:photo|image|fichier|file|redacteur|proprietaire|owner|operator|brand|subject|contact|etymology|source|renvoi|ensemble|partie|parties|cours|user)\b/;
 const NAME_IN_A_LANGUAGE = /^(?:name|nom|label) [a-z]{2}$/;
-const ARTICLES = new Set('a au aux d de des du et l la le les of the'.split(' '));
+const ARTICLES = new Set('a au aux d de des du et l la le les un une of the'.split(' '));
 
 const KEYWORD_RANK = 100;
 

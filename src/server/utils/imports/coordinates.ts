@@ -47,7 +47,11 @@ export function isProjected({ x, y }: WrittenPoint): boolean {
 }
 
 function tidy(cell: string): string {
-  return cell.replace(/[−–]/g, '-').replace(/\s+/g, ' ').trim();
+  return cell
+    .replace(/[－-９]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[−–]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** The last of the two marks is the decimal one, unless it repeats. */

@@ -52,11 +52,29 @@ export function readAddress(text: string): string {
 const INDEXED_ADDRESS =
   /^([^()\d][^()]{0,80}) \(((?:rue|ruelle|route|place|avenue|boulevard|chemin|quai|impasse|allées?|cours|square|passage|port|grande? rue|faubourg|esplanade|promenade|montée|venelle|rond-point|parvis)[^()]{0,30})\) ?(\d[^()]{0,30})?$/i;
 
-/** A plain date, when its order is certain: "03/04/2024" could be March or April. */
+const MONTHS =
+  'jan f[eé][bv] mar a[pv]r ma[iy] jun|juin jul|juil aug|ao[uû] sep oct nov d[eé]c'.split(' ');
+const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
+
+/** A plain date, when its order is certain: "03/04/2024" could be March or April, and gives none. */
 export function readDate(text: string): string | undefined {
-  const [, year, month, day] = /^(\d{4})[-/](\d\d)[-/](\d\d)/.exec(text) ?? [];
-  const date = `${year}-${month}-${day}`;
-  return year && !Number.isNaN(Date.parse(date)) ? date : undefined;
+  if (!text || text.length > 40) return undefined;
+  const date = /^[34]\d{4}$/.test(text)
+    ? new Date(EXCEL_EPOCH_MS + Number(text) * 86_400_000).toISOString().slice(0, 10)
+    : dateParts(text)
+        .map((part) => String(part).padStart(2, '0'))
+        .join('-');
+  const time = /^\d{4}-\d\d-\d\d$/.test(date) ? Date.parse(date) : NaN;
+  return !Number.isNaN(time) && new Date(time).toISOString().startsWith(date) ? date : undefined;
+}
+
+function dateParts(text: string): number[] {
+  const [a = 0, b = 0, c = 0] = text.match(/\d+/g)?.map(Number) ?? [];
+  if (a > 31) return [a, b, c];
+  const month = MONTHS.findIndex((name) => new RegExp(`(?<!\\p{L})(?:${name})`, 'iu').test(text));
+  if (month >= 0) return [b, month + 1, a];
+  if (a > 12 || a === b || /^\d+\./.test(text)) return [c, b, a];
+  return b > 12 ? [c, a, b] : [];
 }
 
 export function readWebsite(text: string): string | undefined {

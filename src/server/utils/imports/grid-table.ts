@@ -99,7 +99,7 @@ function nameColumns(header: Row, width: number): string[] {
       ?.replace(/[\s\p{Cc}]+/gu, ' ')
       .trim()
       .slice(0, 200);
-    let name = written || `#${index + 1}`;
+    let name = written?.toWellFormed() || `#${index + 1}`;
     while (names.has(name)) name += ` #${index + 1}`;
     names.add(name);
   }

@@ -1,4 +1,5 @@
 import type { FileFormat } from '../../../models/import-columns.model';
+import { cleanText } from '../clean-text';
 
 export type JsonObject = Readonly<Record<string, unknown>>;
 export type NamedCell = readonly [column: string, value: string];
@@ -71,7 +72,7 @@ function osmShape({ lat, lon, center, geometry, bounds }: JsonObject): unknown {
 
 function flatten(object: JsonObject, prefix = '', depth = 0): NamedCell[] {
   return Object.entries(object).flatMap(([key, value]): NamedCell[] => {
-    const column = prefix + key.slice(0, 200);
+    const column = prefix + cleanText(key.slice(0, 200));
     if (value === undefined) return [];
     if (Array.isArray(value)) return [[column, value.map(scalar).filter(Boolean).join('; ')]];
     if (!isObject(value)) return [[column, scalar(value)]];

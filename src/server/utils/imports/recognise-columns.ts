@@ -78,6 +78,8 @@ export function recogniseColumns(
   for (const { column, match } of namedCandidates(columns)) {
     const isFree = !holder(match.field) || sharesField(match);
     if (match.field === 'point' && chosenPair) continue;
+    if (column.values.length === 0 && !isWholeName(match)) continue;
+    if (match.field === 'reference' && linksToOtherNotices(column, columns)) continue;
     if (column.field === undefined && isFree && fits(column, match.field))
       give(column, match.field);
   }
@@ -154,6 +156,15 @@ function namedCandidates(columns: readonly Column[]): { column: Column; match: N
       );
     })
     .sort((a, b) => order(a.column, a.match) - order(b.column, b.match));
+}
+
+/** A notice has one reference in the French bases: a second column lists its objects or its parts. */
+function linksToOtherNotices(column: Column, columns: readonly Column[]): boolean {
+  const isFrench = ({ values: [first = ''] }: Column): boolean =>
+    readReferences(first).some(({ scheme }) => scheme === 'merimee' || scheme === 'palissy');
+  return (
+    isFrench(column) && columns.some((other) => other.field === 'reference' && isFrench(other))
+  );
 }
 
 function sharesField(match: NameMatch): boolean {

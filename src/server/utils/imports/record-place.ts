@@ -119,6 +119,9 @@ function readPosition(
 ): Pick<ImportedPlace, 'point' | 'pointFault' | 'countryCode'> {
   const { reader, dialect } = layout;
   const written = reader.point(record);
+  if (written === 'no_point' && reader.has('parent') && !reader.has('point', 'lat')) {
+    return { pointFault: 'parent_not_found' };
+  }
   if (typeof written === 'string') return { pointFault: written };
   const expected = dialect.isVerbatim ? undefined : (country ?? layout.country);
   const located = locatePoint(written, layout, expected);

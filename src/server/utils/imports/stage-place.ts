@@ -160,7 +160,8 @@ function contentsOf(
     for (const { section, credit, fromFacts, ...given } of own) {
       const text = shorten(given.text, SECTION_MAX_LENGTH);
       const trust = SOURCE_TRUST[source].text / (fromFacts ? 10 : 1);
-      const signed = isCertified && { origin: 'authority', author: certifier.authorityName };
+      const signed = isCertified &&
+        !fromFacts && { origin: 'authority', author: certifier.authorityName };
       content = {
         ...content,
         [section]: text,

@@ -68,11 +68,11 @@ async function* readRecords(
       count += records.length;
       return records;
     } catch (error) {
-      const where = count > 0 ? `after record ${count}` : 'near its start';
+      const where = count > 0 ? ` somewhere after record ${count}` : '';
       const cause = error instanceof Error ? error.message : '';
       throw new Problem(
         'import_file_damaged',
-        `The JSON is broken or cut short ${where} (${cause}).`,
+        `The JSON is broken or cut short${where} (${cause}).`,
       );
     }
   }

@@ -31,6 +31,12 @@ export async function readTable(
   const opening = start.trimStart().slice(0, 2000);
   if (!opening) throw new Problem('import_file_empty', 'The file is empty.');
   if (/^(?:\{\s*["}]|\[\s*[[{\]])/.test(opening)) return readJson(text.all);
+  if (/^(?:\/[/*]|```).*\s*[[{]/.test(opening)) {
+    throw new Problem(
+      'import_file_damaged',
+      'The first line is not JSON. Remove it, and any like it.',
+    );
+  }
   if (/^<[!?a-z]/i.test(opening)) throw unsupported('a web page or XML');
   // eslint-disable-next-line no-control-regex -- they are what tells a binary file from text
   if (/^%PDF/.test(opening) || (opening.match(/[\0-\x08]/g)?.length ?? 0) > 3) {

@@ -2,6 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { read, set_cptable, type CellObject } from '@e965/xlsx';
 import * as codePages from '@e965/xlsx/dist/cpexcel';
 import { MAX_COLUMNS, type SourceRecord } from '../../../models/source-table.model';
+import { cleanText } from '../../../utils/clean-text';
 
 export interface Sheet {
   readonly name: string;
@@ -26,7 +27,7 @@ const sheets = workbook.SheetNames.map((name): Sheet => {
   const records = rows.flatMap((cells, index) => [
     { row: index + 1, cells: cells.slice(0, MAX_COLUMNS).map(textOf) },
   ]);
-  return { name, records: records.filter(({ cells }) => cells.some(Boolean)) };
+  return { name: cleanText(name), records: records.filter(({ cells }) => cells.some(Boolean)) };
 });
 parentPort?.postMessage(sheets.filter(({ records }) => records.length > 0));
 
