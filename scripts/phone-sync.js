@@ -4,7 +4,8 @@ import { ROOT, runQuietly, SetupError } from '../bin/launcher/processes.js';
 
 const CAPACITOR = join(ROOT, 'node_modules/@capacitor/cli/bin/capacitor');
 /** The WebView reads its files from the phone: it needs no compressed copy and no service worker. */
-const WEB_ONLY = /\.(br|gz|sources)$|\/(ngsw[^/]*|safety-worker\.js|worker-basic\.min\.js)$/;
+const WEB_ONLY =
+  /\.(br|gz|sources)$|\/(ngsw[^/]*|(safety|service)-worker\.js|worker-basic\.min\.js)$/;
 
 /** Phones refuse plain http, and verify links only on a host's standard port. */
 export function parseServerAddress(address = '') {
