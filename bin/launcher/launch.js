@@ -2,11 +2,11 @@ import { existsSync, readdirSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { cachedPrograms, cannotInstall, DOCKER_DEMO, installFromConda } from './installers.js';
-import { outputOf, pathFolders, run, say, SetupError, stopWithParent } from './processes.js';
+import { outputOf, pathFolders, ROOT, run, say, SetupError, stopWithParent } from './processes.js';
 
 /** Runs `main` on a Node.js that the project supports, starting this script again if need be. */
 export async function launch(main) {
-  if (process.env.npm_lifecycle_event || process.env.HERITAGE_RELAUNCHED) stopWithParent();
+  if (isWrapped()) stopWithParent();
   try {
     if (!isSupportedNode(process.version)) return await relaunch(await findOrInstallNode());
     process.env.PATH = [dirname(process.execPath), process.env.PATH].join(delimiter);
@@ -16,6 +16,16 @@ export async function launch(main) {
     say(error.message);
     process.exitCode = 1;
   }
+}
+
+/** Whether the parent is only there to start us: one of our npm scripts, npx, or an older Node.js. */
+function isWrapped() {
+  const {
+    npm_package_json: manifest,
+    npm_lifecycle_event: event,
+    HERITAGE_RELAUNCHED,
+  } = process.env;
+  return manifest === join(ROOT, 'package.json') || event === 'npx' || HERITAGE_RELAUNCHED === '1';
 }
 
 /** Angular's build sets these bounds. */

@@ -8,11 +8,15 @@ export async function lockUnusedPhotos(db: Db, before: Date, limit: number): Pro
     .where('state', '=', 'private')
     .where('placeId', 'is', null)
     .where('createdAt', '<', before.toISOString())
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('discoveries').select('at').whereRef('photoId', '=', 'photos.id'))),
+    .where((eb) =>
+      eb.not(
+        eb.exists(eb.selectFrom('discoveries').select('at').whereRef('photoId', '=', 'photos.id')),
+      ),
     )
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('reports').select('id').whereRef('photoId', '=', 'photos.id'))),
+    .where((eb) =>
+      eb.not(
+        eb.exists(eb.selectFrom('reports').select('id').whereRef('photoId', '=', 'photos.id')),
+      ),
     )
     .limit(limit)
     .forUpdate()
