@@ -81,6 +81,7 @@ export interface MatchedRow extends CatalogueEntry {
 /** Row `r` says nothing that place `p` does not hold, as nearly all do when a file comes again. */
 const ADDS_NOTHING = sql`
   (r.name, r.kind, r.category, r.lat, r.lng) = (p.name, p.kind, p.category, p.lat, p.lng)
+  and (r."ownId" is not null or r."importTrust" = p.import_trust)
   and (r."nameEn", r.wheelchair, r.website, r."parentId")
     is not distinct from (p.name_en, p.wheelchair, p.website, p.parent_id)
   and ((r.description, r.address, r.commune, r.region, r."countryCode", r."openingHours")
@@ -93,6 +94,7 @@ const ADDS_NOTHING = sql`
       select from place_contents held
       where (held.place_id, held.locale, held.history, held.use, held.meaning, held.credits, held.certified)
         = (p.id, c.locale, c.history, c.use, c.meaning, c.credits, c.certified)
+        and (r."ownId" is not null or held.import_trust = c."importTrust")
     )
   ))`;
 

@@ -10,7 +10,12 @@ import {
 import { insertChanges } from '../../database/imports/import-changes.queries';
 import { findPlace } from '../../database/places.queries';
 import type { CatalogueEntry, EntryChange } from '../../models/catalogue-entry.model';
-import { changeBetween, mergePlace, withSearchText } from '../../utils/imports/merge-place';
+import {
+  changeBetween,
+  isVisible,
+  mergePlace,
+  withSearchText,
+} from '../../utils/imports/merge-place';
 import { promotePlace } from '../place-status.service';
 
 export interface Enrichment {
@@ -27,9 +32,10 @@ export async function enrichPlaces(tx: Db, enrichment: Enrichment): Promise<numb
     for (const rows of places) {
       const [first] = rows;
       if (!first) continue;
-      const changes = changeBetween(first, mergeRows(first, rows)) !== undefined;
-      if (changes) changing.set(first.id, rows);
-      if (first.leads && (changes || first.gainsReference)) updatedRows.push(first.incoming.n);
+      const change = changeBetween(first, mergeRows(first, rows));
+      if (change) changing.set(first.id, rows);
+      const isUpdated = first.gainsReference || (change !== undefined && isVisible(change));
+      if (first.leads && isUpdated) updatedRows.push(first.incoming.n);
     }
     if (changing.size > 0 && !enrichment.dryRun) await savePlaces(tx, changing, enrichment);
   }

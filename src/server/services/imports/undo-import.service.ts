@@ -10,7 +10,7 @@ import {
   type UndoScope,
 } from '../../database/imports/import-changes.queries';
 import { lockCatalogue } from '../../database/imports/staging.queries';
-import { changeBetween } from '../../utils/imports/merge-place';
+import { changeBetween, isVisible } from '../../utils/imports/merge-place';
 import { revertPlace } from '../../utils/imports/revert-place';
 import { saveChanges } from './enrich-places.service';
 
@@ -28,7 +28,7 @@ export async function revertImport(tx: Db, scope: UndoScope, at: Date): Promise<
     });
     await saveChanges(tx, reverted, at);
     await uncertifyPlaces(tx, [...byPlace.keys()]);
-    restored += reverted.length;
+    restored += reverted.filter(({ change }) => isVisible(change)).length;
   }
   await deleteAddedReferences(tx, scope);
   const removed = await deleteUnusedPlaces(tx, scope);

@@ -21,22 +21,38 @@ export function emptyContent(locale: Locale): CatalogueContent {
   };
 }
 
-/**
- * Takes the incoming sections that may replace the held ones, or with `fillOnly` the empty ones.
- * Returns `held` itself when there is none.
- */
+export interface MergeManner {
+  /** Only empty sections are written. */
+  readonly fillOnly: boolean;
+  /** A text that the source repeats gains its trust. */
+  readonly confirms: boolean;
+}
+
+/** Takes the incoming sections that may replace the held ones; `held` itself when there is none. */
 export function mergeContent(
   held: CatalogueContent,
   incoming: CatalogueContent,
-  { fillOnly = false } = {},
+  { fillOnly, confirms }: MergeManner,
 ): CatalogueContent {
   if (held.certified && !incoming.certified) return held;
-  const taken = CONTENT_SECTIONS.filter(
-    (section) => !(fillOnly && held[section]) && takesOver(held, incoming, section),
+  const open = CONTENT_SECTIONS.filter(
+    (section) => !(fillOnly && held[section]) && givesWay(held, incoming, section),
   );
-  if (taken.length === 0) return held;
+  const taken = open.filter((section) => saysMore(held, incoming, section));
+  const confirmed = open.filter(
+    (section) =>
+      confirms && !isDeepStrictEqual(held.importTrust[section], incoming.importTrust[section]),
+  );
+  if (taken.length === 0 && confirmed.length === 0) return held;
   const { certified, authorId, authorityName } = incoming.certified ? incoming : held;
-  return { ...withSections(held, incoming, taken), certified, authorId, authorityName };
+  const { importTrust } = withSections(held, incoming, [...taken, ...confirmed]);
+  return {
+    ...withSections(held, incoming, taken),
+    importTrust,
+    certified,
+    authorId,
+    authorityName,
+  };
 }
 
 /** `content` with these sections, their credits and their trust as `from` has them. */
@@ -59,7 +75,7 @@ export function withSections(
   };
 }
 
-function takesOver(
+function givesWay(
   held: CatalogueContent,
   incoming: CatalogueContent,
   section: ContentSection,
@@ -70,7 +86,14 @@ function takesOver(
   if (lastImport.checksum !== crc32(held[section])) return false;
 
   const againstModel = [held, incoming].some(({ credits }) => credits[section]?.origin === 'model');
-  if (rank(incoming, section, againstModel) < rank(held, section, againstModel)) return false;
+  return rank(incoming, section, againstModel) >= rank(held, section, againstModel);
+}
+
+function saysMore(
+  held: CatalogueContent,
+  incoming: CatalogueContent,
+  section: ContentSection,
+): boolean {
   if (incoming[section] !== held[section]) return true;
   if (incoming.certified && !held.certified) return true;
   const credit = incoming.credits[section];

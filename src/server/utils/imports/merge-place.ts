@@ -1,14 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import { LOCALES } from '../../../models/locale.model';
+import type { PlaceFacts } from '../../../models/place.model';
 import { placeSearchText, searchWords } from '../../../utils/search-text';
 import type {
   CatalogueEntry,
   CatalogueFields,
   EntryChange,
+  EntryState,
   FieldTrust,
   StagedRow,
 } from '../../models/catalogue-entry.model';
-import { emptyContent, mergeContent } from './merge-content';
+import { emptyContent, mergeContent, type MergeManner } from './merge-content';
 import { tellingWords } from './same-place';
 import { OTHER_NAMES_MAX } from './stage-place';
 
@@ -35,6 +37,7 @@ const CHANGING_FIELDS = [
   'lng',
   'facts',
   'prominence',
+  'importTrust',
 ] as const;
 
 /** A person's edit of the one also holds the other. */
@@ -49,52 +52,62 @@ export function isEdited({ editedFields }: CatalogueEntry, field: string): boole
   return editedFields.includes(field) || editedFields.includes(TIED_FIELDS[field] ?? field);
 }
 
-/** What a place becomes once it has learnt from a row. With `fillOnly`, no value is replaced. */
+/**
+ * What a place becomes once it has learnt from a row. A value that a better source confirms gains
+ * its trust, unless the row is from our own export. With `fillOnly`, no value is replaced.
+ */
 export function mergePlace(
   held: CatalogueEntry,
   row: StagedRow,
   { fillOnly = false } = {},
 ): CatalogueEntry {
-  const taken: Record<string, number> = {};
-  const outranks = (field: string): boolean =>
-    !fillOnly && trustOf(row.importTrust, field) >= trustOf(held.importTrust, field);
-  const take = (field: string, values: Partial<CatalogueFields>): void => {
-    if (isEdited(held, field)) return;
-    Object.assign(merged, values);
-    taken[field] = trustOf(row.importTrust, field);
-  };
   const merged = { ...held };
+  const confirms = !fillOnly && !row.ownId;
+  const takes = (field: string, holds: 'same' | 'other' | 'nothing'): boolean => {
+    const trust = trustOf(row.importTrust, field);
+    const lead = trust - trustOf(held.importTrust, field);
+    const isTaken = { same: confirms && lead > 0, other: !fillOnly && lead >= 0, nothing: true };
+    if (!isTaken[holds] || isEdited(held, field.split('.')[0] ?? field)) return false;
+    if (lead !== 0) merged.importTrust = { ...(merged.importTrust ?? PERSON), [field]: trust };
+    return holds !== 'same';
+  };
 
   for (const field of PLAIN_FIELDS) {
     const value = row[field];
-    if (!value || value === held[field]) continue;
-    if (field === 'name' && !mayRename(held, row)) continue;
+    if (!value || (field === 'name' && !mayRename(held, row))) continue;
     // Having no parent is not a blank: it is what keeps a place on the map.
-    const isBlank = !held[field] && field !== 'parentId';
-    if (isBlank || outranks(field)) take(field, { [field]: value });
+    const own = field === 'parentId' ? (held.parentId ?? 'none') : held[field];
+    if (takes(field, compare(own, value))) Object.assign(merged, { [field]: value });
   }
-
+  for (const [fact, value] of Object.entries(row.facts ?? {}) as [keyof PlaceFacts, string][]) {
+    if (value && takes(`facts.${fact}`, compare(held.facts[fact], value))) {
+      merged.facts = { ...merged.facts, [fact]: value };
+    }
+  }
   const { lat, lng } = row;
-  if (lat !== undefined && lng !== undefined && outranks('lat')) {
+  if (lat !== undefined && lng !== undefined) {
     const shift = Math.max(Math.abs(lat - held.lat), Math.abs(lng - held.lng));
-    if (shift > SAME_POINT_DEGREES) take('lat', { lat, lng });
-  }
-
-  if (row.facts) {
-    const leads = outranks('facts') || Object.keys(held.facts).length === 0;
-    const facts =
-      leads && !fillOnly ? { ...held.facts, ...row.facts } : { ...row.facts, ...held.facts };
-    if (!isDeepStrictEqual(facts, held.facts)) take('facts', { facts });
-    if (!leads) delete taken['facts'];
+    if (takes('lat', shift > SAME_POINT_DEGREES ? 'other' : 'same')) {
+      Object.assign(merged, { lat, lng });
+    }
   }
 
   merged.prominence = Math.max(held.prominence, row.prominence ?? 0);
   if (!isEdited(held, 'otherNames')) merged.otherNames = otherNamesOf(held, merged, row);
-  merged.contents = mergeContents(held, row, fillOnly);
-  if (Object.keys(taken).length > 0) {
-    merged.importTrust = { ...(held.importTrust ?? PERSON), ...taken };
-  }
+  merged.contents = mergeContents(held, row, { fillOnly, confirms });
   return merged;
+}
+
+function compare(own: string | null | undefined, given: string): 'same' | 'other' | 'nothing' {
+  if (!own) return 'nothing';
+  return own === given ? 'same' : 'other';
+}
+
+/** Whether anyone could see a change: one may be of trust alone. */
+export function isVisible({ before, after }: EntryChange): boolean {
+  const seen = ({ fields, contents }: EntryState): unknown =>
+    [fields, ...contents].map((part) => ({ ...part, importTrust: null }));
+  return !isDeepStrictEqual(seen(before), seen(after));
 }
 
 /** What differs between two states of a place; undefined when nothing does. */
@@ -105,8 +118,8 @@ export function changeBetween(
   const fields = CHANGING_FIELDS.filter((field) => !isDeepStrictEqual(before[field], after[field]));
   const contents = after.contents.filter((content) => !before.contents.includes(content));
   if (fields.length === 0 && contents.length === 0) return undefined;
-  const stateOf = (entry: CatalogueEntry): EntryChange['before'] => ({
-    fields: Object.fromEntries([...fields, 'importTrust' as const].map((key) => [key, entry[key]])),
+  const stateOf = (entry: CatalogueEntry): EntryState => ({
+    fields: Object.fromEntries(fields.map((key) => [key, entry[key]])),
     contents: entry.contents.filter((own) => contents.some(({ locale }) => locale === own.locale)),
   });
   return { placeId: before.id, before: stateOf(before), after: stateOf(after) };
@@ -119,6 +132,7 @@ export function withSearchText(entry: CatalogueEntry): CatalogueEntry {
 /** One source's "Immeuble" does not replace another's "Immeuble des Cariatides". */
 function mayRename(held: CatalogueEntry, row: StagedRow): boolean {
   if (row.fault === 'no_name') return false;
+  if (row.name === held.name) return true;
   const isTelling = ({ name }: { name: string }): boolean => tellingWords(name).length > 0;
   const isOwn = trustOf(row.importTrust, 'name') === trustOf(held.importTrust, 'name');
   return isOwn || isTelling(row) || !isTelling(held);
@@ -153,14 +167,14 @@ function otherNamesOf(
 function mergeContents(
   held: CatalogueEntry,
   { contents }: StagedRow,
-  fillOnly: boolean,
+  manner: MergeManner,
 ): CatalogueEntry['contents'] {
   if (!contents) return held.contents;
   return LOCALES.flatMap((locale) => {
     const own = held.contents.find((content) => content.locale === locale);
     const incoming = contents.find((content) => content.locale === locale);
     const start = own ?? emptyContent(locale);
-    const merged = incoming ? mergeContent(start, incoming, { fillOnly }) : start;
+    const merged = incoming ? mergeContent(start, incoming, manner) : start;
     return own || merged !== start ? [merged] : [];
   });
 }

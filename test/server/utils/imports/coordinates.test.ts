@@ -48,8 +48,8 @@ describe('a position in one cell', () => {
     (lat, lng) => JSON.stringify({ type: 'Point', coordinates: [lng, lat] }),
   ];
 
-  it('is read back however it is written', () => {
-    fc.assert(
+  it('is read back however it is written', async () => {
+    await fc.assert(
       fc.property(degrees(90), degrees(180), fc.constantFrom(...writers), (lat, lng, write) => {
         expect(readPoint(write(lat, lng))).toEqual({
           x: expect.closeTo(lng, 7),
@@ -76,7 +76,7 @@ describe('a position in one cell', () => {
     expect(readPoint('<http://www.wikidata.org/entity/Q405> Point(23.4 0.7)')).toBeUndefined();
   });
 
-  it('is finite or absent, whatever the cell holds', () => {
+  it('is finite or absent, whatever the cell holds', async () => {
     const pieces = [
       'POLYGON',
       'MULTIPOINT',
@@ -100,7 +100,7 @@ describe('a position in one cell', () => {
       fc.string({ unit: fc.constantFrom(...pieces) }),
       shapes.map((shape) => JSON.stringify(shape)),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(cells, (cell) => {
         const point = readPoint(cell);
         return !point || Number.isFinite(point.x + point.y);

@@ -61,9 +61,9 @@ it.each([
   expect([read, read && categoryOfKind(read)]).toEqual([kind, category]);
 });
 
-it('guards every cell that a spreadsheet would run, and reads it back as it was', () => {
+it('guards every cell that a spreadsheet would run, and reads it back as it was', async () => {
   const cells = fc.string({ unit: fc.constantFrom(..."'=+-@ \ta1") });
-  fc.assert(
+  await fc.assert(
     fc.property(cells, (cell) => {
       expect(guardCell(cell)).not.toMatch(/^\s*[=+\-@]/);
       expect(unguardCell(guardCell(cell))).toBe(cell);
