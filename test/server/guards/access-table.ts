@@ -1,4 +1,5 @@
 import { inDays, metersFrom, VEZELAY } from '../../support/builders';
+import type { TestServer } from '../../support/test-server';
 import type { Scene } from './access-scene';
 
 export type Caller = keyof Scene['callers'];
@@ -25,6 +26,19 @@ const WRITERS: Caller[] = [...STAFF, 'member', 'expert'];
 const ACCOUNTS: Caller[] = [...WRITERS, 'suspended', 'suspendedInsider'];
 const ALL: Caller[] = [...ACCOUNTS, 'visitor'];
 const NOBODY: Caller[] = [];
+
+export function sendCall(
+  server: TestServer,
+  user: Scene['callers'][Caller],
+  route: string,
+  { params = [], query, body, file }: Call,
+) {
+  const [method, pattern = ''] = route.split(' ');
+  const values = [...params];
+  const url = pattern.replace(/:\w+/g, () => String(values.shift())) + (query ? `?${query}` : '');
+  const client = user ? server.as(user) : server.visitor;
+  return file ? client.upload(url, file, body) : client.send(method as 'GET', url, body);
+}
 
 export function accessTable(scene: Scene): Row[] {
   const { files } = scene;

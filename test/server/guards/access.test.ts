@@ -3,7 +3,7 @@ import { afterAll, expect, it } from 'vitest';
 import { routes } from '../../../src/server/routes/index';
 import { startTestServer, type TestResponse } from '../../support/test-server';
 import { buildScene } from './access-scene';
-import { accessTable, type Call, type Caller } from './access-table';
+import { accessTable, sendCall, type Call, type Caller } from './access-table';
 
 /** A 404 refuses too: it keeps from outsiders that the thing exists. */
 const REFUSALS = [401, 403, 404];
@@ -26,15 +26,6 @@ afterAll(async () => {
   await stage.close();
 });
 
-function send(route: string, caller: Caller, { params = [], query, body, file }: Call) {
-  const [method, pattern = ''] = route.split(' ');
-  const values = [...params];
-  const url = pattern.replace(/:\w+/g, () => String(values.shift())) + (query ? `?${query}` : '');
-  const user = scene.callers[caller];
-  const client = user ? server.as(user) : server.visitor;
-  return file ? client.upload(url, file, body) : client.send(method as 'GET', url, body);
-}
-
 function verdict(response: TestResponse, { stopsAt }: Call): string {
   const { code, detail } = response.statusCode >= 400 ? response.json() : { code: '', detail: '' };
   if (stopsAt ? code === stopsAt : response.statusCode < 300) return 'allowed';
@@ -56,7 +47,7 @@ it.for(table)('%s lets through %j', async ([route, allowed, made = {}]) => {
   const verdicts: Record<string, string> = {};
   for (const caller of callers) {
     const call = typeof made === 'function' ? made(caller) : made;
-    const response = await send(route, caller, call);
+    const response = await sendCall(server, scene.callers[caller], route, call);
     verdicts[caller] = verdict(response, call);
     if (caller !== 'visitor' && response.statusCode === 401) verdicts[caller] = 'signed out';
     if (!route.startsWith('GET')) {

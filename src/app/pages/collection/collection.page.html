@@ -58,7 +58,7 @@
         [message]="'collection.visitor.message' | translate"
       >
         <button type="button" class="hd-button primary" (click)="session.requireSignIn()">
-          {{ 'signIn.title' | translate }}
+          {{ 'profile.signIn' | translate }}
         </button>
       </hd-state>
     } @else if (total === 0 && collection.read.loading()) {
