@@ -13,6 +13,8 @@ export const PHOTO_QUALITY = 0.8;
 export const PHOTO_MAX_BYTES = 5 * 1024 * 1024;
 /** A small file can unpack to gigabytes, so the pixels are bounded as well as the bytes. */
 export const PHOTO_MAX_PIXELS = 52_000_000;
+/** For all but a baseline JPEG, which alone can be shrunk without holding it whole in memory. */
+export const PHOTO_MAX_UNPACKED_PIXELS = 25_000_000;
 export const MAX_PHOTOS_AT_ONCE = 8;
 
 /** `private` is its owner's alone; `pending` was offered to a place and awaits review. */

@@ -22,7 +22,8 @@ export class CaptureRecoveryService {
   async listen(): Promise<void> {
     if (!Capacitor.isNativePlatform()) return;
     await App.addListener('appRestoredResult', ({ pluginId, success, data }) => {
-      if (pluginId === 'Camera') void this.resume(success ? (data ?? null) : null);
+      if (pluginId === 'Camera')
+        void this.resume(success ? ((data as PickedFile | undefined) ?? null) : null);
     });
   }
 

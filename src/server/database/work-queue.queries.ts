@@ -9,6 +9,7 @@ import {
 } from '../../models/work-queue.model';
 import type { Db } from './connection';
 import { PLACE_COLUMNS } from './places.queries';
+import { territoryAndNested } from './territories.queries';
 
 /** Some territories, or whatever has no professional to look after it. */
 export type WorkScope = readonly string[] | 'uncovered';
@@ -133,12 +134,10 @@ function findPlaces(db: Db, ids: readonly string[]): Promise<Place[]> {
 
 /** A territory and those that lie in it. */
 export async function findTerritoryFamily(db: Db, territoryId: string): Promise<string[]> {
-  const nested = await db
-    .selectFrom('territoryNestings')
-    .select('innerId')
-    .where('outerId', '=', territoryId)
-    .execute();
-  return [territoryId, ...nested.map(({ innerId }) => innerId)];
+  const { ids } = await db
+    .selectNoFrom(territoryAndNested(territoryId).as('ids'))
+    .executeTakeFirstOrThrow();
+  return ids;
 }
 
 export interface DigestReader {

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { PhotoState } from '../../models/photo.model';
 import type { User } from '../../models/user.model';
 import { privilegesOf } from '../../utils/status';
-import { findPhotosStoredAt, insertPhoto, type PhotoRow } from '../database/photos.queries';
+import {
+  findPhoto,
+  findPhotosStoredAt,
+  insertPhoto,
+  type PhotoRow,
+} from '../database/photos.queries';
 import type { PlaceRow } from '../database/places.queries';
 import { inTransaction } from '../database/transaction';
 import { Problem } from '../utils/problem';
@@ -63,6 +68,8 @@ export async function attachPhotos(
 /** Members keep the rights to their photos, and can take one back at any time. */
 export function withdrawPhoto(ctx: PhotoNeeds, user: User, id: string): Promise<void> {
   return inTransaction(ctx.db, async (db) => {
+    const placeId = (await findPhoto(db, id))?.placeId;
+    if (placeId) await requirePlace(db, placeId, { lock: true, includeHidden: true });
     await requireOwnPhoto(db, user, id);
     await erasePhotos({ ...ctx, db }, [id]);
   });

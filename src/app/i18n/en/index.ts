@@ -11,7 +11,6 @@ import campaigns from './campaigns.json';
 import identify from './identify.json';
 import contribute from './contribute.json';
 import moderation from './moderation.json';
-import about from './about.json';
 
 const areas = [
   common,
@@ -26,7 +25,6 @@ const areas = [
   identify,
   contribute,
   moderation,
-  about,
 ];
 
 export const strings = areas.reduce<TranslationObject>(

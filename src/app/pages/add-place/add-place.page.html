@@ -5,49 +5,55 @@
     </button>
   }
 
-  <form #element id="add-place" class="hd-stack" [formGroup]="form" (ngSubmit)="save(element)">
-    <hd-photo-picker
-      [label]="'placeForm.photos' | translate"
-      [hint]="'addPlace.photosPublic' | translate"
-      [error]="submitted() && photos().length === 0 ? ('placeForm.photoNeeded' | translate) : null"
-      [photos]="photos()"
-      (photosChange)="setPhotos($event)"
-    />
-    <hd-photo-match purpose="warning" [photos]="photos()" [position]="restingPosition()" />
-
-    <hd-place-fields [form]="form" />
-
-    @let pinMissing = submitted() && !position();
-    <fieldset [attr.data-invalid]="pinMissing ? '' : null">
-      <legend>{{ 'placeForm.position' | translate }}</legend>
-      <div aria-live="polite">
-        @if (pinMissing) {
-          <p class="hd-note danger">{{ 'placeForm.pinNeeded' | translate }}</p>
-        } @else if (position()?.doubt) {
-          <p class="hd-note caution">{{ 'placeForm.pinDoubtful' | translate }}</p>
-        }
-      </div>
-      <hd-pin-picker [position]="position()" (positionChange)="movePin($event)" />
-    </fieldset>
-
-    <hd-field
-      [label]="'placeForm.commune' | translate"
-      [hint]="
-        (locality.value()?.commune ? 'placeForm.communeFound' : 'placeForm.optional') | translate
-      "
-    >
-      <input
-        type="text"
-        autocomplete="off"
-        formControlName="commune"
-        (input)="communeTyped.set(true)"
+  @if (isOpen()) {
+    <form #element id="add-place" class="hd-stack" [formGroup]="form" (ngSubmit)="save(element)">
+      <hd-photo-picker
+        [label]="'placeForm.photos' | translate"
+        [hint]="'addPlace.photosPublic' | translate"
+        [error]="
+          submitted() && photos().length === 0 ? ('placeForm.photoNeeded' | translate) : null
+        "
+        [photos]="photos()"
+        (photosChange)="setPhotos($event)"
       />
-    </hd-field>
+      <hd-photo-match purpose="warning" [photos]="photos()" [position]="restingPosition()" />
 
-    <p class="hd-caption">
-      {{ (skipsReview() ? 'addPlace.noReview' : 'addPlace.review') | translate }}
-    </p>
-  </form>
+      <hd-place-fields [form]="form" />
+
+      @let pinMissing = submitted() && !position();
+      <fieldset [attr.data-invalid]="pinMissing ? '' : null">
+        <legend>{{ 'placeForm.position' | translate }}</legend>
+        <div aria-live="polite">
+          @if (pinMissing) {
+            <p class="hd-note danger">{{ 'placeForm.pinNeeded' | translate }}</p>
+          } @else if (position()?.doubt) {
+            <p class="hd-note caution">{{ 'placeForm.pinDoubtful' | translate }}</p>
+          }
+        </div>
+        <hd-pin-picker [position]="position()" (positionChange)="movePin($event)" />
+      </fieldset>
+
+      <hd-field
+        [label]="'placeForm.commune' | translate"
+        [hint]="
+          (locality.value()?.commune ? 'placeForm.communeFound' : 'placeForm.optional') | translate
+        "
+      >
+        <input
+          type="text"
+          autocomplete="off"
+          formControlName="commune"
+          (input)="communeTyped.set(true)"
+        />
+      </hd-field>
+
+      <p class="hd-caption">
+        {{ (skipsReview() ? 'addPlace.noReview' : 'addPlace.review') | translate }}
+      </p>
+    </form>
+  } @else {
+    <hd-state state="loading" skeleton="text" />
+  }
 
   <div hdFooter>
     @if (write.message(); as message) {

@@ -19,6 +19,7 @@ import { PhotoMatchComponent } from '../../components/photo-match/photo-match.co
 import { PhotoPickerComponent } from '../../components/photo-picker/photo-picker.component';
 import { PinPickerComponent } from '../../components/pin-picker/pin-picker.component';
 import { PlaceFieldsComponent } from '../../components/place-fields/place-fields.component';
+import { StateComponent } from '../../components/state/state.component';
 import type { CapturedPhoto } from '../../models/captured-photo.model';
 import type { PhotoPosition } from '../../models/position.model';
 import { DISCARD_CHANGES } from '../../models/question.model';
@@ -58,6 +59,7 @@ interface Draft {
     PinPickerComponent,
     PlaceFieldsComponent,
     ReactiveFormsModule,
+    StateComponent,
     TranslatePipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -88,7 +90,8 @@ export class AddPlacePage {
   protected readonly photos = signal<readonly CapturedPhoto[]>([]);
   protected readonly position = signal<PhotoPosition | null>(null);
   protected readonly communeTyped = signal(false);
-  private readonly isOpen = signal(false);
+  /** The form waits for its draft, which would otherwise replace what was typed meanwhile. */
+  protected readonly isOpen = signal(false);
   protected readonly submitted = signal(false);
   protected readonly write = submission();
   protected readonly started = computed(
@@ -181,8 +184,10 @@ export class AddPlacePage {
           cancel: 'addPlace.unfinished.keep',
           params: { name: typed },
         })));
+    const opening = keeps && draft ? draft : fresh;
+    await this.drafts.save(DRAFT, opening);
     await this.drafts.clear(UNLISTED_DRAFT);
-    return keeps && draft ? draft : fresh;
+    return opening;
   }
 
   private show({ fields, photos, position = null, communeTyped = false }: Draft): void {

@@ -17,7 +17,11 @@ import { PageComponent } from '../../components/page/page.component';
 import { PinPickerComponent } from '../../components/pin-picker/pin-picker.component';
 import { SamplePhotosComponent } from '../../components/sample-photos/sample-photos.component';
 import { StateComponent } from '../../components/state/state.component';
-import { captureMessage, type PhotoSource } from '../../models/captured-photo.model';
+import {
+  captureMessage,
+  type CapturedPhoto,
+  type PhotoSource,
+} from '../../models/captured-photo.model';
 import { AreaFillService } from '../../services/area-fill.service';
 import { ConnectivityService } from '../../services/connectivity.service';
 import { DiscoveryService, type ChosenPlace } from '../../services/discovery.service';
@@ -28,9 +32,12 @@ import { SightingService } from '../../services/sighting.service';
 import { SurroundingsService } from '../../services/surroundings.service';
 import { isTemporary } from '../../utils/failure';
 import { preparePhoto } from '../../utils/prepare-photo';
+import { settled } from '../../utils/settled';
 import { CandidatesComponent } from './candidates.component';
 import { SightingPhotoComponent } from './sighting-photo.component';
 import { ViewfinderComponent } from './viewfinder.component';
+
+const AREA_PATIENCE_MS = 1500;
 
 type Step = 'start' | 'locating' | 'where' | 'pin' | 'loading' | 'offline' | 'failed' | 'choose';
 
@@ -77,7 +84,12 @@ export class IdentifyPage {
   protected readonly pin = signal<Position | null>(null);
   /** The member said "here", and the device could not say where that is. */
   protected readonly lost = signal(false);
-  private chosenFor?: unknown;
+  private chosenFor?: CapturedPhoto;
+  /** On a network known to be silent, only a downloaded area is worth waiting for. */
+  private readonly givesUp = settled(
+    () => this.surroundings.loading() && !this.connectivity.online(),
+    AREA_PATIENCE_MS,
+  );
 
   protected readonly step = computed<Step>(() => {
     const sighting = this.sighting();
@@ -89,7 +101,7 @@ export class IdentifyPage {
     if (this.surroundings.value()) return 'choose';
     const failure = this.surroundings.failed();
     if (failure) return isTemporary(failure) ? 'offline' : 'failed';
-    return this.connectivity.online() || this.surroundings.loading() ? 'loading' : 'offline';
+    return this.givesUp() ? 'offline' : 'loading';
   });
 
   constructor() {

@@ -27,6 +27,10 @@
     }
   </div>
 
+  @if (countOf('place') && (kind() ?? 'place') === 'place') {
+    <p class="hd-caption help">{{ 'queue.help' | translate }}</p>
+  }
+
   <hd-read-state [read]="work" />
   @if (work.items().length > 0) {
     <ol class="hd-list">

@@ -52,6 +52,7 @@ import { WorkItemComponent } from './work-item.component';
       font-variant-numeric: tabular-nums;
       font-weight: 700;
     }
+    .help,
     .hd-list {
       margin-top: 8px;
     }

@@ -2,6 +2,7 @@ import type { Sharp } from 'sharp';
 import {
   PHOTO_EDGES,
   PHOTO_MAX_PIXELS,
+  PHOTO_MAX_UNPACKED_PIXELS,
   PHOTO_QUALITY,
   type PhotoSize,
 } from '../../../models/photo.model';
@@ -33,14 +34,19 @@ export async function readImage<Result>(
   const { default: sharp } = await import('sharp');
   try {
     // Some phones write JPEGs that draw a warning and are sound; a cut file is an error.
-    const image = sharp(bytes, { failOn: 'error', limitInputPixels: PHOTO_MAX_PIXELS });
+    const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
+    const { width, height, isProgressive } = await image.metadata();
+    const limit =
+      format === 'jpeg' && !isProgressive ? PHOTO_MAX_PIXELS : PHOTO_MAX_UNPACKED_PIXELS;
+    if (width * height > limit) {
+      throw new Problem(
+        'photo_too_many_pixels',
+        `The image has more than ${limit / 1e6} megapixels.`,
+      );
+    }
     return await read(image.autoOrient().flatten({ background: '#fff' }));
   } catch (error) {
     if (error instanceof Problem) throw error;
-    if (error instanceof Error && error.message.includes('pixel limit')) {
-      const limit = PHOTO_MAX_PIXELS / 1_000_000;
-      throw new Problem('photo_too_many_pixels', `The image has more than ${limit} megapixels.`);
-    }
     throw new Problem('photo_damaged', 'The image is damaged or was cut short.');
   }
 }

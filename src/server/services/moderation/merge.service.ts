@@ -1,6 +1,7 @@
 import { CONTENT_SECTIONS } from '../../../models/content.model';
 import { LOCALES } from '../../../models/locale.model';
 import type { User } from '../../../models/user.model';
+import { putCertified } from '../../database/certified.queries';
 import type { Db } from '../../database/connection';
 import { absorbPlace, findDoubledEntries, findPhotoIdsOfPlace } from '../../database/merge.queries';
 import { updatePlace, type PlaceChanges, type PlaceRow } from '../../database/places.queries';
@@ -91,8 +92,8 @@ async function mergeContents(db: Db, source: PlaceRow, target: PlaceRow): Promis
     const offered = await findContentRow(db, { placeId: source.id, locale });
     const kept = await findContentRow(db, { placeId: target.id, locale });
     if (!offered || !kept || kept.certified) continue;
-    const content = offered.certified ? offered : withGapsFilled(kept, offered);
-    await upsertContentRow(db, { ...content, placeId: target.id });
+    if (offered.certified) await putCertified(db, { ...offered, placeId: target.id });
+    else await upsertContentRow(db, withGapsFilled(kept, offered));
   }
 }
 
