@@ -1,4 +1,3 @@
-import { destination } from 'pino';
 import { migrate } from '../database/migrate';
 import { openPrivateCluster } from '../database/private-cluster';
 import type { Context } from '../services/context';
@@ -22,7 +21,10 @@ export async function openContext(
     await claimDataFolder(dataDir, mode);
   }
   // Standard output belongs to a command's result, except under `serve`.
-  const log = createLogger(settings.logLevel, destination(mode === 'serve' ? 1 : 2));
+  const output = mode === 'serve' ? process.stdout : process.stderr;
+  // A log on a full disk loses lines; unheard, the error would end the process.
+  output.on('error', () => undefined);
+  const log = createLogger(settings.logLevel, output);
   const standIn = mode === 'demo' ? await openCognitoStandIn(dataDir, clock) : undefined;
   const cluster = databaseUrl ? undefined : await openPrivateCluster(dataDir);
   const connection = cluster?.connection ?? { connectionString: databaseUrl };
