@@ -83,7 +83,7 @@ export class AddressThrottle {
   }
 }
 
-function windowEnd(now: number, per: RateLimit['per']): number {
+export function windowEnd(now: number, per: RateLimit['per']): number {
   return (Math.floor(now / WINDOW_MS[per]) + 1) * WINDOW_MS[per];
 }
 

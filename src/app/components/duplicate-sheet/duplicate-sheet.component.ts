@@ -38,11 +38,16 @@ import { SheetComponent } from '../sheet/sheet.component';
               <div class="hd-stack tight">
                 <div>
                   <p class="hd-eyebrow">
-                    {{ 'kind.' + place.kind | translate }} ·
-                    <span class="distance">{{ place.distanceM | distance: locale() }}</span>
+                    {{ 'kind.' + place.kind | translate }}
                   </p>
                   <p class="hd-name" [id]="'duplicate-' + place.id">
                     {{ place | placeName: locale() }}
+                  </p>
+                  <p class="hd-caption">
+                    {{
+                      'duplicate.distance'
+                        | translate: { distance: (place.distanceM | distance: locale()) }
+                    }}
                   </p>
                 </div>
                 <button
@@ -95,9 +100,6 @@ import { SheetComponent } from '../sheet/sheet.component';
       width: 100%;
       height: 100%;
       object-fit: cover;
-    }
-    .distance {
-      text-transform: none;
     }
   `,
 })

@@ -90,6 +90,15 @@ interface Draft {
       </div>
     </hd-sheet>
   `,
+  styles: `
+    /* A place has more reasons than a phone has room for. */
+    .primary {
+      position: sticky;
+      bottom: 0;
+      box-shadow: 0 20px 0 28px var(--hd-surface);
+      margin-top: 8px;
+    }
+  `,
 })
 export class ReportSheetComponent implements OnInit {
   private readonly camera = inject(CameraService);

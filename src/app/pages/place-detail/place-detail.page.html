@@ -65,7 +65,7 @@
 
         <hd-listen [place]="place" />
 
-        <hd-place-notes [place]="place" />
+        <hd-place-notes #notes [place]="place" />
 
         <hd-staff-tools [place]="place">
           <hd-place-decisions [place]="place" (changed)="reload()" />
@@ -85,6 +85,8 @@
         }
 
         <hd-place-story [place]="place" />
+
+        <hd-photo-invitation [place]="place" [photoId]="notes.unsharedPhotoId()" />
 
         <hd-campaign-card [place]="place" />
 

@@ -39,6 +39,7 @@ import { SessionService } from '../../services/session.service';
 import { ShareService } from '../../services/share.service';
 import { CommentsPreviewComponent } from './comments-preview.component';
 import { ListenComponent } from './listen.component';
+import { PhotoInvitationComponent } from './photo-invitation.component';
 import { PlaceDecisionsComponent } from './place-decisions.component';
 import { PlaceFactsComponent } from './place-facts.component';
 import { PlaceHelpComponent } from './place-help.component';
@@ -65,6 +66,7 @@ const BAR_PX = 60;
     IonIcon,
     ListenComponent,
     NextNearbyComponent,
+    PhotoInvitationComponent,
     PlaceDecisionsComponent,
     PlaceFactsComponent,
     PlaceHelpComponent,

@@ -41,20 +41,6 @@
     </div>
   }
 
-  @if (mine?.discoveryPhotoId; as photoId) {
-    @if (photoId !== offered() && !lastPhoto()) {
-      <div class="hd-note invitation">
-        <img alt="" hdPrivate [hdPicture]="photoUrl(photoId, 'thumb')" />
-        <div>
-          <p>{{ 'placeNotes.invite' | translate }}</p>
-          <button type="button" class="hd-button plain small flush" (click)="offer(photoId)">
-            {{ 'placeNotes.inviteAction' | translate }}
-          </button>
-        </div>
-      </div>
-    }
-  }
-
   @if (pendingPhotos() > 0) {
     <p class="hd-note">{{ 'placeNotes.photosPending' | translate: { count: pendingPhotos() } }}</p>
   }

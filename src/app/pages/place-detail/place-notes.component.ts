@@ -1,13 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { eyeOffOutline, hourglassOutline } from 'ionicons/icons';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { MEMBERS_TO_IDENTIFY } from '../../../models/place.model';
-import { photoUrl } from '../../../utils/photo-url';
 import { canCorrect, canManage } from '../../../utils/rights';
-import { PictureDirective } from '../../components/picture.directive';
 import { LocalDatePipe } from '../../pipes/local-date.pipe';
 import { ContributionService } from '../../services/contribution.service';
 import { LanguageService } from '../../services/language.service';
@@ -18,7 +16,7 @@ import type { MaybeUnsent } from '../../utils/pending-overlay';
 /** What has become of the reader's own contributions to a place, and why. */
 @Component({
   selector: 'hd-place-notes',
-  imports: [IonIcon, LocalDatePipe, PictureDirective, RouterLink, TranslatePipe],
+  imports: [IonIcon, LocalDatePipe, RouterLink, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './place-notes.component.html',
   styles: `
@@ -27,18 +25,6 @@ import type { MaybeUnsent } from '../../utils/pending-overlay';
     }
     .hd-note > div > .hd-button {
       margin-bottom: -10px;
-    }
-    .invitation {
-      display: flex;
-      align-items: flex-start;
-      gap: 12px;
-    }
-    .invitation img {
-      flex: none;
-      width: 56px;
-      aspect-ratio: 14 / 17;
-      border-radius: var(--hd-arch);
-      object-fit: cover;
     }
   `,
 })
@@ -51,8 +37,6 @@ export class PlaceNotesComponent {
   protected readonly locale = inject(LanguageService).locale;
   protected readonly icons = { eyeOffOutline, hourglassOutline };
   protected readonly needed = MEMBERS_TO_IDENTIFY;
-  protected readonly photoUrl = photoUrl;
-  protected readonly offered = signal<string | null>(null);
   /** Each time the page is read again there may be news, though the place itself is the same. */
   private readings = 0;
   private readonly reading = computed(() => ({ place: this.place(), count: ++this.readings }));
@@ -76,8 +60,10 @@ export class PlaceNotesComponent {
   protected readonly lastPhoto = computed(() => this.own()?.photos[0]);
   protected readonly lastProposal = computed(() => this.own()?.proposals[0]);
 
-  protected async offer(photoId: string): Promise<void> {
-    this.offered.set(photoId);
-    if (!(await this.contributions.addPhotos(this.place(), [], [photoId]))) this.offered.set(null);
-  }
+  /** A photo to invite them to add, which the page does below the story that they came for. */
+  readonly unsharedPhotoId = computed(() =>
+    this.lastPhoto() || this.place().status === 'hidden'
+      ? null
+      : (this.own()?.discoveryPhotoId ?? null),
+  );
 }

@@ -13,6 +13,7 @@ import { WINDOW_MS } from '../../models/rate-limit.model';
 import { countryCodeAt } from '../../utils/country';
 import type { Needs } from '../context';
 import { defineJob } from '../jobs/job';
+import { windowEnd } from '../rate-limit.service';
 import { askGeonames, CREDITS_PER_CALL, NO_LOCALITY } from './geonames';
 
 type GeocodingNeeds = Needs<'db' | 'clock' | 'settings' | 'log'>;
@@ -98,8 +99,8 @@ function addCredits(
   per: (typeof QUOTA_WINDOWS)[number],
   credits: number,
 ): Promise<number> {
-  const windowEnd = (Math.floor(clock.now().getTime() / WINDOW_MS[per]) + 1) * WINDOW_MS[per];
-  return addToCounter(db, `geonames-${per}`, new Date(windowEnd), credits);
+  const end = new Date(windowEnd(clock.now().getTime(), per));
+  return addToCounter(db, `geonames-${per}`, end, credits);
 }
 
 function cached(
