@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { cellAt, cellsBetween, cornersOf, isCell } from '../../src/utils/fill-cell';
 
-test('every position lies in its cell', () => {
+test('every position lies in its cell', async () => {
   const between = (min, max) => fc.double({ min, max, noNaN: true });
-  fc.assert(
+  await fc.assert(
     fc.property(between(-90, 90), between(-180, 179.999999), (lat, lng) => {
       const cell = cellAt({ lat, lng });
       const { southWest, northEast } = cornersOf(cell);

@@ -5,8 +5,8 @@ import { mergeEdits } from '../../src/utils/merge-edits';
 const value = fc.constantFrom('a', 'b', 'c', null);
 const record = fc.record({ x: value, y: value });
 
-it("loses neither side's change without naming the field as a conflict", () => {
-  fc.assert(
+it("loses neither side's change without naming the field as a conflict", async () => {
+  await fc.assert(
     fc.property(record, record, record, (base, mine, theirs) => {
       const { merged, conflicts } = mergeEdits(base, mine, theirs);
       for (const field of ['x', 'y'] as const) {

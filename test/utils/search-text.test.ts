@@ -16,8 +16,8 @@ describe('foldText', () => {
     expect(foldText(text)).toBe(folded);
   });
 
-  it('gives the same words for either Unicode form, and no punctuation', () => {
-    fc.assert(
+  it('gives the same words for either Unicode form, and no punctuation', async () => {
+    await fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), (text) => {
         expect(foldText(text.normalize('NFD'))).toBe(foldText(text.normalize('NFC')));
         expect(foldText(text)).toMatch(/^[\p{L}\p{N} ]*$/u);

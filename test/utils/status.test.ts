@@ -17,8 +17,8 @@ test.each([
   expect(statusAfter('discoverer', points, thresholds)).toBe(status);
 });
 
-test('a status never drops', () => {
-  fc.assert(
+test('a status never drops', async () => {
+  await fc.assert(
     fc.property(fc.constantFrom(...MEMBER_STATUSES), fc.nat(3000), (status, points) => {
       expect(hasReached(statusAfter(status, points, thresholds), status)).toBe(true);
     }),

@@ -22,8 +22,8 @@ test('text is shortened between words', () => {
   expect(shorten('Abbaye', 20)).toBe('Abbaye');
 });
 
-test('shortened text fits its limit and breaks no character', () => {
-  fc.assert(
+test('shortened text fits its limit and breaks no character', async () => {
+  await fc.assert(
     fc.property(
       fc.string({ unit: 'grapheme', maxLength: 60 }),
       fc.integer({ min: 2, max: 40 }),

@@ -7,9 +7,9 @@ import { metersFrom, VEZELAY } from '../../support/builders';
 const placeAt = (position, id = 'a') => ({ id, name: id, kind: 'church', ...position }) as const;
 
 describe('markers', () => {
-  it('count every place once and never overlap', () => {
+  it('count every place once and never overlap', async () => {
     const offsets = fc.array(fc.tuple(fc.nat(5000), fc.nat(359)), { maxLength: 200, size: 'max' });
-    fc.assert(
+    await fc.assert(
       fc.property(offsets, fc.integer({ min: 2, max: 19 }), (around, zoom) => {
         const places = around.map(([m, bearing], n) =>
           placeAt(metersFrom(VEZELAY, m, bearing), `${n}`),

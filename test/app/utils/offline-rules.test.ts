@@ -55,13 +55,13 @@ test('a photo crosses the native bridge unchanged', async () => {
   expect(Buffer.from(await back.arrayBuffer()).equals(bytes)).toBe(true);
 });
 
-test('offline Identify finds a place at 299 m and not at 301 m, anywhere on Earth', () => {
+test('offline Identify finds a place at 299 m and not at 301 m, anywhere on Earth', async () => {
   const degrees = (limit: number) =>
     fc.oneof(
       fc.constantFrom(-limit + 0.0001, limit - 0.0001),
       fc.double({ min: -limit, max: limit, noNaN: true }),
     );
-  fc.assert(
+  await fc.assert(
     fc.property(
       degrees(90),
       degrees(180),

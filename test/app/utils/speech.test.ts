@@ -13,14 +13,14 @@ it('breathes at a comma in a long sentence', () => {
   expect(toPhrases(`${clause} ${clause}`, 'en').map(({ text }) => text)).toEqual([clause, clause]);
 });
 
-it('loses no word and makes no phrase too long, whatever the text', () => {
+it('loses no word and makes no phrase too long, whatever the text', async () => {
   const text = fc
     .array(fc.constantFrom('nef', 'é'.repeat(230), ' ', ' ', ', ', '. ', '\n', 'Tour'), {
       maxLength: 300,
       size: 'max',
     })
     .map((parts) => parts.join(''));
-  fc.assert(
+  await fc.assert(
     fc.property(text, (written) => {
       const phrases = toPhrases(written, 'fr').map((phrase) => phrase.text);
       expect(phrases.join('').replace(/\s/g, '')).toBe(written.replace(/\s/g, ''));

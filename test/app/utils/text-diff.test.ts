@@ -17,12 +17,12 @@ it('shows a run of changed words as one change, accents and all', () => {
   ]);
 });
 
-it('always spells both texts exactly', () => {
+it('always spells both texts exactly', async () => {
   const text = fc.string({
     unit: fc.constantFrom('nef', 'chœur', 'é', '🏰', ' ', ' ', '\n', '.'),
     maxLength: 30,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(text, text, (before, after) => {
       const parts = diffText(before, after);
       expect([without(parts, 'added'), without(parts, 'removed')]).toEqual([before, after]);
