@@ -117,17 +117,20 @@ function transformLastAxis(
 /** Plays down what all the details of one picture have in common. */
 function standardise(descriptors: Float32Array): void {
   const count = descriptors.length / DESCRIPTOR_LENGTH;
-  for (let term = 0; term < DESCRIPTOR_LENGTH; term++) {
-    let [sum, squares] = [0, 0];
-    for (let at = term; at < descriptors.length; at += DESCRIPTOR_LENGTH) {
-      sum += descriptors[at]!;
-      squares += descriptors[at]! ** 2;
-    }
-    const mean = term < HALF ? sum / count : 0;
-    const gain = (Math.max(0, squares / count - mean ** 2) + 1e-9) ** (-WHITENING / 2);
-    for (let at = term; at < descriptors.length; at += DESCRIPTOR_LENGTH) {
-      descriptors[at] = (descriptors[at]! - CENTRING * mean) * gain;
-    }
+  const means = new Float64Array(DESCRIPTOR_LENGTH);
+  const meanSquares = new Float64Array(DESCRIPTOR_LENGTH);
+  for (let at = 0; at < descriptors.length; at++) {
+    means[at % DESCRIPTOR_LENGTH]! += descriptors[at]! / count;
+    meanSquares[at % DESCRIPTOR_LENGTH]! += (descriptors[at]! * descriptors[at]!) / count;
+  }
+  // With its mirror image, a picture averages to nothing on the terms that a mirror negates.
+  means.fill(0, HALF);
+  const gains = means.map(
+    (mean, term) => (Math.max(0, meanSquares[term]! - mean ** 2) + 1e-9) ** (-WHITENING / 2),
+  );
+  for (let at = 0; at < descriptors.length; at++) {
+    const term = at % DESCRIPTOR_LENGTH;
+    descriptors[at] = (descriptors[at]! - CENTRING * means[term]!) * gains[term]!;
   }
 }
 

@@ -69,23 +69,45 @@ function findBlobs(levels: readonly Plane[], stride: number): Blob[] {
       responses[level]!,
       responses[level + 1]!,
     ];
-    for (let y = BORDER; y < height - BORDER; y++) {
-      for (let x = BORDER, at = y * width + x; x < width - BORDER; x++, at++) {
-        const peak = here[at]!;
-        if (peak < MIN_CONTRAST || here[at - 1]! >= peak || here[at + 1]! > peak) continue;
-        if (here[at - width]! >= peak || exceeds(here, at, width, peak)) continue;
-        if (exceeds(finer, at, width, peak) || exceeds(coarser, at, width, peak)) continue;
-        if (isElongated(here, at, width)) continue;
-        blobs.push({
-          x: (x + summit(here[at - 1]!, peak, here[at + 1]!)) * stride,
-          y: (y + summit(here[at - width]!, peak, here[at + width]!)) * stride,
-          size: sigmaOf(level + summit(finer[at]!, peak, coarser[at]!)) * stride,
-          priority: peak,
-        });
-      }
+    for (const at of localPeaks(here, width, height)) {
+      const peak = here[at]!;
+      if (peak < MIN_CONTRAST || exceeds(finer, at, width, peak)) continue;
+      if (exceeds(coarser, at, width, peak) || isElongated(here, at, width)) continue;
+      blobs.push({
+        x: ((at % width) + summit(here[at - 1]!, peak, here[at + 1]!)) * stride,
+        y: (Math.floor(at / width) + summit(here[at - width]!, peak, here[at + width]!)) * stride,
+        size: sigmaOf(level + summit(finer[at]!, peak, coarser[at]!)) * stride,
+        priority: peak,
+      });
     }
   }
   return blobs;
+}
+
+/**
+ * Where a value beats its eight neighbours. Positive floats sort like their bits, and the signs of
+ * integer differences combine without a branch, which noise would make unpredictable.
+ */
+function localPeaks(response: Float32Array, width: number, height: number): Uint32Array {
+  const bits = new Int32Array(response.buffer);
+  const peaks = new Uint32Array((bits.length >> 2) + 1);
+  let count = 0;
+  for (let y = BORDER; y < height - BORDER; y++) {
+    for (let at = y * width + BORDER, end = (y + 1) * width - BORDER; at < end; at++) {
+      const value = bits[at]!;
+      const above =
+        (bits[at - width - 1]! - value) &
+        (bits[at - width]! - value) &
+        (bits[at - width + 1]! - value);
+      const below =
+        (bits[at + width - 1]! - value) &
+        (bits[at + width]! - value) &
+        (bits[at + width + 1]! - value);
+      peaks[count] = at;
+      count += (above & below & (bits[at - 1]! - value) & (bits[at + 1]! - value)) >>> 31;
+    }
+  }
+  return peaks.subarray(0, count);
 }
 
 function blobResponse({ width, pixels }: Plane, sigma: number): Float32Array {

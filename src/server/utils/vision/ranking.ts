@@ -13,10 +13,14 @@ interface Scored {
 
 /** The references that deserve a thorough comparison. */
 export function shortlist<Reference extends Scored>(references: readonly Reference[]): Reference[] {
-  return [...Map.groupBy(bestFirst(references), ({ placeId }) => placeId).values()]
-    .flatMap((ofPlace) => ofPlace.slice(0, SHORTLISTED_PER_PLACE))
-    .sort((a, b) => b.score - a.score)
-    .slice(0, SHORTLIST_LENGTH);
+  const byPlace = (list: readonly Reference[]): Reference[][] => [
+    ...Map.groupBy(bestFirst(list), ({ placeId }) => placeId).values(),
+  ];
+  const leading = byPlace(references).flatMap((own) => own.slice(0, SHORTLISTED_PER_PLACE));
+  // A place that already passes has nothing to gain from its lesser photos.
+  return byPlace(bestFirst(leading).slice(0, SHORTLIST_LENGTH)).flatMap((own) =>
+    own.some(({ score }) => score >= PASSING_SCORE) ? own.slice(0, 1) : own,
+  );
 }
 
 export function bestByPlace(references: readonly Scored[]): Map<string, number> {
