@@ -4,7 +4,6 @@ import type { PlaceFacts } from '../../../models/place.model';
 import { placeSearchText, searchWords } from '../../../utils/search-text';
 import type {
   CatalogueEntry,
-  CatalogueFields,
   EntryChange,
   EntryState,
   FieldTrust,
