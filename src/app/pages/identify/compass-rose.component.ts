@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, input } from '@angular/co
 import { IDENTIFY_RADIUS_METERS, type Place } from '../../../models/place.model';
 import type { Position } from '../../../models/position.model';
 import { courseBetween } from '../../../utils/distance';
+import { gradually } from '../../utils/gradually';
 
 const RIM = 36;
 
@@ -55,8 +56,9 @@ export class CompassRoseComponent {
   readonly center = input.required<Position>();
   readonly places = input.required<readonly Place[]>();
 
+  private readonly drawn = gradually(this.places);
   protected readonly dots = computed(() =>
-    this.places().map((place) => {
+    this.drawn().map((place) => {
       const { distanceM, bearingDegrees } = courseBetween(this.center(), place);
       // The square root spreads out the nearest places, which are the likely ones.
       const radius = RIM * Math.sqrt(distanceM / IDENTIFY_RADIUS_METERS);

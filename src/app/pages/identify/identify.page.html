@@ -32,11 +32,11 @@
       />
       <div class="hd-stack">
         @switch (step()) {
-          @case ('locating') {
-            <p class="hd-heading" role="status">{{ 'identify.locating' | translate }}</p>
-            <hd-state state="loading" />
-          }
+          @case ('locating')
           @case ('loading') {
+            @if (step() === 'locating') {
+              <p class="hd-heading" role="status">{{ 'identify.locating' | translate }}</p>
+            }
             <hd-state state="loading" />
           }
           @case ('where') {

@@ -23,9 +23,12 @@ export class AreaSearchService {
 
   /** Only inside an area, where the device knows every listed place. The answer may be empty. */
   async around({ center, radiusM }: Circle): Promise<Stored<NearbyPlace[]> | undefined> {
+    const start = performance.now();
     const area = (await this.list.current()).find(({ bounds }) => isWithin(center, bounds));
     if (!area) return undefined;
-    return { value: placesNear(await this.places(), center, radiusM), storedAt: area.storedAt };
+    const value = placesNear(await this.places(), center, radiusM);
+    performance.measure('areas.around', { start });
+    return { value, storedAt: area.storedAt };
   }
 
   async nearest({ center, radiusM }: Circle): Promise<Stored<NearbyPlace[]> | undefined> {
