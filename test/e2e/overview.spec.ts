@@ -46,6 +46,10 @@ test('the overview counts activity and leads to the places that lack a text', as
   await expect(page.getByRole('rowheader')).toHaveText([/Porte <b>Neuve<\/b>/]);
   await expectAccessible(page);
 
+  await page.getByRole('link', { name: 'Overview' }).click();
+  await page.getByRole('link', { name: /2 to photograph/ }).click();
+  await expect(page.getByRole('rowheader')).toHaveText([/Basilique/, /Porte/]);
+
   await page.getByRole('button', { name: 'Vézelay: change territory' }).click();
   await page.locator('ion-modal').getByRole('button', { name: 'Asquins' }).click();
   await expect(page.getByText('Nothing left here')).toBeVisible();
