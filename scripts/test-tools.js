@@ -1,6 +1,12 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { attempt, cachedPrograms, cannotInstall, installFromConda, installFromDebian } from '../bin/launcher/installers.js';
+import {
+  attempt,
+  cachedPrograms,
+  cannotInstall,
+  installFromConda,
+  installFromDebian,
+} from '../bin/launcher/installers.js';
 import { findOnPath, runQuietly, say } from '../bin/launcher/processes.js';
 
 export const PLAYWRIGHT = 'node_modules/@playwright/test/cli.js';

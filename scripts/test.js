@@ -36,7 +36,12 @@ async function runStep(name) {
   const { args, env, count } = STEPS[name];
   const started = Date.now();
   const { code, output } = await run(process.execPath, args, {
-    env: { ...process.env, ...env, HERITAGE_OFFLINE: '1' },
+    env: {
+      NODE_COMPILE_CACHE: join(ROOT, '.cache/node'),
+      ...process.env,
+      ...env,
+      HERITAGE_OFFLINE: '1',
+    },
     stdio: count ? 'inherit' : ['ignore', 'pipe', 'pipe'],
   });
   if (code !== 0) process.stdout.write(output);

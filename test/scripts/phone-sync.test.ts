@@ -1,4 +1,12 @@
-import { cpSync, existsSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  globSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -23,8 +31,12 @@ describe('npm run phone', () => {
   it.each(['android/app/src/main/assets/public', 'ios/App/App/public'])(
     'puts the app in %s, pointed at the server and without compressed twins',
     (folder) => {
-      expect(synced(`${folder}/index.html`)).toContain('<meta name="heritage-server" content="https://patrimoine.example">');
-      expect(globSync('main-*', { cwd: join(copy, folder) })).toEqual([expect.stringMatching(/\.js$/)]);
+      expect(synced(`${folder}/index.html`)).toContain(
+        '<meta name="heritage-server" content="https://patrimoine.example">',
+      );
+      expect(globSync('main-*', { cwd: join(copy, folder) })).toEqual([
+        expect.stringMatching(/\.js$/),
+      ]);
     },
   );
 
@@ -46,25 +58,41 @@ describe('npm run phone', () => {
 
   it('leaves no Android resource and no Xcode file missing', () => {
     const cwd = join(copy, 'android/app/src/main');
-    const xml = globSync(['AndroidManifest.xml', 'res/**/*.xml'], { cwd }).map((file) => readFileSync(join(cwd, file), 'utf8')).join();
+    const xml = globSync(['AndroidManifest.xml', 'res/**/*.xml'], { cwd })
+      .map((file) => readFileSync(join(cwd, file), 'utf8'))
+      .join();
     const files = globSync('res/*/*', { cwd }).map((file) => basename(file).split('.')[0]);
-    const resources = [...xml.matchAll(/[">]@(?:color|string|style|mipmap|drawable|xml)\/([\w.]+)/g)].map(([, name]) => name);
+    const resources = [
+      ...xml.matchAll(/[">]@(?:color|string|style|mipmap|drawable|xml)\/([\w.]+)/g),
+    ].map(([, name]) => name);
     expect(resources).toContain('server_host');
-    expect(resources.filter((name) => !files.includes(name) && !xml.includes(` name="${name}"`))).toEqual([]);
+    expect(
+      resources.filter((name) => !files.includes(name) && !xml.includes(` name="${name}"`)),
+    ).toEqual([]);
 
     const project = synced('ios/App/App.xcodeproj/project.pbxproj');
-    const paths = [...project.matchAll(/PBXFileReference;.* path = (\S+); sourceTree = "<group>"/g)].map(([, path]) => path);
+    const paths = [
+      ...project.matchAll(/PBXFileReference;.* path = (\S+); sourceTree = "<group>"/g),
+    ].map(([, path]) => path);
     expect(paths).toContain('PrivacyInfo.xcprivacy');
     expect(paths.filter((path) => !existsSync(join(copy, 'ios/App/App', path)))).toEqual([]);
   });
 
   it.each(['en', 'fr'])('explains every iOS permission in %s', (language) => {
-    const permissions = (file: string) => committed(`ios/App/App/${file}`).match(/NS\w+UsageDescription/g)?.sort();
+    const permissions = (file: string) =>
+      committed(`ios/App/App/${file}`)
+        .match(/NS\w+UsageDescription/g)
+        ?.sort();
     expect(permissions(`${language}.lproj/InfoPlist.strings`)).toEqual(permissions('Info.plist'));
   });
 
-  it.each(['', 'patrimoine.example', 'http://patrimoine.example', 'https://a.example:8443', 'https://a.example/app'])(
-    'refuses the address "%s"',
-    (address) => expect(() => parseServerAddress(address)).toThrow('https address of the server'),
+  it.each([
+    '',
+    'patrimoine.example',
+    'http://patrimoine.example',
+    'https://a.example:8443',
+    'https://a.example/app',
+  ])('refuses the address "%s"', (address) =>
+    expect(() => parseServerAddress(address)).toThrow('https address of the server'),
   );
 });

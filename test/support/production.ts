@@ -23,7 +23,8 @@ export async function productionSettings(folder: string) {
       COGNITO_DOMAIN: 'sign-in.heritage.example',
       COGNITO_JWKS_FILE: keysFile,
     },
-    tokenOf: (sub: string) => signer.idTokenFor({ sub, givenName: 'Camille' }, { iss, aud: CLIENT_ID }),
+    tokenOf: (sub: string) =>
+      signer.idTokenFor({ sub, givenName: 'Camille' }, { iss, aud: CLIENT_ID }),
   };
 }
 

@@ -47,7 +47,15 @@ api_bind_addr = "127.0.0.1:${port}"
     await garage('layout', 'apply', '--version=1');
     await garage('bucket', 'create', env.S3_BUCKET);
     await garage('key', 'import', '--yes', env.S3_ACCESS_KEY_ID, env.S3_SECRET_ACCESS_KEY);
-    await garage('bucket', 'allow', '--read', '--write', env.S3_BUCKET, '--key', env.S3_ACCESS_KEY_ID);
+    await garage(
+      'bucket',
+      'allow',
+      '--read',
+      '--write',
+      env.S3_BUCKET,
+      '--key',
+      env.S3_ACCESS_KEY_ID,
+    );
   } catch (error) {
     await server.stop('SIGKILL');
     throw error;

@@ -1,11 +1,24 @@
-import { cpSync, existsSync, globSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  globSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTestDatabase, databaseUrl, type TestDatabase } from '../../support/database';
 import { aJpeg } from '../../support/images';
-import { runBuiltCli, startBuiltServer, type Environment, type RunningServer } from '../../support/processes';
+import {
+  runBuiltCli,
+  startBuiltServer,
+  type Environment,
+  type RunningServer,
+} from '../../support/processes';
 import { call, productionSettings } from '../../support/production';
 
 const folder = mkdtempSync(join(tmpdir(), 'heritage-backup-'));
@@ -32,7 +45,8 @@ const readAll = ({ url }: RunningServer) =>
 async function countPlaces(): Promise<string> {
   const client = new pg.Client(database.connection);
   await client.connect();
-  return (await client.query('select count(*) from places').finally(() => client.end())).rows[0].count;
+  return (await client.query('select count(*) from places').finally(() => client.end())).rows[0]
+    .count;
 }
 
 function damagedCopy(name: string, damage: (copy: string) => void): string {
@@ -44,13 +58,27 @@ function damagedCopy(name: string, damage: (copy: string) => void): string {
 beforeAll(async () => {
   production = await productionSettings(folder);
   database = await createTestDatabase({ migrated: false });
-  externalEnv = { DATABASE_URL: databaseUrl(database.connection), HERITAGE_DATA_DIR: join(folder, 'external') };
-  original = await startBuiltServer(['serve'], { ...production.env, ...privateEnv, HERITAGE_ROLE: 'web' });
+  externalEnv = {
+    DATABASE_URL: databaseUrl(database.connection),
+    HERITAGE_DATA_DIR: join(folder, 'external'),
+  };
+  original = await startBuiltServer(['serve'], {
+    ...production.env,
+    ...privateEnv,
+    HERITAGE_ROLE: 'web',
+  });
   token = await production.tokenOf('camille');
 
-  const post = async (path: string, options: object) => (await call(original.url + path, { token, ...options })).json();
+  const post = async (path: string, options: object) =>
+    (await call(original.url + path, { token, ...options })).json();
   const photo = await post('/api/photos', { file: await aJpeg() });
-  const json = { name: 'Croix du Chêne', category: 'sculpture', lat: 47.4, lng: 3.7, photoIds: [photo.id] };
+  const json = {
+    name: 'Croix du Chêne',
+    category: 'sculpture',
+    lat: 47.4,
+    lng: 3.7,
+    photoIds: [photo.id],
+  };
   const place = await post('/api/places', { json });
   commentCall = { token, key: 'first', json: { text: 'Lichen \\ mousse,\n\\.\n« à l’ombre » 🌿' } };
   await post(`/api/places/${place.id}/comments`, commentCall);
@@ -81,12 +109,18 @@ describe('backup and restore', () => {
 
   it('moves everything to an external database: answers, photos and idempotency keys', async () => {
     expect(await runBuiltCli(['restore', saved], externalEnv)).toMatchObject({ code: 0 });
-    const moved = await startBuiltServer(['serve'], { ...production.env, ...externalEnv, HERITAGE_ROLE: 'web' });
+    const moved = await startBuiltServer(['serve'], {
+      ...production.env,
+      ...externalEnv,
+      HERITAGE_ROLE: 'web',
+    });
     try {
       expect(await readAll(moved)).toEqual(answers);
       const repeat = await call(moved.url + paths[0], commentCall);
       expect(repeat.headers.get('idempotency-replayed')).toBe('true');
-      expect((await call(moved.url + paths[0], { token, json: { text: 'After.' } })).status).toBe(201);
+      expect((await call(moved.url + paths[0], { token, json: { text: 'After.' } })).status).toBe(
+        201,
+      );
     } finally {
       await moved.stop();
     }
@@ -96,7 +130,9 @@ describe('backup and restore', () => {
     await call(original.url + paths[0], { token, json: { text: 'After the backup.' } });
     expect((await runBuiltCli(['restore', saved], privateEnv)).stderr).toContain('Add --replace');
     expect(await readAll(original)).not.toEqual(answers);
-    expect(await runBuiltCli(['restore', saved, '--replace'], privateEnv)).toMatchObject({ code: 0 });
+    expect(await runBuiltCli(['restore', saved, '--replace'], privateEnv)).toMatchObject({
+      code: 0,
+    });
     expect(await readAll(original)).toEqual(answers);
   });
 
@@ -111,12 +147,18 @@ describe('backup and restore', () => {
   });
 
   it('refuses a backup that lost a photo, one from a later release, and a folder that is none', async () => {
-    const partial = damagedCopy('partial', (copy) => rmSync(globSync(`${copy}/media/**/*.jpg`)[0]!));
+    const partial = damagedCopy('partial', (copy) =>
+      rmSync(globSync(`${copy}/media/**/*.jpg`)[0]!),
+    );
     const later = damagedCopy('later', (copy) => {
       const summary = JSON.parse(readFileSync(join(copy, 'backup.json'), 'utf8'));
-      writeFileSync(join(copy, 'backup.json'), JSON.stringify({ ...summary, version: '9.0.0', migrations: ['9999-x'] }));
+      writeFileSync(
+        join(copy, 'backup.json'),
+        JSON.stringify({ ...summary, version: '9.0.0', migrations: ['9999-x'] }),
+      );
     });
-    const refusal = async (path: string) => (await runBuiltCli(['restore', path, '--replace'], externalEnv)).stderr;
+    const refusal = async (path: string) =>
+      (await runBuiltCli(['restore', path, '--replace'], externalEnv)).stderr;
     expect(await refusal(partial)).toContain('holds 2 of 3 photo files');
     expect(await refusal(later)).toContain('needs version 9.0.0');
     expect(await refusal(folder)).toContain('is not a backup');

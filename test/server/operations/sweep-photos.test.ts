@@ -28,7 +28,10 @@ async function aStrayFile() {
 describe('the photo sweep', () => {
   it("erases an upload that led to nothing after 90 days, and keeps a discovery's photo", async () => {
     const member = await aMember(server.db);
-    const [unused, proof] = [await anUploadedPhoto(server, member), await anUploadedPhoto(server, member)];
+    const [unused, proof] = [
+      await anUploadedPhoto(server, member),
+      await anUploadedPhoto(server, member),
+    ];
     const placeId = (await aPlace(server.db)).id;
     await server.as(member).post('/api/discoveries', { placeId, photoId: proof.id, ...VEZELAY });
 
@@ -47,7 +50,10 @@ describe('the photo sweep', () => {
     writeFileSync(halfWritten, '');
 
     await sweep({ includeDelayed: false });
-    expect([await storedKeys(), existsSync(halfWritten)]).toEqual([['notes/keep.txt', stray], true]);
+    expect([await storedKeys(), existsSync(halfWritten)]).toEqual([
+      ['notes/keep.txt', stray],
+      true,
+    ]);
     server.clock.advance({ days: 2 });
     await sweep();
     expect([await storedKeys(), existsSync(halfWritten)]).toEqual([['notes/keep.txt'], false]);

@@ -15,7 +15,7 @@ const AWKWARD_TEXT = [
   '\u202e\u200b\u0301',
   '🏰'.repeat(70),
   'x'.repeat(5000),
-  "l'été \"à\" \\ %_ & | ! : * ( ) < >",
+  'l\'été "à" \\ %_ & | ! : * ( ) < >',
   '{a,"b}',
   'a\r\nb',
   '%',
@@ -38,11 +38,31 @@ const AWKWARD_TEXT = [
     Buffer.from(json).toString('base64url'),
   ),
 ];
-const AWKWARD_NUMBERS = [0, -0, -1, 0.5, 5e-324, 90, -90, 180, -180, 474, 2 ** 31, 2 ** 53 - 1, 2 ** 64, 1e308];
+const AWKWARD_NUMBERS = [
+  0,
+  -0,
+  -1,
+  0.5,
+  5e-324,
+  90,
+  -90,
+  180,
+  -180,
+  474,
+  2 ** 31,
+  2 ** 53 - 1,
+  2 ** 64,
+  1e308,
+];
 const WRONG_TYPES = [undefined, null, true, 7, 'x', [], [null], [[[]]], {}, { length: 1e9 }];
 
 /** A value that the schema accepts, as far as one can tell from it. */
-export function validValue(schema: JsonSchema, name: string, known: Known, random: Random): unknown {
+export function validValue(
+  schema: JsonSchema,
+  name: string,
+  known: Known,
+  random: Random,
+): unknown {
   const inner = (part: unknown, key = name) => validValue(part as JsonSchema, key, known, random);
   const options = schema.anyOf ?? schema.oneOf;
   if (options) return inner(random.pick(options));
@@ -56,11 +76,16 @@ export function validValue(schema: JsonSchema, name: string, known: Known, rando
     case 'object':
       return Object.fromEntries(
         Object.entries(schema.properties ?? {})
-          .filter(([key]) => schema.required?.includes(key) || (key !== 'cursor' && random.below(2)))
+          .filter(
+            ([key]) => schema.required?.includes(key) || (key !== 'cursor' && random.below(2)),
+          )
           .map(([key, part]) => [key, inner(part, key)]),
       );
     case 'array':
-      return schema.prefixItems?.map((part) => inner(part)) ?? Array.from({ length: schema.minItems || 1 }, () => inner(schema.items ?? {}));
+      return (
+        schema.prefixItems?.map((part) => inner(part)) ??
+        Array.from({ length: schema.minItems || 1 }, () => inner(schema.items ?? {}))
+      );
     case 'integer':
     case 'number':
       return Math.min(Math.max(schema.minimum ?? 0, 1 + random.below(9)), schema.maximum ?? 9);
@@ -81,12 +106,23 @@ export function awkwardValue(schema: JsonSchema, ordinary: unknown, random: Rand
     return ordinary.with(0, awkwardValue((schema.items ?? {}) as JsonSchema, ordinary[0], random));
   }
   if (ordinary && typeof ordinary === 'object') {
-    const key = random.pick([...Object.keys(schema.properties ?? {}), ...Object.keys(ordinary), 'extra']);
+    const key = random.pick([
+      ...Object.keys(schema.properties ?? {}),
+      ...Object.keys(ordinary),
+      'extra',
+    ]);
     const part = (schema.properties?.[key] ?? {}) as JsonSchema;
-    return { ...ordinary, [key]: awkwardValue(part, (ordinary as Record<string, unknown>)[key], random) };
+    return {
+      ...ordinary,
+      [key]: awkwardValue(part, (ordinary as Record<string, unknown>)[key], random),
+    };
   }
   if (typeof ordinary === 'number' || schema.type === 'number' || schema.type === 'integer') {
-    const bounds = [schema.minimum ?? 0, schema.maximum ?? 0].flatMap((bound) => [bound - 1, bound, bound + 1]);
+    const bounds = [schema.minimum ?? 0, schema.maximum ?? 0].flatMap((bound) => [
+      bound - 1,
+      bound,
+      bound + 1,
+    ]);
     return random.pick([...AWKWARD_NUMBERS, ...bounds]);
   }
   return random.pick([...AWKWARD_TEXT, 'é'.repeat(Math.min(schema.maxLength ?? 120, 20_000))]);
@@ -95,7 +131,11 @@ export function awkwardValue(schema: JsonSchema, ordinary: unknown, random: Rand
 /** Cuts a file short, or overwrites, repeats or drops parts of it. */
 export function damaged(file: Buffer, random: Random): Buffer {
   const [at, length] = [random.below(file.length), 1 + random.below(40)];
-  const [before, part, after] = [file.subarray(0, at), file.subarray(at, at + length), file.subarray(at + length)];
+  const [before, part, after] = [
+    file.subarray(0, at),
+    file.subarray(at, at + length),
+    file.subarray(at + length),
+  ];
   const middle = random.pick([
     undefined,
     Buffer.alloc(0),
