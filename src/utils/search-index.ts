@@ -2,8 +2,8 @@ import { distance } from 'fastest-levenshtein';
 import { queryWords } from './search-text';
 
 /** With fewer full matches than this, those that miss a word are listed too. */
-export const ENOUGH_MATCHES = 5;
-export const CORRECTABLE_MIN_LENGTH = 4;
+const ENOUGH_MATCHES = 5;
+const CORRECTABLE_MIN_LENGTH = 4;
 
 interface Entry<T> {
   readonly item: T;
@@ -25,10 +25,10 @@ export class SearchIndex<T> {
 
   /** Best first. */
   search(query: string): T[] {
-    const terms = queryWords(query)
-      .map((word) => this.hitsOf(word))
-      .filter((hits) => hits.size > 0)
-      .sort((a, b) => a.size - b.size);
+    const words = queryWords(query).map((word) => ({ word, hits: this.hitsOf(word) }));
+    const known = words.filter(({ hits }) => hits.size > 0);
+    if (words.length > known.length && known.every(({ word }) => /^sainte?$/.test(word))) return [];
+    const terms = known.map(({ hits }) => hits).sort((a, b) => a.size - b.size);
     const found = new Set(this.rank(terms));
     for (let left = terms.length - 1; left >= 0 && terms.length > 1; left--) {
       const isRarest = left === 0;

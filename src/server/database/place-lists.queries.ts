@@ -2,7 +2,7 @@ import type { Bounds, Circle } from '../../models/map.model';
 import type { NearbyPlace, PlaceCategory } from '../../models/place.model';
 import type { Position } from '../../models/position.model';
 import type { Db } from './connection';
-import { isoInstant, listRead } from './prepared';
+import { isoInstant, listRead, type JsonRead } from './prepared';
 
 export const COVER_PHOTO_URL = `'/api/photos/' || cover_photo_id as "coverPhotoUrl"`;
 
@@ -34,16 +34,22 @@ export interface SearchFilter extends ListFilter {
 
 // In this file, `(select …)` hides a value from the planner, which then keeps one plan for all calls.
 
-// The index orders by distance on a sphere, up to 0.6 % off the ellipsoid's: hence the margins.
-const nearbyWhere = (condition: string): string => /* sql */ `
+/** Past this, the search runs on the globe's index, which stops at the limit but not at the radius. */
+const CLOSE_RADIUS_METERS = 200_000;
+
+// The indexes order by distance on a sphere, up to 0.6 % off the ellipsoid's: hence the margins.
+const CLOSE_BY = /* sql */ `
+  geography_at(lat, lng) && (select _st_expand(geography_at($1, $2), $3::float8 * 1.01))
+  order by geography_at(lat, lng) <-> (select geography_at($1, $2))`;
+const ANYWHERE = /* sql */ `
+  parent_id is null order by globe_point(lat, lng) <<->> (select globe_point($1, $2))`;
+
+const nearbyWhere = (condition: string, reach = CLOSE_BY): string => /* sql */ `
   select ${PLACE_FIELDS}, round(distance * 100) / 100 as "distanceM"
   from (
     select *, meters_between(lat, lng, $1, $2) as distance
     from places
-    where geography_at(lat, lng) && (select _st_expand(geography_at($1, $2), $3::float8 * 1.01))
-      and status <> 'hidden'
-      and ${condition}
-    order by geography_at(lat, lng) <-> (select geography_at($1, $2))
+    where status <> 'hidden' and ${condition} and ${reach}
     fetch first (select $4::integer + 2 + $4 / 25) rows with ties
   ) closest
   where distance <= $3
@@ -55,14 +61,18 @@ const AS_FILTERED = /* sql */ `(listed_at is not null or $7 or discoverer_id = $
 
 export const NEARBY_ROWS = nearbyWhere(AS_FILTERED);
 const nearby = listRead(NEARBY_ROWS);
-const nearbyMinor = listRead(
-  nearbyWhere(`${AS_FILTERED} and category <> 'building' and parent_id is null`),
-);
+const nearest = listRead(nearbyWhere(AS_FILTERED, ANYWHERE));
+const nearestMinor = listRead(nearbyWhere(`${AS_FILTERED} and category <> 'building'`, ANYWHERE));
+
+function readFor({ radiusM, categories, includeParts }: NearbyFilter): JsonRead {
+  if (includeParts) return nearby;
+  if (categories?.includes('building') === false) return nearestMinor;
+  return radiusM > CLOSE_RADIUS_METERS ? nearest : nearby;
+}
 
 /** `{items}` as JSON text, nearest first. Places on one point keep one order. */
 export function nearbyPlacesJson(db: Db, filter: NearbyFilter): Promise<string> {
-  const minor = filter.categories?.includes('building') === false && !filter.includeParts;
-  return (minor ? nearbyMinor : nearby)(db, [
+  return readFor(filter)(db, [
     filter.center.lat,
     filter.center.lng,
     filter.radiusM,

@@ -62,12 +62,24 @@ describe('nearby places', () => {
     expect(names(await list({ lat: 16, lng: 0, radius: 20_040_000 }))).toContain('Taveuni');
   });
 
+  it('gives the truly nearest from another continent', async () => {
+    const places = [];
+    for (let n = 0; n < 40; n++) {
+      places.push(await aPlace(db, metersFrom({ lat: -70, lng: 80 }, n * 9000, n * 77)));
+    }
+    const from = { lat: -55, lng: 110 };
+    const expected = places.toSorted((a, b) => distanceMeters(from, a) - distanceMeters(from, b));
+    const found = await list({ ...from, radius: 20_040_000, limit: 10 });
+    expect(found.map(({ id }) => id)).toEqual(expected.slice(0, 10).map(({ id }) => id));
+  });
+
   it('keeps 58 places on one point in one order, whatever the limit', async () => {
     const point = { lat: 30, lng: 30 };
     for (let n = 0; n < 58; n++) await aPlace(db, { name: 'Immeuble', ...point });
     const all = await list({ ...point, radius: 5, limit: 500 });
     expect(all).toHaveLength(58);
     expect(await list({ ...point, radius: 5, limit: 10 })).toEqual(all.slice(0, 10));
+    expect(await list({ ...point, radius: 5e6, limit: 10 })).toEqual(all.slice(0, 10));
     expect(await tileOf(point, 18)).toEqual([
       {
         lat: expect.closeTo(30, 5),
@@ -107,6 +119,7 @@ describe('search', () => {
     ['Domaine de Chambord', 'Chambord'],
     ['Château de Blois', 'Blois'],
     ["Pont de l'Alma", 'Paris'],
+    ['Cloître Saint-Trophime', 'Arles'],
     ['Collégiale', 'Eu'],
     ['Église Saint-Eustache', 'Paris'],
   ].map(([name, commune]) => ({ name, commune }));
@@ -131,6 +144,7 @@ describe('search', () => {
     ['chateau de chambord', 'Domaine de Chambord'],
     ['chambort', 'Domaine de Chambord'],
     ['magnifique blois', 'Château de Blois'],
+    ['st trofime', 'Cloître Saint-Trophime'],
     ['eu', 'Collégiale'],
     ["blois' | !x:* & (", 'Château de Blois'],
   ])('puts first for "%s" %s, on the server and on the device', async (q, name) => {
@@ -140,6 +154,7 @@ describe('search', () => {
 
   it('answers any text', async () => {
     expect(await list({ q: 'zzzzqq' })).toEqual([]);
+    expect([await list({ q: 'st zzzzqq' }), onDevice.search('st zzzzqq')]).toEqual([[], []]);
     expect(await list({ q: '???' })).toEqual([]);
     await fc.assert(
       fc.asyncProperty(fc.string({ unit: 'binary' }), async (q) => void (await list({ q }))),

@@ -10,6 +10,18 @@ return case
   else st_distance(geography_at(lat1, lng1), geography_at(lat2, lng2))
 end;
 
+-- The geography index bounds arcs by their chords, so from another continent it reads every place.
+-- Between points in space the chord is the distance, and it grows with the arc.
+create function globe_point(lat float8, lng float8) returns geometry
+language sql immutable parallel safe
+return st_makepoint(cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat));
+
+create index places_on_globe on places using gist (globe_point(lat, lng) gist_geometry_ops_nd)
+where parent_id is null;
+-- Most places are buildings: the nearest sculpture is found without walking past them all.
+create index places_minor_on_globe on places using gist (globe_point(lat, lng) gist_geometry_ops_nd)
+where parent_id is null and category <> 'building';
+
 -- Web Mercator, on a grid of 2^28 steps a side: 15 cm at the equator.
 create function map_x(lng double precision) returns integer
 language sql immutable parallel safe
@@ -29,9 +41,6 @@ return round(degrees(atan(sinh((0.5 - y / 268435456) * 2 * pi()))) * 1e6) / 1e6;
 
 -- From zoom 11 a tile lies in one column of this index, and is clustered as it is read.
 create index places_map_column on places ((map_x(lng) >> 17), map_y(lat), map_x(lng)) where on_map;
--- Most places are buildings: the nearest sculpture is found without walking past them all.
-create index places_minor_position on places using gist (geography_at(lat, lng))
-where category <> 'building' and parent_id is null;
 create index places_prominence on places (prominence desc, id) where on_map and prominence > 0;
 
 -- Up to zoom 10, a tile is read from its 8 x 8 cells. A cell is the sum of its rows: a writer

@@ -23,10 +23,12 @@ create table search_words (
 ) with (autovacuum_vacuum_scale_factor = 0.02);
 create index on search_words (word) include (places);
 
--- A word, and that word less each of its letters. Two words that differ by a slip share one of these.
+-- A word as it sounds, and that less each of its letters. Two words a slip apart share one of these.
 create function spellings(word text) returns text[]
 language sql immutable parallel safe
-return array(select overlay(word placing '' from letter for 1) from generate_series(1, length(word) + 1) letter);
+return array(
+  select overlay(sound placing '' from letter for 1)
+  from translate(replace(word, 'ph', 'f'), 'y', 'i') sound, generate_series(1, length(sound) + 1) letter);
 
 create index search_words_spelling on search_words using gin (spellings(word))
 with (gin_pending_list_limit = 256) where word !~ '[0-9]';
@@ -135,7 +137,10 @@ begin
     if near is not null then
       candidates := candidates || array(
         select ctid from (
-          select ctid, search_text, category, prominence from places order by geography_at(lat, lng) <-> near limit 400
+          select ctid, search_text, category, prominence from places
+          where parent_id is null
+          order by globe_point(lat, lng) <<->> (select globe_point(st_y(near::geometry), st_x(near::geometry)))
+          limit 400
         ) around where search_vector(search_text, category, prominence) @@ query);
     end if;
   end if;
@@ -175,7 +180,10 @@ begin
   into whole, loose, common
   from unnest(typed) word, search_term(word, cardinality(typed) = 1) t
   where t.loose is not null;
-  if whole is null then return found_ids; end if;
+  -- "Saint" alone, once an unknown name is set aside, would list a third of France.
+  if whole is null or (cardinality(typed) > 1 and whole in ('{(saint)}', '{(sainte)}')) then
+    return found_ids;
+  end if;
 
   queries := array[array_to_string(whole, '&'), array_to_string(loose, '&')];
   enough := array[wanted, case when whole = loose then 0 else wanted end];
