@@ -9,6 +9,7 @@ import {
   RouteReuseStrategy,
   TitleStrategy,
   withComponentInputBinding,
+  withNavigationErrorHandler,
 } from '@angular/router';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { routes } from './app.routes';
@@ -16,12 +17,20 @@ import { provideIonic } from './services/ionic.providers';
 import { LanguageService } from './services/language.service';
 import { PageTitleService } from './services/page-title.service';
 import { provideSession } from './services/session.providers';
+import { ToastService } from './services/toast.service';
 import { provideTranslations } from './services/translations';
 
 export const appConfig: ApplicationConfig = {
   providers: [
     provideBrowserGlobalErrorListeners(),
-    provideRouter(routes, withComponentInputBinding()),
+    provideRouter(
+      routes,
+      withComponentInputBinding(),
+      withNavigationErrorHandler(({ error }) => {
+        // A page whose code could not be fetched would otherwise leave its tap unanswered.
+        if (error instanceof TypeError) inject(ToastService).show('state.offline.message');
+      }),
+    ),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     { provide: TitleStrategy, useExisting: PageTitleService },
     provideIonic({

@@ -85,7 +85,7 @@ test('a member renames themselves, is asked before losing an edit, and downloads
   await name.fill('Camille du Morvan');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Name saved')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).dispatchEvent('click');
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: 'Camille du Morvan' })).toBeVisible();
 });
 

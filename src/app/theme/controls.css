@@ -122,6 +122,7 @@
 
 .hd-segment {
   display: inline-flex;
+  flex-wrap: wrap;
   max-width: 100%;
   border-radius: var(--hd-radius);
   background: var(--hd-surface);

@@ -43,6 +43,8 @@ ion-modal.hd-modal.screen {
 }
 
 ion-toast {
+  /* Under the page's bar, so that Back stays within reach. */
+  --ion-safe-area-top: calc(var(--hd-safe-top) + 56px);
   --background: var(--hd-ink);
   --color: var(--hd-ground);
   --button-color: var(--hd-ground);

@@ -90,6 +90,13 @@
   box-shadow: var(--hd-shadow);
 }
 
+/* With large text a table outgrows a phone, and then scrolls sideways by itself. */
+@media (width < 992px) {
+  hd-workspace :has(> .hd-table) {
+    overflow-x: auto;
+  }
+}
+
 .hd-table {
   width: 100%;
   border-collapse: collapse;

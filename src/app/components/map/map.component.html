@@ -6,7 +6,7 @@
       type="button"
       class="hd-icon-button"
       [attr.aria-label]="'map.zoomIn' | translate"
-      (click)="leaflet()?.zoomBy(1)"
+      (click)="zoomBy(1)"
     >
       <ion-icon [icon]="icons.add" aria-hidden="true" />
     </button>
@@ -14,7 +14,7 @@
       type="button"
       class="hd-icon-button"
       [attr.aria-label]="'map.zoomOut' | translate"
-      (click)="leaflet()?.zoomBy(-1)"
+      (click)="zoomBy(-1)"
     >
       <ion-icon [icon]="icons.remove" aria-hidden="true" />
     </button>

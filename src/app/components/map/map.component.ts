@@ -34,6 +34,7 @@ import {
 } from '../../models/map-view.model';
 import { BaseMapService } from '../../services/base-map.service';
 import { arrangeMarkers, openMarker } from '../../utils/map-markers';
+import { nextPaint } from '../../utils/next-paint';
 import type { LeafletMap, Shapes } from './leaflet-map';
 import { MapMarkerComponent } from './map-marker.component';
 
@@ -130,6 +131,11 @@ export class MapComponent {
         map.setShapes(shapes);
       },
     );
+  }
+
+  protected async zoomBy(steps: number): Promise<void> {
+    await nextPaint();
+    this.leaflet()?.zoomBy(steps);
   }
 
   private whenOpen<Value>(

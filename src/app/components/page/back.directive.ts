@@ -1,6 +1,7 @@
 import { Directive, inject, input } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
+import { nextPaint } from '../../utils/next-paint';
 
 /** Pops the page, or goes to the given address when there is nothing under it. */
 @Directive({ selector: 'button[hdBack]', host: { '(click)': 'goBack()' } })
@@ -10,8 +11,9 @@ export class BackDirective {
 
   readonly hdBack = input.required<string>();
 
-  protected goBack(): void {
-    if (this.outlet?.canGoBack()) void this.navigation.pop();
-    else void this.navigation.navigateBack(this.hdBack(), { replaceUrl: true });
+  protected async goBack(): Promise<void> {
+    await nextPaint();
+    if (this.outlet?.canGoBack()) await this.navigation.pop();
+    else await this.navigation.navigateBack(this.hdBack(), { replaceUrl: true });
   }
 }

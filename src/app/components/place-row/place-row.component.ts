@@ -31,11 +31,6 @@ import { PlaceThumbComponent } from '../place-thumb/place-thumb.component';
     .hd-row {
       gap: 14px;
     }
-    .hd-eyebrow {
-      overflow: hidden;
-      text-overflow: ellipsis;
-      white-space: nowrap;
-    }
     .grow > .hd-name {
       display: -webkit-box;
       /* Room for a capital's accent, which the clamp would cut. */

@@ -102,6 +102,9 @@ a[aria-current] svg {
     margin-top: 8px;
     border-top: 1px solid var(--hd-line);
   }
+  a[aria-current] {
+    box-shadow: inset 3px 0 var(--hd-accent);
+  }
   a:hover {
     background: var(--hd-sunken);
   }

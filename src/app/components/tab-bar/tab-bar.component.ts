@@ -1,10 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NavigationEnd, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { filter, map } from 'rxjs';
 import { SessionService } from '../../services/session.service';
+import { nextPaint } from '../../utils/next-paint';
 
 /** Drawn here on a 24-unit grid, so that the icon set stays out of the first bundle. */
 const TABS = [
@@ -64,18 +65,26 @@ export class TabBarComponent {
     (this.session.me()?.role ?? 'member') === 'member' ? TABS : [...TABS, WORKSPACE],
   );
   protected readonly unread = computed(() => this.session.me()?.unreadNotices);
-  protected readonly section = toSignal(
+  private readonly shown = toSignal(
     this.router.events.pipe(
       filter((event) => event instanceof NavigationEnd),
       map(() => this.currentSection()),
     ),
     { initialValue: this.currentSection() },
   );
+  /** Moves at the tap, while the page may still be downloading. */
+  protected readonly section = linkedSignal(this.shown);
 
-  protected open(event: MouseEvent, tab: string): void {
+  protected async open(event: MouseEvent, tab: string): Promise<void> {
     if (event.ctrlKey || event.metaKey || event.shiftKey) return;
     event.preventDefault();
-    void this.navigation.navigateRoot(`/${tab}`, { animated: false });
+    this.section.set(tab);
+    await nextPaint();
+    try {
+      await this.navigation.navigateRoot(`/${tab}`, { animated: false });
+    } finally {
+      if (!this.router.currentNavigation()) this.section.set(this.shown());
+    }
   }
 
   private currentSection(): string | undefined {

@@ -69,7 +69,8 @@
     </hd-state>
   } @else if (shown.mode === 'highlights') {
     <ul class="arcade">
-      @for (place of shown.places; track place.id) {
+      <!-- A place that changes rank is drawn afresh, so that nothing slides under the thumb. -->
+      @for (place of shown.places; track $index + place.id) {
         <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
           <a [routerLink]="['/places', place.id]">
             <hd-place-thumb [place]="place" />
@@ -83,7 +84,7 @@
     </ul>
   } @else {
     <ul class="hd-list">
-      @for (place of shown.places; track place.id) {
+      @for (place of shown.places; track $index + place.id) {
         <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
           <hd-place-row [place]="place" [distanceM]="fromVisitor() ? place.distanceM : null">
             @if (explore.inReviewIds().has(place.id)) {
