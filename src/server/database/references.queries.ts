@@ -36,7 +36,7 @@ export function findFeatures(
 ): Promise<{ photoId: string; features: Uint8Array | null }[]> {
   return db
     .selectFrom('photoReferences')
-    .select(({ ref }) => ['photoId', ref(part).as('features')])
+    .select((eb) => ['photoId', eb.ref(part).as('features')])
     .where('photoId', '=', sql<string>`any(${photoIds}::uuid[])`)
     .where('version', '=', REFERENCE_VERSION)
     .execute();
