@@ -12,8 +12,8 @@ export const contributionRoutes: Routes = [
     loadComponent: () => import('./pages/add-place/add-place.page').then((m) => m.AddPlacePage),
   },
   {
-    path: 'places/:id/edit/details',
-    title: 'editPlace.title',
+    path: 'places/:id/correct',
+    title: 'editPlace.correct',
     canActivate: [signedInGuard],
     canDeactivate: [unsavedGuard],
     loadComponent: () => import('./pages/edit-place/edit-place.page').then((m) => m.EditPlacePage),

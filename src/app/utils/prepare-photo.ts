@@ -1,3 +1,4 @@
+import type * as HeicDecoder from 'heic-to/csp';
 import { PHOTO_EDGES, PHOTO_QUALITY } from '../../models/photo.model';
 import { IMAGE_SIGNATURE_BYTES, sniffImageFormat } from '../../utils/image-format';
 import { CaptureError, type CapturedPhoto, type PhotoSource } from '../models/captured-photo.model';
@@ -8,6 +9,12 @@ interface PhotoTags {
   readonly longitude?: unknown;
   readonly DateTimeOriginal?: unknown;
 }
+
+/**
+ * Only Safari decodes HEIC by itself. The decoder weighs 3 MB, so it stays out of the bundle, all
+ * of which the service worker downloads, and is fetched when such a photo is picked.
+ */
+const HEIC_DECODER_URL = '/decoders/heic-to.js' as string;
 
 const WANTED_TAGS = [
   'DateTimeOriginal',
@@ -47,8 +54,7 @@ async function decode(original: Blob): Promise<ImageBitmap> {
   } catch (error) {
     const head = await original.slice(0, IMAGE_SIGNATURE_BYTES).arrayBuffer();
     if (sniffImageFormat(new Uint8Array(head)) !== 'heic') throw error;
-    // Only Safari decodes HEIC by itself. The decoder weighs 3 MB, so it loads when one is picked.
-    const { heicTo } = await import('heic-to/csp');
+    const { heicTo } = (await import(/* @vite-ignore */ HEIC_DECODER_URL)) as typeof HeicDecoder;
     return heicTo({ blob: original, type: 'bitmap' });
   }
 }

@@ -44,4 +44,10 @@ test('3. with nothing within 300 m, "Not listed" adds an unverified place and ea
     },
   ]);
   expect((await demo.api<Me>(member, 'GET', '/api/me')).points).toBe(30);
+
+  await expect(page.getByText(/In review.*joins the map by/)).toBeVisible();
+  await page.getByRole('link', { name: 'Correct my place' }).click();
+  await name.fill('Lavoir des Pèlerins');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('heading', { level: 1, name: 'Lavoir des Pèlerins' })).toBeVisible();
 });

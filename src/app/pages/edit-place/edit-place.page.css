@@ -1,3 +1,8 @@
+form,
+[hdFooter] {
+  max-width: 40rem;
+}
+
 .covers {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(96px, 1fr));

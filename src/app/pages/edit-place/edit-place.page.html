@@ -1,16 +1,33 @@
 @let shown = place.value();
-<hd-page
-  [heading]="(isStaff() ? 'editPlace.title' : 'editPlace.correct') | translate"
-  [subheading]="shown?.name"
-  [back]="'/places/' + id()"
->
-  <hd-read-state [read]="place" skeleton="text" />
-  @if (shown && !allowed()) {
-    <p class="hd-note caution">{{ 'editPlace.notAllowed' | translate }}</p>
-  } @else if (shown) {
+@if (asStaff()) {
+  <hd-place-editor [place]="place">
+    <ng-container [ngTemplateOutlet]="fields" />
+    @if (allowed()) {
+      <div hdFooter class="hd-stack tight"><ng-container [ngTemplateOutlet]="footer" /></div>
+    }
+  </hd-place-editor>
+} @else {
+  <hd-page
+    [heading]="'editPlace.correct' | translate"
+    [subheading]="shown?.name"
+    [back]="'/places/' + id()"
+  >
+    <hd-read-state [read]="place" skeleton="text" />
+    @if (shown && !allowed()) {
+      <p class="hd-note caution">{{ 'editPlace.notAllowed' | translate }}</p>
+    }
+    <ng-container [ngTemplateOutlet]="fields" />
+    @if (allowed()) {
+      <div hdFooter class="hd-stack tight"><ng-container [ngTemplateOutlet]="footer" /></div>
+    }
+  </hd-page>
+}
+
+<ng-template #fields>
+  @if (shown && allowed()) {
     <form #element id="edit-place" class="hd-stack" [formGroup]="form" (ngSubmit)="save(element)">
       <hd-place-fields [form]="form">
-        @if (isStaff()) {
+        @if (asStaff()) {
           <hd-field
             [label]="'editPlace.nameEn' | translate"
             [hint]="'placeForm.optional' | translate"
@@ -25,7 +42,7 @@
         }
       </hd-place-fields>
 
-      @if (isStaff()) {
+      @if (asStaff()) {
         <hd-field [label]="'editPlace.kind' | translate" [hint]="'editPlace.kindHint' | translate">
           <select [formControl]="extras.controls.kind">
             @for (kind of kinds; track kind) {
@@ -69,25 +86,23 @@
       <hd-field [label]="'placeForm.commune' | translate">
         <input type="text" autocomplete="off" formControlName="commune" />
       </hd-field>
-      @if (isStaff()) {
+      @if (asStaff()) {
         <p class="hd-caption">{{ 'editPlace.protected' | translate }}</p>
       }
     </form>
   }
+</ng-template>
 
-  @if (shown && allowed()) {
-    <div hdFooter class="hd-stack tight">
-      @if (write.message(); as message) {
-        <p class="hd-note danger" role="alert">{{ message }}</p>
-      }
-      <button
-        type="submit"
-        form="edit-place"
-        class="hd-button primary"
-        [attr.aria-disabled]="write.busy()"
-      >
-        {{ (write.busy() ? 'placeForm.saving' : 'common.save') | translate }}
-      </button>
-    </div>
+<ng-template #footer>
+  @if (write.message(); as message) {
+    <p class="hd-note danger" role="alert">{{ message }}</p>
   }
-</hd-page>
+  <button
+    type="submit"
+    form="edit-place"
+    class="hd-button primary"
+    [attr.aria-disabled]="write.busy()"
+  >
+    {{ (write.busy() ? 'placeForm.saving' : 'common.save') | translate }}
+  </button>
+</ng-template>

@@ -1,3 +1,4 @@
+import { NgTemplateOutlet } from '@angular/common';
 import {
   ChangeDetectionStrategy,
   Component,
@@ -22,6 +23,7 @@ import { FieldComponent } from '../../components/field/field.component';
 import { PageComponent } from '../../components/page/page.component';
 import { PictureDirective } from '../../components/picture.directive';
 import { PinPickerComponent } from '../../components/pin-picker/pin-picker.component';
+import { PlaceEditorComponent } from '../../components/place-editor/place-editor.component';
 import { PlaceFieldsComponent } from '../../components/place-fields/place-fields.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
 import type { HoldsUnsavedChanges } from '../../guards/unsaved.guard';
@@ -38,9 +40,11 @@ import { focusFirstError, placeForm, textControl } from '../../utils/place-form'
   selector: 'hd-edit-place',
   imports: [
     FieldComponent,
+    NgTemplateOutlet,
     PageComponent,
     PictureDirective,
     PinPickerComponent,
+    PlaceEditorComponent,
     PlaceFieldsComponent,
     ReactiveFormsModule,
     ReadStateComponent,
@@ -58,6 +62,8 @@ export class EditPlacePage implements HoldsUnsavedChanges {
   private readonly toasts = inject(ToastService);
 
   readonly id = input.required<string>();
+  /** Set by the staff's route, where this is one of the place's editors. */
+  readonly asStaff = input<boolean>();
 
   protected readonly place = inject(PlaceReadService).place(this.id);
   protected readonly kinds = PLACE_KINDS;
@@ -71,15 +77,10 @@ export class EditPlacePage implements HoldsUnsavedChanges {
   });
   protected readonly position = signal<Position | null>(null);
   protected readonly write = submission();
-  private readonly rights = computed(() => {
+  protected readonly allowed = computed(() => {
     const [me, place] = [this.me(), this.place.value()];
-    return {
-      staff: me && place && canManage(me, place),
-      own: me && place && canCorrect(me, place),
-    };
+    return me && place ? canManage(me, place) || canCorrect(me, place) : false;
   });
-  protected readonly isStaff = computed(() => this.rights().staff === true);
-  protected readonly allowed = computed(() => this.isStaff() || this.rights().own === true);
   /** What the form was filled with. Only what differs from it is sent. */
   private original?: Readonly<Record<string, unknown>>;
 

@@ -1,11 +1,6 @@
 @let shown = place.value();
 @let other = twin();
-<hd-page
-  [heading]="'merge.title' | translate"
-  [subheading]="shown?.name"
-  [back]="'/places/' + id()"
->
-  <hd-read-state [read]="place" />
+<hd-place-editor [place]="place">
   @if (shown && other) {
     <div class="hd-stack">
       <fieldset>
@@ -74,4 +69,4 @@
       }
     </div>
   }
-</hd-page>
+</hd-place-editor>

@@ -4,8 +4,8 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { Place } from '../../../models/place.model';
 import { distanceMeters } from '../../../utils/distance';
 import { canManage } from '../../../utils/rights';
-import { PageComponent } from '../../components/page/page.component';
 import { PlaceChooserComponent } from '../../components/place-chooser/place-chooser.component';
+import { PlaceEditorComponent } from '../../components/place-editor/place-editor.component';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { PlaceStatusComponent } from '../../components/place-status/place-status.component';
 import { PlaceThumbComponent } from '../../components/place-thumb/place-thumb.component';
@@ -22,7 +22,7 @@ import { SurroundingsService } from '../../services/surroundings.service';
   selector: 'hd-merge-place',
   imports: [
     DistancePipe,
-    PageComponent,
+    PlaceEditorComponent,
     PlaceRowComponent,
     PlaceStatusComponent,
     PlaceThumbComponent,
@@ -32,6 +32,11 @@ import { SurroundingsService } from '../../services/surroundings.service';
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './merge-place.page.html',
   styles: `
+    .hd-stack,
+    .hd-list,
+    .hd-actions {
+      max-width: 40rem;
+    }
     .hd-choice {
       padding-block: 8px;
     }

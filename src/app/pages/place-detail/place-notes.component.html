@@ -30,10 +30,7 @@
           {{ 'placeNotes.witnesses' | translate: { count: review.witnesses, needed } }}
         </p>
         @if (mayCorrect()) {
-          <a
-            class="hd-button plain small flush"
-            [routerLink]="['/places', shown.id, 'edit', 'details']"
-          >
+          <a class="hd-button plain small flush" [routerLink]="['/places', shown.id, 'correct']">
             {{ 'editPlace.correct' | translate }}
           </a>
         }

@@ -16,6 +16,14 @@ export default [
       (await import('../certified-text/certified-text.page')).CertifiedTextPage,
   },
   {
+    path: 'details',
+    title: 'editors.details',
+    data: { asStaff: true },
+    canActivate: forStaff,
+    canDeactivate: [unsavedGuard],
+    loadComponent: async () => (await import('../edit-place/edit-place.page')).EditPlacePage,
+  },
+  {
     path: 'practical',
     title: 'editors.practical',
     canActivate: forStaff,
