@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pMap from 'p-map';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createDb, createPool, type Db } from '../../../src/server/database/connection';
 import { MIGRATIONS } from '../../../src/server/database/migrations';
 import { s3MediaStore } from '../../../src/server/services/media/s3-media-store';
@@ -13,6 +13,7 @@ import { createTestDatabase, databaseUrl, type TestDatabase } from '../../suppor
 import { aJpeg } from '../../support/images';
 import {
   freePort,
+  runBuiltCli,
   startBuiltProcess,
   startBuiltServer,
   until,
@@ -139,6 +140,27 @@ describe('two servers on one database and one bucket', () => {
     expect((await call(`${first.url}/api/places/${place.id}`)).status).toBe(200);
     await s3.restart();
     expect((await call(`${first.url}/api/photos`, upload)).status).toBe(201);
+  });
+
+  it('are backed up from the bucket, and restored into it by a user who is no superuser', async () => {
+    const saved = join(folder, 'backup');
+    const keys = (await Array.fromAsync(bucket().keys())).sort();
+    expect((await runBuiltCli(['backup', saved], env)).stdout).toContain(
+      `${keys.length} photo files`,
+    );
+    await bucket().remove(keys);
+
+    const managed = await createTestDatabase({ migrated: false });
+    onTestFinished(managed.drop);
+    const user = `owner_${managed.connection.database}`;
+    const admin = createPool(managed.connection);
+    await admin.query(`create role ${user} login; alter database ${managed.connection.database} owner to ${user};
+      create extension postgis; create extension pg_trgm; create extension fuzzystrmatch`);
+    await admin.end();
+    const DATABASE_URL = databaseUrl({ ...managed.connection, user: `${user}:p%40ss` });
+    const { code, stderr } = await runBuiltCli(['restore', saved], { ...env, DATABASE_URL });
+    expect(code, stderr).toBe(0);
+    expect((await Array.fromAsync(bucket().keys())).sort()).toEqual(keys);
   });
 
   it('give probes and metrics on the monitoring port alone, by route and not by address', async () => {
