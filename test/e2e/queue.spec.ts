@@ -27,8 +27,8 @@ test('five lost replies bring the toast and "Not sent", and Retry makes no copy'
   await page.route('**/comments', async (route) => {
     if (!isPost(route.request())) return route.continue();
     await route.fetch();
-    await route.fulfill({ status: 502 });
     attempts++;
+    await route.fulfill({ status: 502 });
   });
   await page.goto(`/places/${place.id}/comments`);
   await write(page, 'Said once.');

@@ -16,7 +16,7 @@
       <ion-icon [icon]="icons.logInOutline" aria-hidden="true" />
       <span>{{ 'notSent.signedOut' | translate }}</span>
       <button type="button" class="hd-button small" (click)="session.requireSignIn()">
-        {{ 'signIn.title' | translate }}
+        {{ 'profile.signIn' | translate }}
       </button>
     </p>
   }

@@ -27,7 +27,7 @@ export class AreaSearchService {
     const area = (await this.list.current()).find(({ bounds }) => isWithin(center, bounds));
     if (!area) return undefined;
     const value = placesNear(await this.places(), center, radiusM);
-    performance.measure('areas.around', { start });
+    performance.measure('area-lookup', { start });
     return { value, storedAt: area.storedAt };
   }
 

@@ -28,6 +28,7 @@ export class QueueStoreService {
   private readonly values = inject(ValueStoreService);
   private readonly tabs = inject(TabsService);
   private readonly inTurn = oneAtATime();
+  private readonly removedElsewhere = new Set<string>();
   private readonly loaded = signal<readonly QueuedAction[]>([]);
 
   /** The current account's, oldest first. */
@@ -43,6 +44,7 @@ export class QueueStoreService {
     // The message can overtake the write that it announces, so it carries the change itself.
     this.tabs.listen('queue', (detail) => {
       const { id, action } = detail as { id: string; action?: QueuedAction };
+      if (!action) this.removedElsewhere.add(id);
       this.remember(id, action);
     });
   }
@@ -56,7 +58,11 @@ export class QueueStoreService {
         const read = names.map((name) => this.values.read<QueuedAction>(scope, name));
         actions.push(...(await Promise.all(read)));
       }
-      const queue = inOrder(actions.filter((action) => action !== undefined));
+      const queue = inOrder(
+        actions
+          .filter((action) => action !== undefined)
+          .filter(({ id }) => !this.removedElsewhere.has(id)),
+      );
       if (JSON.stringify(queue) !== JSON.stringify(this.loaded())) this.loaded.set(queue);
       return this.actions();
     });
