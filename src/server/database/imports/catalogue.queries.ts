@@ -58,17 +58,36 @@ export async function insertNewPlaces(tx: Db, importId: string | null, at: Date)
   ).execute(tx);
 }
 
-/** A reference stays with the place that had it first. */
-export async function insertNewReferences(tx: Db, importId: string | null): Promise<void> {
+/** For the places with these outcomes. A reference stays with the place that had it first. */
+export async function insertReferences(
+  tx: Db,
+  importId: string | null,
+  outcomes: readonly ('new' | 'match' | 'repeated')[],
+): Promise<void> {
   await sql`
     insert into place_references (scheme, reference, place_id, import_id)
     select distinct on (scheme, reference) scheme, reference, o.place_id, ${importId}::uuid
     from import_refs f join import_outcomes o using (n)
-    where o.place_id is not null and f.scheme <> 'heritage' and not exists (
+    where o.outcome = any (${outcomes}::text[]) and f.scheme <> 'heritage' and not exists (
       select from place_references known where (known.scheme, known.reference) = (f.scheme, f.reference)
     )
     order by scheme, reference, n
   `.execute(tx);
+}
+
+/**
+ * Runs `insert` without checking its foreign keys, where the role is allowed to. Only for rows that
+ * refer to places made in this transaction: nobody else can see those, let alone delete them.
+ */
+export async function withoutKeyChecks(tx: Db, insert: () => Promise<void>): Promise<void> {
+  const actAs = (role: string): Promise<unknown> =>
+    sql`
+      select set_config('session_replication_role', ${role}, true)
+      where current_setting('is_superuser') = 'on'
+    `.execute(tx);
+  await actAs('replica');
+  await insert();
+  await actAs('origin');
 }
 
 export interface MatchedRow extends CatalogueEntry {

@@ -4,7 +4,8 @@ import type { Db } from '../../database/connection';
 import {
   analyzeCatalogue,
   insertNewPlaces,
-  insertNewReferences,
+  insertReferences,
+  withoutKeyChecks,
 } from '../../database/imports/catalogue.queries';
 import {
   countOutcomes,
@@ -63,9 +64,13 @@ export function importPlaces(
 
     onProgress?.({ step: 'saving', rows: rowsRead });
     const at = clock.now();
-    if (!dryRun && created > 0) await insertNewPlaces(tx, importId, at);
+    if (!dryRun && created > 0) {
+      await insertNewPlaces(tx, importId, at);
+      // Checking half a million keys one by one takes longer than writing the rows.
+      await withoutKeyChecks(tx, () => insertReferences(tx, importId, ['new']));
+    }
     const updatedRows = await enrichPlaces(tx, { dryRun, importId, at });
-    if (!dryRun) await insertNewReferences(tx, importId);
+    if (!dryRun) await insertReferences(tx, importId, ['match', 'repeated']);
     if (!dryRun && created >= ANALYZE_FROM_ROWS) await analyzeCatalogue(tx);
 
     preview?.receive(await listPreviewedPlaces(tx, updatedRows, preview.limit));
