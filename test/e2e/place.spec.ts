@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from '../support/browser';
-import { aContent, anEvent, aPlace } from '../support/builders';
+import { aContent, aMember, anEvent, aPlace } from '../support/builders';
+import { aJpeg } from '../support/images';
 
 test('a page says whose text it is and in what language, and keeps the time of the venue', async ({
   page,
@@ -52,6 +53,33 @@ test('a page says whose text it is and in what language, and keeps the time of t
     'https://tickets.example/tour',
   );
   await expectAccessible(page);
+});
+
+test('photos open full screen with their credit, turn by keyboard, and close with the page', async ({
+  page,
+  db,
+  demo,
+}) => {
+  const place = await aPlace(db);
+  for (const displayName of ['Louis B.', 'Margaux L.']) {
+    const form = new FormData();
+    form.set('file', new Blob([new Uint8Array(await aJpeg())]), 'photo.jpg');
+    await demo.api(await aMember(db, { displayName }), 'POST', '/api/photos', form);
+  }
+  await db.updateTable('photos').set({ placeId: place.id, state: 'public' }).execute();
+  const organ = await aPlace(db, { name: 'Orgue', parentId: place.id });
+  await page.goto(`/places/${organ.id}`);
+  await page.locator('section', { hasText: 'Stands in' }).getByRole('link').click();
+  const viewer = page.locator('hd-photo-viewer');
+
+  await page.getByRole('button', { name: 'Enlarge photo 1 of 2' }).click();
+  await expect(viewer).toContainText('Photo: Louis B.');
+  await expect(viewer.getByRole('button', { name: 'Next photo' })).toBeVisible();
+  await page.keyboard.press('ArrowRight');
+  await expect(viewer).toContainText('Photo: Margaux L.');
+
+  await page.goBack();
+  await expect(viewer).toHaveCount(0);
 });
 
 test('a link to no place says so and leads on', async ({ page }) => {

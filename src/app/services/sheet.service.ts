@@ -34,8 +34,13 @@ export class SheetService {
       canDismiss: canDismiss ? async (result) => result !== undefined || canDismiss() : true,
     });
     const dismissed = modal.onDidDismiss<Result>();
+    // The browser's Back button changes the page underneath, and a sheet must not outlive its page.
+    const dismiss = (): void => void modal.dismiss();
+    addEventListener('popstate', dismiss);
     await modal.present();
-    return (await dismissed).data ?? undefined;
+    const { data } = await dismissed;
+    removeEventListener('popstate', dismiss);
+    return data ?? undefined;
   }
 
   /** Closes the topmost sheet. */

@@ -33,10 +33,7 @@
                 | translate: { authority: part.certifiedBy }
             }}
           </p>
-        }
-        <!-- A certified quotation still owes its source a credit. -->
-        @let credit = part.credit;
-        @if (credit && (part.certifiedBy === undefined || credit.origin === 'imported')) {
+        } @else if (part.credit; as credit) {
           <p class="source hd-caption">
             {{ 'story.origin.' + credit.origin | translate }}
             <hd-credit [credit]="credit" />
