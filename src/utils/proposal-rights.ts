@@ -1,16 +1,19 @@
 import type { ContentSection, PlaceContent } from '../models/content.model';
+import type { Place } from '../models/place.model';
 import type { User } from '../models/user.model';
+import { canManage } from './rights';
 import { privilegesOf } from './status';
 
 export type ProposalRefusal = 'content_certified' | 'expert_only';
 
-/** Anyone may fill an empty section; experts and staff may rework one; certified text is closed. */
+/** Anyone may fill an empty section; experts and its own staff may rework one; certified text is closed. */
 export function proposalRefusal(
-  author: Pick<User, 'status' | 'role'>,
+  author: Pick<User, 'status' | 'role' | 'territoryIds'>,
+  place: Pick<Place, 'territoryId'>,
   content: Pick<PlaceContent, 'certified' | ContentSection> | undefined,
   section: ContentSection,
 ): ProposalRefusal | undefined {
   if (content?.certified) return 'content_certified';
-  const mayRework = author.role !== 'member' || privilegesOf(author).includes('propose_edits');
+  const mayRework = canManage(author, place) || privilegesOf(author).includes('propose_edits');
   return content?.[section] && !mayRework ? 'expert_only' : undefined;
 }

@@ -30,6 +30,15 @@ export async function findPhotoIdsOfPlace(db: Db, placeId: string): Promise<stri
   return photos.map(({ id }) => id);
 }
 
+export async function isCatalogued(db: Db, placeId: string): Promise<boolean> {
+  const reference = await db
+    .selectFrom('placeReferences')
+    .select('scheme')
+    .where('placeId', '=', placeId)
+    .executeTakeFirst();
+  return reference !== undefined;
+}
+
 /** Gives the target all that the source had, and leaves only a redirect. */
 export async function absorbPlace(db: Db, { sourceId, targetId }: Merge): Promise<void> {
   await db

@@ -116,3 +116,9 @@ export interface EntryChange {
   readonly before: EntryState;
   readonly after: EntryState;
 }
+
+/**
+ * Among a place's edited fields once it has absorbed a catalogued duplicate. Two rows now lead to
+ * it, and neither may overrule the record that staff chose to keep: imports only fill its gaps.
+ */
+export const MERGED_MARK = 'merged';

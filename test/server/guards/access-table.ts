@@ -109,7 +109,7 @@ export function accessTable(scene: Scene): Row[] {
     ['PATCH /api/places/:id', [...OWNER, ...LOCAL_STAFF], on(scene.unverified, { body: { name: 'Renamed' } })],
     ['POST /api/places/:id/photos', WRITERS, (caller) => place({ body: { photoIds: [photoOf(caller)] } })],
     ['POST /api/places/:id/proposals', WRITERS, on(scene.unverified, proposal('en'))],
-    ['POST /api/places/:id/proposals', ['expert', ...STAFF], place(proposal('en'))],
+    ['POST /api/places/:id/proposals', ['expert', ...LOCAL_STAFF], place(proposal('en'))],
     ['POST /api/places/:id/proposals', NOBODY, certified(proposal('fr'))],
     ['GET /api/places/:id/contributions', ACCOUNTS, place()],
     ['GET /api/geocode', ACCOUNTS, { query: here }],

@@ -63,7 +63,7 @@ export class PlaceHelpComponent {
     const me = this.session.me();
     return CONTENT_SECTIONS.find((section) =>
       this.place().content.some(
-        (text) => me && text[section] && !proposalRefusal(me, text, section),
+        (text) => me && text[section] && !proposalRefusal(me, this.place(), text, section),
       ),
     );
   });

@@ -80,8 +80,8 @@ export class SuggestTextPage {
   );
   protected readonly current = computed(() => this.content()?.[this.chosen()] ?? '');
   protected readonly refusal = computed(() => {
-    const me = this.session.me();
-    return me ? proposalRefusal(me, this.content(), this.chosen()) : undefined;
+    const [me, place] = [this.session.me(), this.place.value()];
+    return me && place ? proposalRefusal(me, place, this.content(), this.chosen()) : undefined;
   });
   /** The member's latest proposal for this section, unless it was published. */
   protected readonly earlier = computed(() => {

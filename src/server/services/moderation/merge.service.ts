@@ -3,7 +3,12 @@ import { LOCALES } from '../../../models/locale.model';
 import type { User } from '../../../models/user.model';
 import { putCertified } from '../../database/certified.queries';
 import type { Db } from '../../database/connection';
-import { absorbPlace, findDoubledEntries, findPhotoIdsOfPlace } from '../../database/merge.queries';
+import {
+  absorbPlace,
+  findDoubledEntries,
+  findPhotoIdsOfPlace,
+  isCatalogued,
+} from '../../database/merge.queries';
 import { updatePlace, type PlaceChanges, type PlaceRow } from '../../database/places.queries';
 import {
   findContentRow,
@@ -11,6 +16,7 @@ import {
   type ContentRow,
 } from '../../database/proposals.queries';
 import { inTransaction } from '../../database/transaction';
+import { MERGED_MARK } from '../../models/catalogue-entry.model';
 import { Problem } from '../../utils/problem';
 import { identifyIfWitnessed } from '../discovery.service';
 import { changePhotoVisibility, type PhotoNeeds } from '../photo.service';
@@ -55,9 +61,13 @@ export function mergePlaces(
       placeId: target.id,
     });
     await answerReports(db, { subjectType: 'place', subjectIds: [source.id] }, decision);
+    const marks = ['otherNames', ...((await isCatalogued(db, source.id)) ? [MERGED_MARK] : [])];
     await absorbPlace(db, merge);
 
-    const merged = await updatePlace(db, target, inheritance(source, target));
+    const merged = await updatePlace(db, target, {
+      ...inheritance(source, target),
+      editedFields: [...new Set([...target.editedFields, ...marks])],
+    });
     if (source.status === 'identified' || source.status === 'certified') {
       await promotePlace(db, merged, source.status, decision.at);
     } else {
@@ -83,7 +93,6 @@ function inheritance(source: PlaceRow, target: PlaceRow): PlaceChanges {
     otherNames: [...names],
     facts: { ...source.facts, ...target.facts },
     prominence: Math.max(source.prominence, target.prominence),
-    editedFields: [...new Set([...target.editedFields, 'otherNames'])],
   };
 }
 

@@ -28,9 +28,10 @@ export function proposeText(
   { locale, section, text }: NewProposal,
 ): Promise<ProposalRow> {
   return inTransaction(db, async (tx) => {
-    const { id: placeId } = await requirePlace(tx, id, { lock: true });
+    const place = await requirePlace(tx, id, { lock: true });
+    const placeId = place.id;
     const content = await findContentRow(tx, { placeId, locale });
-    const refusal = proposalRefusal(author, content, section);
+    const refusal = proposalRefusal(author, place, content, section);
     if (refusal) throw new Problem(refusal, REFUSALS[refusal]);
     const baseText = content?.[section] ?? '';
     if (text === baseText) throw new Problem('proposal_unchanged', 'The text is the same.');

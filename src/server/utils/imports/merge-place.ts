@@ -2,12 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { LOCALES } from '../../../models/locale.model';
 import type { PlaceFacts } from '../../../models/place.model';
 import { placeSearchText, searchWords } from '../../../utils/search-text';
-import type {
-  CatalogueEntry,
-  EntryChange,
-  EntryState,
-  FieldTrust,
-  StagedRow,
+import {
+  MERGED_MARK,
+  type CatalogueEntry,
+  type EntryChange,
+  type EntryState,
+  type FieldTrust,
+  type StagedRow,
 } from '../../models/catalogue-entry.model';
 import { emptyContent, mergeContent, type MergeManner } from './merge-content';
 import { tellingWords } from './same-place';
@@ -58,8 +59,9 @@ export function isEdited({ editedFields }: CatalogueEntry, field: string): boole
 export function mergePlace(
   held: CatalogueEntry,
   row: StagedRow,
-  { fillOnly = false } = {},
+  options: { fillOnly?: boolean } = {},
 ): CatalogueEntry {
+  const fillOnly = options.fillOnly === true || (isEdited(held, MERGED_MARK) && !row.ownId);
   const merged = { ...held };
   const confirms = !fillOnly && !row.ownId;
   const takes = (field: string, holds: 'same' | 'other' | 'nothing'): boolean => {

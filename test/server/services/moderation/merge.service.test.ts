@@ -2,6 +2,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import type { Page } from '../../../../src/models/page.model';
 import type { PlaceDetail } from '../../../../src/models/place-detail.model';
 import type { Place } from '../../../../src/models/place.model';
+import { importPlaces } from '../../../../src/server/services/imports/import-places.service';
 import {
   aCampaign,
   aComment,
@@ -118,4 +119,32 @@ it('leaves one place of two opposite merges, and refuses a place outside the ter
 
   const outside = await aPlace(server.db, metersFrom(VEZELAY, 9000));
   expect((await merge(left, outside)).json()).toMatchObject({ code: 'outside_territory' });
+});
+
+it('is not undone, nor the kept record changed, by importing both rows again', async () => {
+  const rows = ['Tour des Ursulines', 'Porte du Barle'].map((name, index) => ({
+    row: index + 2,
+    name,
+    references: [{ scheme: 'merimee', reference: `PA0000000${index}` } as const],
+    point: { ...metersFrom(VEZELAY, 1000 + index * 100), quality: 'exact' } as const,
+    texts: [
+      {
+        locale: 'fr',
+        section: 'history',
+        text: `${name}.`,
+        credit: { origin: 'imported' },
+      } as const,
+    ],
+  }));
+  const runImport = () => importPlaces(server.ctx, rows, { source: 'merimee' });
+  await runImport();
+  const named = (name: string) =>
+    server.db.selectFrom('places').select('id').where('name', '=', name).executeTakeFirstOrThrow();
+  const [duplicate, kept] = [await named('Tour des Ursulines'), await named('Porte du Barle')];
+  await merge(duplicate, kept);
+  const { name, lat, kind, content } = await detailOf(kept);
+
+  expect(await runImport()).toMatchObject({ created: 0 });
+  expect(await detailOf(duplicate)).toMatchObject({ id: kept.id, name, lat, kind, content });
+  expect(await runImport()).toMatchObject({ created: 0, updated: 0 });
 });
