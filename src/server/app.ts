@@ -8,7 +8,7 @@ import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Route } from './routes/define-route';
 import { handleError } from './routes/http/handle-error';
-import { mountRoute } from './routes/http/mount-route';
+import { mountRoutes } from './routes/http/mount-route';
 import { openApiOptions } from './routes/http/openapi';
 import { API_HEADERS, pageHeaders } from './routes/http/security-headers';
 import { serveApp } from './routes/http/serve-app';
@@ -59,7 +59,7 @@ export async function buildApp(
   });
   await app.register(multipart);
   await app.register(swagger, openApiOptions);
-  for (const route of routes) mountRoute(app, ctx, route);
+  mountRoutes(app, ctx, routes);
   app.get('/api/openapi.json', () => app.swagger());
   await serveApp(app, settings.appDir);
   return app;

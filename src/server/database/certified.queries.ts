@@ -33,14 +33,8 @@ export function findContents(db: Db, placeId: string): Promise<PlaceContent[]> {
   return db.selectFrom('placeContents').selectAll().where('placeId', '=', placeId).execute();
 }
 
-/** Sets aside the uncertified text that it replaces. */
+/** A trigger sets aside the uncertified text that it replaces. */
 export async function putCertified(db: Db, content: PlaceContent): Promise<void> {
-  await sql`
-    insert into displaced_contents
-    select place_id, locale, to_jsonb(c) - 'author_id', author_id from place_contents c
-    where place_id = ${content.placeId} and locale = ${content.locale} and not certified
-    on conflict (place_id, locale) do update set content = excluded.content, author_id = excluded.author_id
-  `.execute(db);
   await db
     .insertInto('placeContents')
     .values(content)

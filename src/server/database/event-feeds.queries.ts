@@ -94,21 +94,3 @@ export async function findSubscriptionsDue(db: Db, before: Date): Promise<string
     .execute();
   return feeds.map(({ id }) => id);
 }
-
-/** Whose rights a feed acts with. Undefined once they are suspended. */
-export function findFeedOwner(db: Db, id: string): Promise<Staff | undefined> {
-  return db
-    .selectFrom('users')
-    .select([
-      'id',
-      'role',
-      sql<
-        string[]
-      >`array(select territory_id::text from territory_reach where user_id = users.id)`.as(
-        'territoryIds',
-      ),
-    ])
-    .where('id', '=', id)
-    .where('suspendedAt', 'is', null)
-    .executeTakeFirst();
-}

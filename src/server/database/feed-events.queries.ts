@@ -42,14 +42,21 @@ export async function mergeFeedEvents(
     select (select count(*) from created) as created, (select count(*) from updated) as updated`.execute(
     db,
   );
+  // Dates that outlived their feed follow this one from now on, changed or not.
+  await sql`
+    update events set feed_id = ${feedId}
+    from unnest(${rows.map(({ sourceKey }) => sourceKey)}::text[], ${rows.map(({ placeId }) => placeId)}::uuid[])
+      as listed (key, place_id)
+    where feed_id is null and source_key = listed.key and events.place_id = listed.place_id
+  `.execute(db);
   return counts ?? { created: 0, updated: 0 };
 }
 
-/** Cancels the feed's coming dates that it no longer lists. */
+/** Cancels the feed's coming dates that it no longer lists, in these territories if any are given. */
 export async function cancelUnlistedEvents(
   db: Db,
   feedId: string,
-  listedKeys: readonly string[],
+  { listedKeys, territoryIds }: { listedKeys: readonly string[]; territoryIds?: readonly string[] },
   now: Date,
 ): Promise<number> {
   const { numUpdatedRows } = await db
@@ -60,6 +67,11 @@ export async function cancelUnlistedEvents(
     .where('editedAt', 'is', null)
     .where('cancelled', '=', false)
     .where(sql<boolean>`source_key not in (select unnest(${listedKeys}::text[]))`)
+    .$if(territoryIds !== undefined, (query) =>
+      query.where(
+        sql<boolean>`(select territory_id from places where id = place_id) = any(${territoryIds}::uuid[])`,
+      ),
+    )
     .executeTakeFirstOrThrow();
   return Number(numUpdatedRows);
 }

@@ -78,6 +78,17 @@ export function updatePlace(db: Db, place: PlaceRow, changes: PlaceChanges): Pro
     .executeTakeFirstOrThrow();
 }
 
+/** What stands in these buildings, with no point of its own, takes theirs. */
+export async function bringObjectsAlong(db: Db, buildingIds: readonly string[]): Promise<void> {
+  await sql`
+    update places inside set lat = p.lat, lng = p.lng, territory_id = p.territory_id
+    from places p
+    where p.id = any (${buildingIds}::uuid[]) and inside.parent_id = p.id
+      and (inside.lat, inside.lng) <> (p.lat, p.lng)
+      and inside.import_trust @> '{"lat": 0}' and not inside.edited_fields && '{lat,lng}'
+  `.execute(db);
+}
+
 function derivedFrom(
   place: Position & Pick<NewPlaceRow, 'name' | 'nameEn' | 'otherNames' | 'commune'>,
 ): { searchText: string; territoryId: ReturnType<typeof sql<string | null>> } {

@@ -29,7 +29,7 @@ function selectEvents(db: Db): SelectQueryBuilder<Tables, 'events' | 'places', P
       'bookingUrl',
       'cancelled',
       'sample',
-      sql<boolean>`source_key is not null`.as('fromFeed'),
+      sql<boolean>`feed_id is not null`.as('fromFeed'),
       sql<
         ProgrammeEvent['place']
       >`json_build_object('id', places.id, 'name', name, 'nameEn', name_en)`.as('place'),

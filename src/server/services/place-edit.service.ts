@@ -5,7 +5,12 @@ import { canCorrect, canManage } from '../../utils/rights';
 import type { Db } from '../database/connection';
 import { setGeocoded } from '../database/geocoding.queries';
 import { findPhoto } from '../database/photos.queries';
-import { updatePlace, type PlaceChanges, type PlaceRow } from '../database/places.queries';
+import {
+  bringObjectsAlong,
+  updatePlace,
+  type PlaceChanges,
+  type PlaceRow,
+} from '../database/places.queries';
 import { inTransaction } from '../database/transaction';
 import { Problem } from '../utils/problem';
 import { distanceMeters } from '../../utils/distance';
@@ -50,7 +55,10 @@ export function editPlace(
       editedFields: [...new Set([...place.editedFields, ...markedFields(fields)])],
     });
     if (asStaff && place.discovererId !== user.id) assertManages(user, edited);
-    if (moved) await completeLocalityLater(scope, edited);
+    if (moved) {
+      await bringObjectsAlong(db, [place.id]);
+      await completeLocalityLater(scope, edited);
+    }
 
     const previous = Object.fromEntries(fields.map((field) => [field, place[field]]));
     await logDecision(db, { actorId: user.id, at: ctx.clock.now() }, 'edit', [

@@ -27,3 +27,11 @@ export function isOutage(error: unknown): boolean {
 export function isUnstorableValue(error: unknown): boolean {
   return error instanceof Error && UNSTORABLE_VALUE.has((error as { code?: string }).code ?? '');
 }
+
+/** A deadlock, or a row that went away between being read and being referred to. */
+const LOST_RACE = new Set(['40P01', '23503']);
+
+/** Whether another transaction got in the way, so that starting over gives a proper answer. */
+export function lostRace(error: unknown): boolean {
+  return error instanceof Error && LOST_RACE.has((error as { code?: string }).code ?? '');
+}

@@ -211,3 +211,33 @@ test('a colleague can remove a feed, which takes its events away', async () => {
   expect((await colleague.delete(`/api/event-feeds/${feed.id}`)).statusCode).toBe(204);
   expect(await events()).toEqual([]);
 });
+
+test('a feed whose owner has lost the territory neither changes nor cancels its events', async () => {
+  const owner = await aProfessional(db, vezelay);
+  published = aCalendar(tour('a', '05'), tour('b', '06'));
+  await server
+    .as(owner)
+    .post('/api/event-feeds', { url: `${site.url}/a.ics`, placeId: basilica.id });
+  const before = await events();
+  await db.deleteFrom('territoryGrants').where('userId', '=', owner.id).execute();
+
+  published = aCalendar(tour('a', '07'));
+  await sixHoursLater();
+  expect(before).toHaveLength(2);
+  expect(await events()).toEqual(before);
+});
+
+test("the events of a deleted account's feed can be deleted, or taken over by a colleague's", async () => {
+  const owner = server.as(await aProfessional(db, vezelay));
+  await upload(owner, aCalendar(tour('a', '05'), tour('b', '06')), { placeId: basilica.id });
+  await owner.delete('/api/me');
+  const [mistake] = await events();
+  const removal = await officer.delete(`/api/places/${basilica.id}/events/${mistake.id}`);
+  expect(removal.statusCode).toBe(204);
+
+  published = aCalendar(tour('b', '06'));
+  await subscribe('/tours.ics', { placeId: basilica.id });
+  published = aCalendar(tour('c', '07'));
+  await sixHoursLater();
+  expect(await events()).toMatchObject([{ cancelled: true }, { cancelled: false }]);
+});

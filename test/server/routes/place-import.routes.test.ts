@@ -190,6 +190,16 @@ describe('undoing an import', () => {
     expect((await settled(await upload())).summary).toMatchObject({ created: 1, unchanged: 1 });
   });
 
+  it('works after the author of a text that it completed has left', async () => {
+    const [{ id }, member] = [await named('Église'), await aMember(server.db)];
+    await server.db.updateTable('placeContents').set({ authorId: member.id }).execute();
+    const url = await imported();
+    await server.as(member).delete('/api/me');
+
+    expect(await undone(url)).toEqual({ removed: 2, restored: 1, kept: 0 });
+    expect((await server.visitor.get(`/api/places/${id}`)).body).not.toContain('Récit du service');
+  });
+
   it('keeps a building in which a later import has put objects', async () => {
     const admin = server.as(await anAdmin(server.db));
     await importFile(server, nationalExport([aPalissyNotice()]));
@@ -197,4 +207,17 @@ describe('undoing an import', () => {
     expect(await undone(`/api/place-imports/${buildings.id}`, admin)).toMatchObject({ kept: 1 });
     expect(await undone(`/api/place-imports/${objects.id}`, admin)).toMatchObject({ removed: 1 });
   });
+});
+
+it('withdrawing what a file certified brings back the text that it replaced', async () => {
+  const { id } = await named('Église');
+  const texts = async () => (await server.visitor.get(`/api/places/${id}`)).json().content;
+  const before = await texts();
+  await imported({ certifyFor: territory.id });
+
+  const { version } = (await officer.get(`/api/places/${id}/certified`)).json();
+  await officer.delete(`/api/places/${id}/certified?version=${version}`);
+
+  expect(before).not.toEqual([]);
+  expect(await texts()).toEqual(before);
 });

@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { REFERENCE_SCHEMES } from '../../../models/imported-place.model';
 import type { CatalogueEntry, StagedRow } from '../../models/catalogue-entry.model';
 import type { Db } from '../connection';
+import { bringObjectsAlong } from '../places.queries';
 import { FIELD_COLUMNS } from './staging.queries';
 
 const CONTENT_COLUMNS = sql`
@@ -26,11 +27,14 @@ export const ENTRY = sql`
 const territoryOf = (lat: RawBuilder<unknown>, lng: RawBuilder<unknown>): RawBuilder<unknown> =>
   sql`case when exists (select from territories) then territory_at(${lat}, ${lng}) end`;
 
+/** An undo writes back what an import found, whose author may have left since. */
 function insertContents(from: RawBuilder<unknown>, at: Date): RawBuilder<unknown> {
   return sql`
     insert into place_contents (place_id, locale, history, use, meaning, credits, import_trust,
       certified, author_id, authority_name, updated_at)
-    select owner.place_id, c.*, ${at}
+    select owner.place_id, c.locale, c.history, c.use, c.meaning, c.credits, c."importTrust", c.certified,
+      case when c."authorId" is not null then (select id from users where id = c."authorId") end,
+      c."authorityName", ${at}
     from (${from}) owner, jsonb_to_recordset(owner.contents) as c (${CONTENT_COLUMNS})`;
 }
 
@@ -159,7 +163,7 @@ export async function lockEntries(tx: Db, ids: readonly string[]): Promise<Catal
   return rows;
 }
 
-/** Writes the fields of locked places. What stands in one, with no point of its own, moves with it. */
+/** Writes the fields of locked places. */
 export async function updateEntries(tx: Db, entries: readonly CatalogueEntry[]): Promise<void> {
   const fields = JSON.stringify(entries.map((entry) => ({ ...entry, contents: undefined })));
   await sql`
@@ -176,13 +180,10 @@ export async function updateEntries(tx: Db, entries: readonly CatalogueEntry[]):
     from json_to_recordset(${fields}) as e (id uuid, ${FIELD_COLUMNS})
     where p.id = e.id
   `.execute(tx);
-  await sql`
-    update places inside set lat = p.lat, lng = p.lng, territory_id = p.territory_id
-    from places p
-    where p.id = any (${entries.map(({ id }) => id)}::uuid[]) and inside.parent_id = p.id
-      and (inside.lat, inside.lng) <> (p.lat, p.lng)
-      and inside.import_trust @> '{"lat": 0}' and not inside.edited_fields && '{lat,lng}'
-  `.execute(tx);
+  await bringObjectsAlong(
+    tx,
+    entries.map(({ id }) => id),
+  );
 }
 
 /** Writes the given languages of locked places, and removes those left without a word. */

@@ -33,5 +33,6 @@ create table campaigns (
   created_at timestamptz not null
 );
 create index on campaigns (place_id);
+create index on campaigns (proposer_id);
 create index on campaigns (state, deadline);
 `;

@@ -40,4 +40,16 @@ create table displaced_contents (
   primary key (place_id, locale)
 );
 create index on displaced_contents (author_id) where author_id is not null;
+
+-- A trigger, because the editor, an import and a merge all certify.
+create function displace_content() returns trigger language plpgsql as $$
+begin
+  delete from displaced_contents where place_id = old.place_id and locale = old.locale;
+  if new.certified then
+    insert into displaced_contents values (old.place_id, old.locale, to_jsonb(old) - 'author_id', old.author_id);
+  end if;
+  return null;
+end $$;
+create trigger displace_content after update of certified on place_contents
+for each row when (old.certified <> new.certified) execute function displace_content();
 `;

@@ -1,10 +1,13 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import { PHOTO_MAX_BYTES } from '../../../models/photo.model';
 import { anyone } from '../../guards/session.guards';
+import type { Account } from '../../models/account.model';
 import { DEFAULT_WRITE_LIMIT } from '../../models/rate-limit.model';
 import type { Context } from '../../services/context';
 import { applyOnce, type StoredAnswer } from '../../services/idempotency.service';
 import { spendAllowance } from '../../services/rate-limit.service';
+import { lostRace } from '../../utils/failure-kind';
 import { Problem } from '../../utils/problem';
 import { compileSerializer } from '../../utils/serializer';
 import type { Route } from '../define-route';
@@ -14,8 +17,18 @@ import { parseInput, readUpload } from './read-input';
 const MAX_JSON_BYTES = 256 * 1024;
 const JSON_TYPE = 'application/json; charset=utf-8';
 const IDEMPOTENCY_KEY = /^[\x20-\x7e]{1,255}$/;
+const WRITE_ATTEMPTS = 3;
 
-export function mountRoute(app: FastifyInstance, ctx: Context, route: Route): void {
+type Turn = <Result>(work: () => Promise<Result>) => Promise<Result>;
+
+export function mountRoutes(app: FastifyInstance, ctx: Context, routes: readonly Route[]): void {
+  // An upload holds a connection while it is encoded and stored: half the pool stays for the rest.
+  const uploadTurn = pLimit(Math.floor(ctx.settings.databasePoolSize / 2));
+  for (const route of routes)
+    mountRoute(app, ctx, route, route.upload ? uploadTurn : (work) => work());
+}
+
+function mountRoute(app: FastifyInstance, ctx: Context, route: Route, inTurn: Turn): void {
   const writes = route.method !== 'GET';
   const name = `${route.method} ${route.url}`;
   const limit = route.limit ?? (writes ? DEFAULT_WRITE_LIMIT : undefined);
@@ -35,7 +48,9 @@ export function mountRoute(app: FastifyInstance, ctx: Context, route: Route): vo
   async function handler(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
     const params = parseInput(route.params, request.params, 'path');
     const { authorization } = request.headers;
-    const user = await route.guard({ ctx, params, authorization, writes });
+    const guard = async (): Promise<Account | undefined> =>
+      route.guard({ ctx, params, authorization, writes });
+    const user = await guard();
     const query = parseInput(route.query, request.query, 'query');
     const upload = route.upload
       ? await readUpload(request, route.maxBytes ?? PHOTO_MAX_BYTES)
@@ -52,14 +67,16 @@ export function mountRoute(app: FastifyInstance, ctx: Context, route: Route): vo
 
     if (writes && user && !route.repeatable) {
       const write = { userId: user.id, target: targetOf(request), input: [query, body], file };
-      const answer = await applyOnce(ctx, { ...write, key: keyOf(request) }, async (scope) => {
-        const text = (await run(scope)) as string | undefined;
-        return { status: reply.statusCode, body: text ?? null };
-      });
+      const apply = (): Promise<StoredAnswer> =>
+        applyOnce(ctx, { ...write, key: keyOf(request) }, async (scope) => {
+          const text = (await run(scope)) as string | undefined;
+          return { status: reply.statusCode, body: text ?? null };
+        });
+      const answer = await inTurn(() => persevere(apply, guard));
       return sendStored(reply, answer);
     }
 
-    const payload = await run(ctx);
+    const payload = await (writes ? persevere(() => run(ctx), guard) : run(ctx));
     if (route.cacheSeconds !== undefined && !user) {
       reply.header('cache-control', sharedCaching);
       if (route.guard !== anyone) reply.header('vary', 'Origin, Authorization');
@@ -74,6 +91,21 @@ export function mountRoute(app: FastifyInstance, ctx: Context, route: Route): vo
     config: { swaggerTransform: () => ({ url: route.url, schema: describeRoute(route) }) },
     handler,
   });
+}
+
+/** A write that lost a race was rolled back. It starts over, if its caller may still make it. */
+async function persevere<Result>(
+  write: () => Promise<Result>,
+  guard: () => Promise<unknown>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await write();
+    } catch (error) {
+      if (attempt === WRITE_ATTEMPTS || !lostRace(error)) throw error;
+      await guard();
+    }
+  }
 }
 
 function isFile(answer: unknown): boolean {

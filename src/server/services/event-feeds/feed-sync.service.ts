@@ -2,8 +2,9 @@ import { Temporal } from 'temporal-polyfill';
 import type { EventImportReport } from '../../../models/event-feed.model';
 import { canManage } from '../../../utils/rights';
 import { foldText } from '../../../utils/search-text';
+import { findAccount } from '../../database/accounts.queries';
 import type { Db } from '../../database/connection';
-import { findFeedOwner, updateFeed, type FeedRow } from '../../database/event-feeds.queries';
+import { updateFeed, type FeedRow } from '../../database/event-feeds.queries';
 import {
   cancelUnlistedEvents,
   mergeFeedEvents,
@@ -23,6 +24,12 @@ interface Programme {
   readonly occurrences: Occurrence[];
 }
 
+interface Rights {
+  readonly mayPublishAt: (place: PlaceRow) => boolean;
+  /** Absent for those who act everywhere. */
+  readonly territoryIds?: readonly string[];
+}
+
 /** Brings the events of a feed in line with what it now holds. The caller holds the feeds' lock. */
 export async function syncFeed(
   tx: Db,
@@ -30,7 +37,7 @@ export async function syncFeed(
   contents: FeedContents,
   now: Date,
 ): Promise<EventImportReport> {
-  const mayPublishAt = await rightsOf(tx, feed);
+  const { mayPublishAt, territoryIds } = await rightsOf(tx, feed);
   const programmes = byVenue(feed, contents);
   const stored = await findVenuesOfFeed(tx, feed.id);
   const decisions = new Map(
@@ -78,7 +85,7 @@ export async function syncFeed(
     ...rows.map(({ sourceKey }) => sourceKey),
     ...[...kept.values()].flat().map(({ key }) => key),
   ];
-  const cancelled = await cancelUnlistedEvents(tx, feed.id, listedKeys, now);
+  const cancelled = await cancelUnlistedEvents(tx, feed.id, { listedKeys, territoryIds }, now);
   const report = {
     created,
     updated,
@@ -116,10 +123,13 @@ export function eventRows(place: PlaceRow, occurrences: readonly Occurrence[]): 
 }
 
 /** A feed has the rights that its owner has today; the command line's has the operator's. */
-async function rightsOf(db: Db, { ownerId }: FeedRow): Promise<(place: PlaceRow) => boolean> {
-  if (ownerId === null) return () => true;
-  const owner = await findFeedOwner(db, ownerId);
-  return (place) => owner !== undefined && canManage(owner, place);
+async function rightsOf(db: Db, { ownerId }: FeedRow): Promise<Rights> {
+  const owner = ownerId === null ? undefined : await findAccount(db, ownerId);
+  if (ownerId === null || owner?.role === 'admin') return { mayPublishAt: () => true };
+  return {
+    mayPublishAt: (place) => owner !== undefined && canManage(owner, place),
+    territoryIds: owner?.territoryIds ?? [],
+  };
 }
 
 function byVenue(feed: FeedRow, { events }: FeedContents): Map<string, Programme> {

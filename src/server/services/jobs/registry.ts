@@ -23,7 +23,6 @@ export const jobs: readonly Job<unknown>[] = [
   releaseJob,
   commonsPhotosJob,
   fillAreaJob,
-  forgetRequestsJob,
   ...placeImportJobs,
   refreshFeedJob,
   refreshFeedsJob,

@@ -1,13 +1,18 @@
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { anyone, signedIn } from '../../../../src/server/guards/session.guards';
 import { defineRoute } from '../../../../src/server/routes/define-route';
 import { forgetRequestsJob } from '../../../../src/server/services/jobs/forget-requests.job';
+import type { Db } from '../../../../src/server/database/connection';
 import { Problem } from '../../../../src/server/utils/problem';
 import { aComment, aMember, anAdmin, aPlace } from '../../../support/builders';
 import { startTestServer } from '../../../support/test-server';
 
 const noteSchema = z.object({ text: z.string() });
+
+/** Runs inside the write's transaction, before its note is saved. */
+let meanwhile: ((tx: Db, text: string) => Promise<unknown>) | undefined;
 
 function noteRoute(url: string, options = {}) {
   return defineRoute({
@@ -19,6 +24,7 @@ function noteRoute(url: string, options = {}) {
     status: 201,
     response: noteSchema.extend({ id: z.string() }),
     async handle({ ctx, user, body }) {
+      await meanwhile?.(ctx.db, body.text);
       const note = await aComment(ctx.db, place, user, body);
       if (body.text === 'refuse') throw new Problem('invalid_request', 'Refused after writing.');
       return note;
@@ -52,6 +58,7 @@ afterAll(async () => {
 
 let member: { id: string };
 beforeEach(async () => {
+  meanwhile = undefined;
   member = await aMember(first.db);
   for (const { clock } of servers) clock.set('2027-03-01T22:00:00Z');
 });
@@ -117,6 +124,58 @@ describe('an idempotency key', () => {
       .as(member)
       .post('/api/notes/a', { text: 'x' }, key('k'.repeat(256)));
     expect(response.json()).toMatchObject({ status: 400, detail: expect.stringContaining('Key') });
+  });
+});
+
+describe('a write among others', () => {
+  it('is tried again when it loses a deadlock', async () => {
+    const bothHold = Promise.withResolvers<void>();
+    let holders = 0;
+    meanwhile = async (tx, text) => {
+      const [mine, theirs] = text === 'left' ? [1, 2] : [2, 1];
+      await sql`set local deadlock_timeout = '20ms'`.execute(tx);
+      await sql`select pg_advisory_xact_lock(${mine})`.execute(tx);
+      if (++holders === 2) bothHold.resolve();
+      await bothHold.promise;
+      await sql`select pg_advisory_xact_lock(${theirs})`.execute(tx);
+    };
+    const other = await aMember(first.db);
+    const responses = await Promise.all([
+      first.as(member).post('/api/notes/a', { text: 'left' }, key('k')),
+      first.as(other).post('/api/notes/a', { text: 'right' }, key('k')),
+    ]);
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual([201, 201]);
+    expect([await notesOf(member), await notesOf(other)]).toEqual([['left'], ['right']]);
+  });
+
+  it('gets a 401 when its account is deleted under it', async () => {
+    meanwhile = async () => {
+      await first.db
+        .insertInto('deletedAccounts')
+        .values({ id: member.id, deletedAt: new Date() })
+        .execute();
+      await first.db.deleteFrom('users').where('id', '=', member.id).execute();
+    };
+    expect((await first.as(member).post('/api/notes/a', { text: 'x' })).statusCode).toBe(401);
+  });
+
+  it('finds a connection while more uploads are under way than the pool could serve', async () => {
+    const stored = Promise.withResolvers<void>();
+    let storing = 0;
+    meanwhile = async (_, text) => text === 'scan' && ++storing && stored.promise;
+    const size = first.ctx.settings.databasePoolSize;
+    const senders = await Promise.all(Array.from({ length: 2 * size }, () => aMember(first.db)));
+    const uploads = Promise.all(
+      senders.map((sender) =>
+        first.as(sender).upload('/api/scans', Buffer.from('a'), { text: 'scan' }),
+      ),
+    );
+    await vi.waitUntil(() => storing >= size / 2, { timeout: 20_000 });
+
+    const note = await first.as(member).post('/api/notes/a', { text: 'x' });
+    stored.resolve();
+    expect(note.statusCode).toBe(201);
+    expect(new Set((await uploads).map(({ statusCode }) => statusCode))).toEqual(new Set([201]));
   });
 });
 
