@@ -1,4 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { insertFeed } from '../../../src/server/database/event-feeds.queries';
 import type { ProgrammeEvent } from '../../../src/models/programme.model';
 import { anAdmin, anEvent, aPlace, aProfessional, aTerritory } from '../../support/builders';
 import { startTestServer } from '../../support/test-server';
@@ -83,7 +84,12 @@ describe('an event', () => {
   });
 
   it('from a feed is cancelled rather than deleted, and is then left alone by its feed', async () => {
-    const { id } = await anEvent(db, place, { sourceKey: 'uid' });
+    const feed = await insertFeed(db, {
+      name: 'tours.ics',
+      refreshedAt: new Date(),
+      attemptedAt: new Date(),
+    });
+    const { id } = await anEvent(db, place, { feedId: feed.id, sourceKey: 'uid' });
     expect((await staff.delete(`${url}/${id}`)).statusCode).toBe(409);
     await staff.patch(`${url}/${id}`, { cancelled: true });
     expect(await db.selectFrom('events').select(['cancelled', 'editedAt']).execute()).toEqual([
