@@ -4,11 +4,11 @@ import type { Locale } from '../../models/locale.model';
 import { placeName } from '../../utils/place-name';
 import { formatCountry } from './format';
 
+const ROWS_A_RUN = 16;
+
 export interface PlaceGroup<Item> {
   /** The region, or the country where there is none. Empty when neither is known. */
   readonly name: string;
-  /** Of the whole group, even when only its first places are given. */
-  readonly count: number;
   readonly places: readonly Item[];
 }
 
@@ -37,20 +37,27 @@ export function groupByRegion<Item extends CollectedPlace>(
     .sort(([a], [b]) => Number(!a) - Number(!b) || collator.compare(a, b))
     .map(([name, members]) => ({
       name,
-      count: members.length,
       places: members.sort((a, b) => collator.compare(placeName(a, locale), placeName(b, locale))),
     }));
+}
+
+export interface DrawnGroup<Item> extends PlaceGroup<Item> {
+  /** Its first places, in runs that the browser can skip whole while they are out of sight. */
+  readonly runs: readonly (readonly Item[])[];
 }
 
 /** The groups that hold the first so many places. */
 export function firstRows<Item>(
   groups: readonly PlaceGroup<Item>[],
   rows: number,
-): PlaceGroup<Item>[] {
+): DrawnGroup<Item>[] {
   let left = rows;
   return groups.flatMap((group) => {
-    const places = group.places.slice(0, left);
-    left -= places.length;
-    return places.length > 0 ? [{ ...group, places }] : [];
+    const drawn = group.places.slice(0, left);
+    left -= drawn.length;
+    const runs = Array.from({ length: Math.ceil(drawn.length / ROWS_A_RUN) }, (_, run) =>
+      drawn.slice(run * ROWS_A_RUN, (run + 1) * ROWS_A_RUN),
+    );
+    return runs.length > 0 ? [{ ...group, runs }] : [];
   });
 }

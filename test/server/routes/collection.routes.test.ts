@@ -73,17 +73,17 @@ describe('the collection', () => {
     ]);
   });
 
-  it('gives each of 1,200 places once, over two pages', async () => {
+  it('gives each of 2,600 places once, over two pages', async () => {
     const member = await aMember(db);
     await sql`with made as (
       insert into places (name, category, kind, lat, lng, status, search_text, created_at)
       select 'Borne', 'building', 'object', 0, 0, 'identified', 'borne||', now()
-      from generate_series(1, 1200) returning id
+      from generate_series(1, 2600) returning id
     ) insert into checks select ${member.id}, id, now() from made`.execute(db);
     const first = await collectionOf(member);
     const second = await collectionOf(member, `?cursor=${first.next}`);
-    expect([first.items.length, second.items.length, second.next]).toEqual([1000, 200, undefined]);
-    expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(1200);
+    expect([first.items.length, second.items.length, second.next]).toEqual([2500, 100, undefined]);
+    expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(2600);
   });
 
   it('exports as GPX in which names stay text', async () => {

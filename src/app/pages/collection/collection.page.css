@@ -52,8 +52,11 @@ hd-stale-note {
 section + section {
   margin-top: 16px;
 }
-li {
+ul + ul {
+  border-top: 1px solid var(--hd-line);
+}
+ul {
   content-visibility: auto;
-  contain-intrinsic-size: auto 92px;
+  contain-intrinsic-size: auto none auto calc(var(--rows) * 92px);
   overflow-clip-margin: 12px;
 }

@@ -84,16 +84,18 @@
           <div class="region">
             <h2 class="hd-heading">{{ group.name || ('collection.elsewhere' | translate) }}</h2>
             <span class="hd-caption">{{
-              'common.places' | translate: { count: group.count }
+              'common.places' | translate: { count: group.places.length }
             }}</span>
           </div>
-          <ul class="hd-list" (mouseleave)="pointedId.set(undefined)">
-            @for (place of group.places; track place.id) {
-              <li (mouseenter)="pointedId.set(place.id)">
-                <hd-collected-place [place]="place" [wholeProgramme]="withEvents()" />
-              </li>
-            }
-          </ul>
+          @for (run of group.runs; track $index) {
+            <ul class="hd-list" [style.--rows]="run.length" (mouseleave)="pointedId.set(undefined)">
+              @for (place of run; track place.id) {
+                <li (mouseenter)="pointedId.set(place.id)">
+                  <hd-collected-place [place]="place" [wholeProgramme]="withEvents()" />
+                </li>
+              }
+            </ul>
+          }
         </section>
       } @empty {
         @let topic = query() ? 'collection.noMatch' : 'collection.noEvents';

@@ -32,7 +32,7 @@ import { CollectedPlaceComponent } from './collected-place.component';
 /** Rows are drawn this many at a time, as the scroll nears them. */
 /** One screenful, so that a slow phone shows it sooner. */
 const FIRST_ROWS = 8;
-const ROWS_AT_ONCE = 25;
+const ROWS_AT_ONCE = 16;
 
 @Component({
   selector: 'hd-collection',
