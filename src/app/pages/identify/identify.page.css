@@ -24,6 +24,9 @@ hd-sample-photos:has(section) {
 
 /* Two labelled buttons would take two rows, and a row of the list with them. */
 @media (width < 30rem) {
+  .hd-actions:has(> .terse) {
+    flex-wrap: nowrap;
+  }
   .hd-actions > .terse {
     position: relative;
     flex: 0 0 64px;

@@ -5,7 +5,7 @@
 }
 
 .plate {
-  --height: clamp(130px, 30vh, 300px);
+  --height: clamp(130px, min(30vh, 52vw), 300px);
   position: relative;
   display: flex;
   align-items: flex-end;
