@@ -24,12 +24,6 @@ export interface CampaignWithPlace extends Campaign {
   readonly proposerName: string | null;
 }
 
-/** What a form sends. A proposal may leave `externalUrl` empty for the admin to find. */
-export type CampaignFields = Pick<
-  Campaign,
-  'title' | 'description' | 'targetEur' | 'deadline' | 'externalUrl'
->;
-
 export const CAMPAIGN_TRANSITIONS: Readonly<Record<CampaignState, readonly CampaignState[]>> = {
   draft: ['active'],
   active: ['closed'],

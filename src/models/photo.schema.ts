@@ -21,4 +21,3 @@ export const photoIdsSchema = z.array(idSchema).min(1).max(MAX_PHOTOS_AT_ONCE);
 export const addedPhotosSchema = z.object({
   items: z.array(photoSchema.extend({ state: z.enum(PHOTO_STATES) })),
 });
-export type AddedPhotos = z.infer<typeof addedPhotosSchema>;

@@ -1,7 +1,7 @@
 import type { Place } from '../models/place.model';
 import type { User } from '../models/user.model';
 
-type Actor = Pick<User, 'role' | 'territoryIds'>;
+export type Actor = Pick<User, 'role' | 'territoryIds'>;
 type Located = Pick<Place, 'territoryId'>;
 
 /** Only a professional certifies, and only at home. */

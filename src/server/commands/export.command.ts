@@ -4,7 +4,8 @@ import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Locale } from '../../models/locale.model';
 import type { ExportFormat } from '../../models/place-import.model';
-import { exportPlaces, territoryNamed } from '../services/imports/export-places.service';
+import { exportPlaces } from '../services/imports/export-places.service';
+import { territoryNamed } from '../services/territories.service';
 import { UsageError } from '../utils/usage-error';
 import { withContext } from './open-context';
 

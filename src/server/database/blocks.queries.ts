@@ -32,3 +32,12 @@ export function findBlockedUsers(db: Db, userId: string): Promise<BlockedUser[]>
     .limit(MAX_BLOCKS)
     .execute();
 }
+
+export async function hasBlocked(db: Db, block: Block): Promise<boolean> {
+  const found = await db
+    .selectFrom('blocks')
+    .select('userId')
+    .where((eb) => eb.and(block))
+    .executeTakeFirst();
+  return found !== undefined;
+}

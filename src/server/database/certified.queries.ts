@@ -1,6 +1,5 @@
 import { sql, type Insertable } from 'kysely';
 import type { CertifiedTexts, ContentRevision } from '../../models/certified.model';
-import type { PlaceContent } from '../../models/content.model';
 import type { Locale } from '../../models/locale.model';
 import type { Db } from './connection';
 import type { Tables } from './tables';
@@ -8,6 +7,7 @@ import type { Tables } from './tables';
 export interface DraftRow {
   readonly version: number;
   readonly texts: CertifiedTexts | null;
+  readonly editorId: string | null;
   readonly editorName: string | null;
   readonly savedAt: string;
 }
@@ -16,7 +16,7 @@ export function findDraft(db: Db, placeId: string): Promise<DraftRow | undefined
   return db
     .selectFrom('contentDrafts')
     .leftJoin('users', 'users.id', 'editorId')
-    .select(['version', 'texts', 'savedAt', 'users.displayName as editorName'])
+    .select(['version', 'texts', 'savedAt', 'editorId', 'users.displayName as editorName'])
     .where('placeId', '=', placeId)
     .executeTakeFirst();
 }
@@ -26,19 +26,6 @@ export async function putDraft(db: Db, draft: Insertable<Tables['contentDrafts']
     .insertInto('contentDrafts')
     .values(draft)
     .onConflict((conflict) => conflict.column('placeId').doUpdateSet(draft))
-    .execute();
-}
-
-export function findContents(db: Db, placeId: string): Promise<PlaceContent[]> {
-  return db.selectFrom('placeContents').selectAll().where('placeId', '=', placeId).execute();
-}
-
-/** A trigger sets aside the uncertified text that it replaces. */
-export async function putCertified(db: Db, content: PlaceContent): Promise<void> {
-  await db
-    .insertInto('placeContents')
-    .values(content)
-    .onConflict((conflict) => conflict.columns(['placeId', 'locale']).doUpdateSet(content))
     .execute();
 }
 

@@ -1,6 +1,7 @@
 import { COLLECTION_EVENTS_PER_PLACE, COLLECTION_PAGE_SIZE } from '../../models/check.model';
 import type { Place } from '../../models/place.model';
 import type { Db } from './connection';
+import { upcomingEvents } from './place-detail.queries';
 import { PLACE_FIELDS } from './place-lists.queries';
 import { PLACE_COLUMNS } from './places.queries';
 import { isoInstant, jsonArray, jsonRead } from './prepared';
@@ -29,12 +30,16 @@ export async function deleteCheck(db: Db, key: CheckKey): Promise<boolean> {
   return numDeletedRows > 0;
 }
 
-const EVENTS = /* sql */ `
-  select id, place_id as "placeId", type, title, ${isoInstant('starts_at')} as "startsAt",
-    ${isoInstant('ends_at')} as "endsAt", time_zone as "timeZone", all_day as "allDay",
-    booking_url as "bookingUrl", cancelled, sample
-  from events where place_id = places.id and ends_at > $3
-  order by starts_at, id limit ${COLLECTION_EVENTS_PER_PLACE}`;
+export async function hasCheck(db: Db, key: CheckKey): Promise<boolean> {
+  const check = await db
+    .selectFrom('checks')
+    .select('at')
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
+  return check !== undefined;
+}
+
+const EVENTS = upcomingEvents('places.id', '$3', COLLECTION_EVENTS_PER_PLACE);
 
 const collectionPage = jsonRead(/* sql */ `
   with page as (

@@ -84,11 +84,3 @@ export async function eraseComments(db: Db, authorId: string, id?: string): Prom
     .where((eb) => eb.and(id === undefined ? {} : { id }))
     .execute();
 }
-
-export async function hasBlocked(db: Db, userId: string, blockedId: string): Promise<boolean> {
-  const { rows } =
-    await sql`select from blocks where user_id = ${userId} and blocked_id = ${blockedId}`.execute(
-      db,
-    );
-  return rows.length > 0;
-}

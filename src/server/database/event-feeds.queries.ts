@@ -3,6 +3,7 @@ import type { EventFeed } from '../../models/event-feed.model';
 import type { User } from '../../models/user.model';
 import type { Db } from './connection';
 import type { Tables } from './tables';
+import { takeTurn } from './transaction';
 
 export type FeedRow = Selectable<Tables['eventFeeds']>;
 export type FeedIdentity = Pick<FeedRow, 'ownerId' | 'name' | 'url' | 'placeId'>;
@@ -10,7 +11,7 @@ export type Staff = Pick<User, 'id' | 'role' | 'territoryIds'>;
 
 /** Two feeds may name the same event, so imports take turns. */
 export async function lockFeeds(tx: Db): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('event_feeds'))`.execute(tx);
+  await takeTurn(tx, 'event_feeds');
 }
 
 /** A professional shares the feeds of the colleagues who work inside their territories. */

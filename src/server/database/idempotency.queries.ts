@@ -39,3 +39,12 @@ export function findAnswer(db: Db, id: KeyId): Promise<Answer & { fingerprint: B
 export async function deleteKeysBefore(db: Db, before: Date): Promise<void> {
   await db.deleteFrom('idempotencyKeys').where('createdAt', '<', before.toISOString()).execute();
 }
+
+/** Only staff are answered with other people's addresses and hidden words. */
+export async function deleteAnswersNaming(db: Db, accountId: string): Promise<void> {
+  await db
+    .deleteFrom('idempotencyKeys')
+    .where('userId', 'in', db.selectFrom('users').select('id').where('role', '<>', 'member'))
+    .where((eb) => eb(eb.fn('strpos', ['body', eb.val(JSON.stringify(accountId))]), '>', 0))
+    .execute();
+}

@@ -1,5 +1,6 @@
 import { REFERENCE_SCHEMES } from '../../models/imported-place.model';
 import { PLACE_DETAIL_LIMITS as LIMITS } from '../../models/place-detail.model';
+import { campaignDay } from '../../utils/campaign';
 import type { Db } from './connection';
 import { isoInstant as iso, jsonArray as list, jsonRead } from './prepared';
 
@@ -24,12 +25,15 @@ const PHOTOS = `
   from photos where place_id = p.id and state = 'public'
   order by id = p.cover_photo_id desc, offered_at, created_at, id limit ${LIMITS.photos}`;
 
-const EVENTS = `
+/** SQL for the `PlaceEvent`s of the place `placeId` that have not ended at `now`, soonest first. */
+export const upcomingEvents = (placeId: string, now: string, limit: number): string => `
   select id, place_id as "placeId", type, title, ${iso('starts_at')} as "startsAt",
     ${iso('ends_at')} as "endsAt", time_zone as "timeZone", all_day as "allDay",
     booking_url as "bookingUrl", cancelled, sample
-  from events where place_id = p.id and ends_at > $2::timestamptz
-  order by starts_at, id limit ${LIMITS.events}`;
+  from events where place_id = ${placeId} and ends_at > ${now}::timestamptz
+  order by starts_at, id limit ${limit}`;
+
+const EVENTS = upcomingEvents('p.id', '$2', LIMITS.events);
 
 const CAMPAIGN = `
   select id, place_id as "placeId", title, description, target_eur as "targetEur",
@@ -82,7 +86,6 @@ export async function findPlaceDetail(
   now: Date,
   { includeHidden = false } = {},
 ): Promise<string | undefined> {
-  const instant = now.toISOString();
-  const json = await readDetail(db, [id, instant, instant.slice(0, 10), includeHidden]);
+  const json = await readDetail(db, [id, now.toISOString(), campaignDay(now), includeHidden]);
   return json === 'null' ? undefined : json;
 }

@@ -1,10 +1,8 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
-import type { Locale } from '../../models/locale.model';
 import type { Db } from './connection';
 import type { Tables } from './tables';
 
 export type ProposalRow = Selectable<Tables['proposals']>;
-export type ContentRow = Selectable<Tables['placeContents']>;
 
 const OWN_PROPOSALS_SHOWN = 20;
 
@@ -53,28 +51,5 @@ export function decideProposals(
     .set(outcome)
     .where((eb) => eb.and({ ...which, state: 'open' }))
     .returningAll()
-    .execute();
-}
-
-export function findContentRow(
-  db: Db,
-  key: { placeId: string; locale: Locale },
-): Promise<ContentRow | undefined> {
-  return db
-    .selectFrom('placeContents')
-    .selectAll()
-    .where('placeId', '=', key.placeId)
-    .where('locale', '=', key.locale)
-    .executeTakeFirst();
-}
-
-export async function upsertContentRow(
-  db: Db,
-  content: Insertable<Tables['placeContents']>,
-): Promise<void> {
-  await db
-    .insertInto('placeContents')
-    .values(content)
-    .onConflict((conflict) => conflict.columns(['placeId', 'locale']).doUpdateSet(content))
     .execute();
 }

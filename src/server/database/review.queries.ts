@@ -3,6 +3,7 @@ import type { OfferedPhoto } from '../../models/contribution.model';
 import type { Db } from './connection';
 import { placeIsReported } from './reports.queries';
 import type { Tables } from './tables';
+import { takeTurn } from './transaction';
 
 export type ModeratedComment = Pick<
   Selectable<Tables['comments']>,
@@ -14,11 +15,7 @@ const OWN_PHOTOS_SHOWN = 50;
 
 /** New places queue up here, so that the second of two on one spot sees the first. */
 export async function lockNewPlaces(tx: Db): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('new-places'))`.execute(tx);
-}
-
-export function findModeratedComment(db: Db, id: string): Promise<ModeratedComment | undefined> {
-  return db.selectFrom('comments').select(COMMENT_FIELDS).where('id', '=', id).executeTakeFirst();
+  await takeTurn(tx, 'new-places');
 }
 
 /** Hides with a reason, or shows again without one. Returns the comments that changed. */
@@ -109,13 +106,4 @@ export async function findUnsharedDiscoveryPhoto(
     .where('photos.state', '=', 'private')
     .executeTakeFirst();
   return photo?.id ?? null;
-}
-
-export async function hasCheck(db: Db, key: { userId: string; placeId: string }): Promise<boolean> {
-  const check = await db
-    .selectFrom('checks')
-    .select('at')
-    .where((eb) => eb.and(key))
-    .executeTakeFirst();
-  return check !== undefined;
 }

@@ -5,6 +5,7 @@ import type { TerritoryName } from '../../models/territory.model';
 import type { Role } from '../../models/user.model';
 import type { Db } from './connection';
 import { holdsWords } from './text-match';
+import { takeTurn } from './transaction';
 
 interface UserFilter {
   readonly id?: string;
@@ -57,7 +58,7 @@ export function findManagedUsers(db: Db, filter: UserFilter): Promise<ManagedUse
 
 /** The admins who can act. The lock makes two who demote each other take turns. */
 export async function lockActiveAdmins(db: Db): Promise<string[]> {
-  await sql`select pg_advisory_xact_lock(hashtext('admins'))`.execute(db);
+  await takeTurn(db, 'admins');
   const admins = await db
     .selectFrom('users')
     .select('id')

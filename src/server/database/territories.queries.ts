@@ -4,6 +4,7 @@ import type { Position } from '../../models/position.model';
 import type { Boundary, Territory, TerritoryDetail } from '../../models/territory.model';
 import type { Db } from './connection';
 import { holdsWords } from './text-match';
+import { takeTurn } from './transaction';
 
 /** Boundaries from two sources never match exactly, so this much of an area inside counts as all. */
 const NESTED_SHARE = 0.99;
@@ -71,7 +72,7 @@ export async function countTerritories(db: Db, ids: readonly string[]): Promise<
 
 /** Changes of boundaries take turns, since each one's nesting depends on all the others. */
 export async function lockBoundaries(db: Db): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('territories'))`.execute(db);
+  await takeTurn(db, 'territories');
 }
 
 /** Each polygon is judged alone: neighbouring communes in one file may touch. */

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from './connection';
 
 /**
@@ -6,4 +7,9 @@ import type { Db } from './connection';
  */
 export function inTransaction<Result>(db: Db, work: (tx: Db) => Promise<Result>): Promise<Result> {
   return db.isTransaction ? work(db) : db.transaction().execute(work);
+}
+
+/** Waits until no other transaction, on any server, is at this subject, and holds it to the end. */
+export async function takeTurn(tx: Db, subject: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${subject}))`.execute(tx);
 }

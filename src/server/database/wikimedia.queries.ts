@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { FillCell } from '../../models/area-fill.model';
 import type { Db } from './connection';
+import { takeTurn } from './transaction';
 
 export const PHOTO_ATTEMPTS = 3;
 
@@ -60,7 +61,7 @@ export async function claimFill(
   now: Date,
   budget: { since: Date; cells: number },
 ): Promise<boolean> {
-  await sql`select pg_advisory_xact_lock(hashtext('area_fills'))`.execute(tx);
+  await takeTurn(tx, 'area_fills');
   const { rows } = await sql`
     insert into area_fills (cell, requested_at)
     select ${cell}, ${now} where (select count(*) from area_fills where requested_at > ${budget.since}) < ${budget.cells}

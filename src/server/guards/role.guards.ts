@@ -1,6 +1,6 @@
-import { canCertify, canManage } from '../../utils/rights';
+import { canManage } from '../../utils/rights';
 import type { Account } from '../models/account.model';
-import { requirePlace } from '../services/places.service';
+import { assertManages, requirePlace } from '../services/places.service';
 import { requireTerritories } from '../services/territories.service';
 import { Problem } from '../utils/problem';
 import { accountHolder, refuseSuspended, type Guard } from './session.guards';
@@ -14,13 +14,11 @@ function withRole(roles: readonly Account['role'][], refusal: string): Guard<Acc
   };
 }
 
-function atPlace(role: Guard<Account>, allows: typeof canManage): Guard<Account, { id: string }> {
+function atPlace(role: Guard<Account>): Guard<Account, { id: string }> {
   return async (request) => {
     const user = await role(request);
     const place = await requirePlace(request.ctx.db, request.params.id, { includeHidden: true });
-    if (!allows(user, place)) {
-      throw new Problem('outside_territory', 'This place is outside your territories.');
-    }
+    assertManages(user, place);
     return user;
   };
 }
@@ -30,10 +28,10 @@ export const professional = withRole(['professional'], 'Only a professional can 
 export const staff = withRole(['professional', 'admin'], 'Only heritage staff can do this.');
 
 /** An admin, or a professional of the territory that holds the place `:id`. */
-export const placeStaff = atPlace(staff, canManage);
+export const placeStaff = atPlace(staff);
 
 /** A professional of the territory that holds the place `:id`. Admins do not certify. */
-export const placeProfessional = atPlace(professional, canCertify);
+export const placeProfessional = atPlace(professional);
 
 /** An admin, or a professional who may act in the territory `:id`. */
 export const territoryStaff: Guard<Account, { id: string }> = async (request) => {

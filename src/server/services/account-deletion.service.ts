@@ -8,6 +8,7 @@ import {
   lockPlacesOf,
 } from '../database/account-deletion.queries';
 import { eraseComments } from '../database/comments.queries';
+import { deleteAnswersNaming } from '../database/idempotency.queries';
 import { inTransaction } from '../database/transaction';
 import { deleteCognitoUser } from './cognito-admin';
 import type { Needs } from './context';
@@ -31,6 +32,7 @@ export function deleteAccount(
       await findPhotoIdsOf(db, user.id, { includePublic: eraseContributions }),
     );
     if (eraseContributions) await eraseComments(db, user.id);
+    await deleteAnswersNaming(db, user.id);
     await deleteAccountRow(db, user.id, account.cognitoUsername, ctx.clock.now());
     await ctx.jobs.enqueue(db, deleteIdentitiesJob, undefined);
   });

@@ -18,6 +18,7 @@ import { certifiedTextsOf, hasText, sectionsOf, writtenLocales } from '../../uti
 import { findAuthorityName } from '../database/authority.queries';
 import * as queries from '../database/certified.queries';
 import type { Db } from '../database/connection';
+import { findContents, upsertContentRow } from '../database/contents.queries';
 import { updatePlace, type PlaceRow } from '../database/places.queries';
 import { inTransaction } from '../database/transaction';
 import { toPage } from '../utils/paging';
@@ -55,7 +56,7 @@ export async function describeCertified(
   return {
     version: row?.version ?? 0,
     draft: row?.texts ? { ...row, texts: row.texts } : null,
-    content: await queries.findContents(db, place.id),
+    content: await findContents(db, place.id),
     authorityName: await authorityOf(db, user, place),
   };
 }
@@ -107,6 +108,20 @@ export async function listRevisions(
   return toPage(rows, REVISIONS_PER_PAGE, ({ number }) => number - 1);
 }
 
+/**
+ * Before a merge. The duplicate's certified text stays among the revisions, its draft passes on
+ * unless the other place has one, and whoever is editing that place must look again.
+ */
+export async function handOverEditing(tx: Db, sourceId: string, targetId: string): Promise<void> {
+  await recordOutsideChange(tx, await findContents(tx, sourceId));
+  const offered = await queries.findDraft(tx, sourceId);
+  const kept = await queries.findDraft(tx, targetId);
+  if (!offered) return;
+  const { texts, editorId, savedAt } = kept?.texts ? kept : offered;
+  const version = Math.max(offered.version, kept?.version ?? 0) + 1;
+  await queries.putDraft(tx, { placeId: targetId, version, texts, editorId, savedAt });
+}
+
 /** Applies a change unless someone else got there first. `change` returns the draft to keep. */
 function nextVersion(
   ctx: Ctx,
@@ -143,7 +158,7 @@ async function publish(
   }
   const authorityName = await authorityOf(db, user, place);
   const signed = { placeId: place.id, authorId: user.id, authorityName };
-  const contents = await queries.findContents(db, place.id);
+  const contents = await findContents(db, place.id);
   await recordOutsideChange(db, contents);
   for (const locale of LOCALES) {
     const sections = texts[locale];
@@ -153,7 +168,7 @@ async function publish(
     } else if (!current?.certified || !isDeepStrictEqual(sectionsOf(current), sections)) {
       const credits = creditsFor(sections, current, authorityName);
       const content = { ...signed, ...sections, locale, credits, updatedAt: at.toISOString() };
-      await queries.putCertified(db, { ...content, certified: true });
+      await upsertContentRow(db, { ...content, certified: true });
     }
   }
   await queries.insertRevision(db, { ...signed, texts, restoredId, createdAt: at });

@@ -4,12 +4,12 @@ import type { Page } from '../../models/page.model';
 import type { User } from '../../models/user.model';
 import { canCertify, canManage } from '../../utils/rights';
 import { findAuthorityName } from '../database/authority.queries';
+import { hasBlocked } from '../database/blocks.queries';
 import {
   type CommentRow,
   eraseComments,
   findComment,
   findThreadSlice,
-  hasBlocked,
   insertComment,
 } from '../database/comments.queries';
 import type { Db } from '../database/connection';
@@ -75,7 +75,11 @@ export function postComment(
 
     await awardPoints(tx, { userId: user.id, reason: 'comment', placeId: place.id }, createdAt);
     const repliedTo = parent?.authorId;
-    if (repliedTo && repliedTo !== user.id && !(await hasBlocked(tx, repliedTo, user.id))) {
+    if (
+      repliedTo &&
+      repliedTo !== user.id &&
+      !(await hasBlocked(tx, { userId: repliedTo, blockedId: user.id }))
+    ) {
       await notify(
         tx,
         { userId: repliedTo, kind: 'reply', placeId: place.id, subjectId: row.id },

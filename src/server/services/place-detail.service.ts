@@ -3,9 +3,8 @@ import { canManage } from '../../utils/rights';
 import type { Db } from '../database/connection';
 import { findPlaceDetail } from '../database/place-detail.queries';
 import type { PlaceRow } from '../database/places.queries';
-import { Problem } from '../utils/problem';
 import type { Needs } from './context';
-import { requirePlace } from './places.service';
+import { noSuchPlace, requirePlace } from './places.service';
 
 /** A place's page, as JSON text. Only merged and hidden places cost more than one query. */
 export async function readPlaceDetail(
@@ -18,7 +17,7 @@ export async function readPlaceDetail(
   const place = await requireReadablePlace(db, viewer, id);
   const includeHidden = place.status === 'hidden';
   const detail = await findPlaceDetail(db, place.id, clock.now(), { includeHidden });
-  if (!detail) throw notFound(id);
+  if (!detail) throw noSuchPlace(id);
   return detail;
 }
 
@@ -31,10 +30,6 @@ export async function requireReadablePlace(
   const place = await requirePlace(db, id, { includeHidden: true });
   const privy =
     viewer !== undefined && (viewer.id === place.discovererId || canManage(viewer, place));
-  if (place.status === 'hidden' && !privy) throw notFound(id);
+  if (place.status === 'hidden' && !privy) throw noSuchPlace(id);
   return place;
-}
-
-function notFound(id: string): Problem {
-  return new Problem('place_not_found', `There is no place ${id}.`);
 }

@@ -15,9 +15,9 @@ import { inTransaction } from '../database/transaction';
 import { Problem } from '../utils/problem';
 import { distanceMeters } from '../../utils/distance';
 import { knownLocality } from './geocoding/geocoding.service';
-import { assertManages, logDecision } from './moderation/decision';
+import { logDecision } from './moderation/decision';
 import { completeLocalityLater, refuseDuplicates, type NewPlaceNeeds } from './new-place.service';
-import { requirePlace } from './places.service';
+import { assertManages, requirePlace } from './places.service';
 
 /** A pin moved less than this is a correction within the same commune, as far as we can tell. */
 const SAME_LOCALITY_METERS = 2000;

@@ -1,3 +1,4 @@
+import { canManage, type Actor } from '../../utils/rights';
 import type { Db } from '../database/connection';
 import { findPlace, type PlaceRow } from '../database/places.queries';
 import { Problem } from '../utils/problem';
@@ -19,7 +20,25 @@ export async function requirePlace(
   const place =
     (await findPlace(db, id, { lock })) ?? (lock ? await findPlace(db, id, { lock }) : undefined);
   if (!place || (place.status === 'hidden' && !includeHidden)) {
-    throw new Problem('place_not_found', `There is no place ${id}.`);
+    throw noSuchPlace(id);
   }
   return place;
+}
+
+/** Locks a place that the actor looks after, hidden or not. */
+export async function lockManagedPlace(tx: Db, actor: Actor, placeId: string): Promise<PlaceRow> {
+  const place = await requirePlace(tx, placeId, { lock: true, includeHidden: true });
+  assertManages(actor, place);
+  return place;
+}
+
+export function assertManages(actor: Actor, place: Pick<PlaceRow, 'territoryId'>): void {
+  if (canManage(actor, place)) return;
+  throw actor.role === 'member'
+    ? new Problem('forbidden', 'Only heritage staff can do this.')
+    : new Problem('outside_territory', 'This place is outside your territories.');
+}
+
+export function noSuchPlace(id: string): Problem {
+  return new Problem('place_not_found', `There is no place ${id}.`);
 }

@@ -11,12 +11,11 @@ import {
   replaceGrants,
   setThreshold,
 } from '../database/roles.queries';
-import { findTerritoriesNamed } from '../database/territories.queries';
 import { inTransaction } from '../database/transaction';
 import { toPage } from '../utils/paging';
 import { Problem } from '../utils/problem';
 import type { Needs } from './context';
-import { requireTerritories } from './territories.service';
+import { requireTerritories, territoryNamed } from './territories.service';
 
 const PAGE_SIZE = 50;
 
@@ -50,13 +49,9 @@ export async function grantRoleByName(
   role: Role,
   territories: readonly string[],
 ): Promise<ManagedUser> {
-  const users = await findManagedUsers(db, { identifier, limit: PAGE_SIZE });
-  const userId = onlyId(users, 'user_not_found', `account "${identifier}"`);
+  const userId = await accountNamed(db, identifier);
   const territoryIds: string[] = [];
-  for (const name of territories) {
-    const found = await findTerritoriesNamed(db, name);
-    territoryIds.push(onlyId(found, 'territory_not_found', `territory "${name}"`));
-  }
+  for (const name of territories) territoryIds.push(await territoryNamed({ db }, name));
   return grantRole({ db }, userId, { role, territoryIds });
 }
 
@@ -85,16 +80,12 @@ async function requireUser(db: Db, id: string): Promise<ManagedUser> {
   return user;
 }
 
-function onlyId(
-  found: readonly { id: string }[],
-  missing: 'user_not_found' | 'territory_not_found',
-  what: string,
-): string {
-  const ids = found.map(({ id }) => id);
+async function accountNamed(db: Db, identifier: string): Promise<string> {
+  const ids = (await findManagedUsers(db, { identifier, limit: PAGE_SIZE })).map(({ id }) => id);
+  const what = `account "${identifier}"`;
   if (ids.length > 1) {
     throw new Problem('invalid_request', `More than one ${what}. Give an id: ${ids.join(', ')}`);
   }
-  const hint = missing === 'user_not_found' ? ' Its owner must have signed in once.' : '';
-  if (!ids[0]) throw new Problem(missing, `There is no ${what}.${hint}`);
-  return ids[0];
+  if (ids[0]) return ids[0];
+  throw new Problem('user_not_found', `There is no ${what}. Its owner must have signed in once.`);
 }

@@ -43,6 +43,19 @@ export async function requireTerritories(db: Db, ids: readonly string[]): Promis
   }
 }
 
+/** For the command line, where a territory goes by its name or its id. */
+export async function territoryNamed({ db }: Needs<'db'>, name: string): Promise<string> {
+  const ids = (await queries.findTerritoriesNamed(db, name)).map(({ id }) => id);
+  if (ids.length > 1) {
+    throw new Problem(
+      'invalid_request',
+      `More than one territory "${name}". Give an id: ${ids.join(', ')}`,
+    );
+  }
+  if (!ids[0]) throw new Problem('territory_not_found', `There is no territory "${name}".`);
+  return ids[0];
+}
+
 export function createTerritory(
   ctx: Needs<'db' | 'clock' | 'jobs'>,
   input: TerritoryInput,

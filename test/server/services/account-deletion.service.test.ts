@@ -87,6 +87,27 @@ describe('DELETE /api/me', () => {
     ).toEqual([]);
   });
 
+  it('leaves neither address nor words in the answers kept for staff', async () => {
+    const [member, admin] = [await aMember(server.db), await anAdmin(server.db)];
+    const { id } = await aComment(server.db, await aPlace(server.db), member, {
+      text: 'My words.',
+    });
+    const key = { 'idempotency-key': 'k' };
+    await server
+      .as(admin)
+      .put(`/api/admin/users/${member.id}/role`, { role: 'member', territoryIds: [] }, key);
+    await server
+      .as(admin)
+      .patch(`/api/comments/${id}`, { state: 'hidden', reason: 'Off topic.' }, key);
+    const kept = async () =>
+      JSON.stringify(await server.db.selectFrom('idempotencyKeys').select('body').execute());
+    expect(await kept()).toMatch(/@example\.org.*My words|My words.*@example\.org/);
+
+    await server.as(member).delete('/api/me', { eraseContributions: true });
+    expect(await kept()).not.toMatch(/@example\.org|My words/);
+    await server.db.deleteFrom('users').where('id', '=', admin.id).execute();
+  });
+
   it('keeps the last admin', async () => {
     const admin = await anAdmin(server.db);
     expect((await server.as(admin).delete('/api/me')).statusCode).toBe(409);

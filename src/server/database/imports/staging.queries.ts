@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { StagedReference, StagedRow } from '../../models/catalogue-entry.model';
 import { cleanText } from '../../utils/clean-text';
 import type { Db } from '../connection';
+import { takeTurn } from '../transaction';
 
 /** The JSON shape of `CatalogueFields`. */
 export const FIELD_COLUMNS = sql`
@@ -60,7 +61,7 @@ export async function analyzeStaging(tx: Db): Promise<void> {
 
 /** Imports take turns, so that two of them cannot each create the same place. */
 export async function lockCatalogue(tx: Db): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('place import'))`.execute(tx);
+  await takeTurn(tx, 'place import');
 }
 
 /** What PostgreSQL refuses always shows as an escape, which is rare enough to look for first. */

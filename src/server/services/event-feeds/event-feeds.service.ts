@@ -4,7 +4,6 @@ import {
   type EventImportReport,
 } from '../../../models/event-feed.model';
 import type { Page } from '../../../models/page.model';
-import { canManage } from '../../../utils/rights';
 import type { Db } from '../../database/connection';
 import {
   deleteFeed,
@@ -26,7 +25,7 @@ import { toPage } from '../../utils/paging';
 import { Problem } from '../../utils/problem';
 import type { Needs } from '../context';
 import { defineJob } from '../jobs/job';
-import { requirePlace } from '../places.service';
+import { assertManages, requirePlace } from '../places.service';
 import { syncFeed } from './feed-sync.service';
 
 const PAGE_SIZE = 50;
@@ -119,8 +118,7 @@ export const refreshFeedsJob = defineJob({
 
 export async function requireManagedPlace(db: Db, id: string, staff?: Staff): Promise<PlaceRow> {
   const place = await requirePlace(db, id);
-  if (staff && !canManage(staff, place))
-    throw new Problem('outside_territory', 'This place is outside your territories.');
+  if (staff) assertManages(staff, place);
   return place;
 }
 

@@ -6,7 +6,6 @@ import type { ExportFormat } from '../../../models/place-import.model';
 import { canManage } from '../../../utils/rights';
 import type { Db } from '../../database/connection';
 import { listExportedEntries, type ExportedEntry } from '../../database/imports/export.queries';
-import { findTerritoriesNamed } from '../../database/territories.queries';
 import type { Account } from '../../models/account.model';
 import { guardCell } from '../../utils/imports/formula-guard';
 import { Problem } from '../../utils/problem';
@@ -89,13 +88,6 @@ export async function exportPlaces(
   const batches = readBatches(db, territoryId);
   const text = format === 'csv' ? writeCsv(batches, locale) : writeGeoJson(batches);
   return Readable.from(text, { objectMode: false });
-}
-
-export async function territoryNamed({ db }: Needs<'db'>, nameOrId: string): Promise<string> {
-  const [found, another] = await findTerritoriesNamed(db, nameOrId);
-  if (found && !another) return found.id;
-  const fault = found ? 'Several territories are' : 'No territory is';
-  throw new Problem('territory_not_found', `${fault} named "${nameOrId}". Give its id.`);
 }
 
 async function* readBatches(db: Db, territoryId: string | undefined): Batches {

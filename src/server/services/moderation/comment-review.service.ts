@@ -1,12 +1,13 @@
 import type { User } from '../../../models/user.model';
+import { findComment } from '../../database/comments.queries';
 import type { Db } from '../../database/connection';
-import { findModeratedComment, setCommentsHidden } from '../../database/review.queries';
+import { setCommentsHidden } from '../../database/review.queries';
 import { inTransaction } from '../../database/transaction';
 import { Problem } from '../../utils/problem';
 import type { Needs } from '../context';
+import { lockManagedPlace } from '../places.service';
 import {
   answerReportsAbout,
-  lockManagedPlace,
   logDecision,
   requireReason,
   tellAuthor,
@@ -22,7 +23,7 @@ export function reviewComment(
   { decision, reason }: { decision: CommentDecision; reason?: string },
 ): Promise<void> {
   return inTransaction(db, async (tx) => {
-    const comment = await findModeratedComment(tx, commentId);
+    const comment = await findComment(tx, commentId);
     if (!comment) throw new Problem('not_found', `There is no comment ${commentId}.`);
     await lockManagedPlace(tx, actor, comment.placeId);
     if (comment.state === 'deleted') {

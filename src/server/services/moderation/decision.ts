@@ -1,15 +1,11 @@
 import type { LogAction, LogSubjectType, SubjectType } from '../../../models/moderation.model';
 import type { NoticeKind } from '../../../models/notice.model';
-import type { User } from '../../../models/user.model';
-import { canManage } from '../../../utils/rights';
 import type { Db } from '../../database/connection';
 import { insertLogRows } from '../../database/moderation-log.queries';
-import type { PlaceRow } from '../../database/places.queries';
 import { closeReports, type ReportSelection } from '../../database/reports.queries';
 import type { LogDetails } from '../../database/tables/moderation.tables';
 import { Problem } from '../../utils/problem';
 import { notify } from '../notices.service';
-import { requirePlace } from '../places.service';
 
 /** Who decides, when and why. */
 export interface Decision {
@@ -25,20 +21,6 @@ export interface Subject {
   readonly subjectId: string;
   readonly placeId: string | null;
   readonly details?: LogDetails;
-}
-
-/** Locks a place that the actor looks after, hidden or not. */
-export async function lockManagedPlace(tx: Db, actor: User, placeId: string): Promise<PlaceRow> {
-  const place = await requirePlace(tx, placeId, { lock: true, includeHidden: true });
-  assertManages(actor, place);
-  return place;
-}
-
-export function assertManages(actor: User, place: Pick<PlaceRow, 'territoryId'>): void {
-  if (canManage(actor, place)) return;
-  throw actor.role === 'member'
-    ? new Problem('forbidden', 'Only heritage staff can do this.')
-    : new Problem('outside_territory', 'This place is outside your territories.');
 }
 
 export function requireReason({ reason }: Decision): string {

@@ -1,29 +1,30 @@
 import { CONTENT_SECTIONS } from '../../../models/content.model';
 import { LOCALES } from '../../../models/locale.model';
 import type { User } from '../../../models/user.model';
-import { putCertified } from '../../database/certified.queries';
 import type { Db } from '../../database/connection';
+import { findContentRow, upsertContentRow, type ContentRow } from '../../database/contents.queries';
 import {
   absorbPlace,
   findDoubledEntries,
   findPhotoIdsOfPlace,
   isCatalogued,
 } from '../../database/merge.queries';
-import { updatePlace, type PlaceChanges, type PlaceRow } from '../../database/places.queries';
 import {
-  findContentRow,
-  upsertContentRow,
-  type ContentRow,
-} from '../../database/proposals.queries';
+  bringObjectsAlong,
+  updatePlace,
+  type PlaceChanges,
+  type PlaceRow,
+} from '../../database/places.queries';
 import { inTransaction } from '../../database/transaction';
 import { MERGED_MARK } from '../../models/catalogue-entry.model';
 import { Problem } from '../../utils/problem';
+import { handOverEditing } from '../certified.service';
 import { identifyIfWitnessed } from '../discovery.service';
 import { changePhotoVisibility, type PhotoNeeds } from '../photo.service';
 import { promotePlace } from '../place-status.service';
-import { requirePlace } from '../places.service';
+import { assertManages, requirePlace } from '../places.service';
 import { revokePoints } from '../points.service';
-import { answerReports, assertManages, logDecision, tellAuthor } from './decision';
+import { answerReports, logDecision, tellAuthor } from './decision';
 
 const FILLED_FIELDS = [
   'nameEn',
@@ -56,18 +57,17 @@ export function mergePlaces(
     const decision = { actorId: actor.id, at: ctx.clock.now() };
     const merge = { sourceId: source.id, targetId: target.id };
     for (const entry of await findDoubledEntries(db, merge)) await revokePoints(db, entry);
+    await handOverEditing(db, source.id, target.id);
     await mergeContents(db, source, target);
     await changePhotoVisibility({ ...ctx, db }, await findPhotoIdsOfPlace(db, source.id), {
       placeId: target.id,
     });
     await answerReports(db, { subjectType: 'place', subjectIds: [source.id] }, decision);
-    const marks = ['otherNames', ...((await isCatalogued(db, source.id)) ? [MERGED_MARK] : [])];
+    const inherited = inheritance(source, target, await isCatalogued(db, source.id));
     await absorbPlace(db, merge);
+    await bringObjectsAlong(db, [target.id]);
 
-    const merged = await updatePlace(db, target, {
-      ...inheritance(source, target),
-      editedFields: [...new Set([...target.editedFields, ...marks])],
-    });
+    const merged = await updatePlace(db, target, inherited);
     if (source.status === 'identified' || source.status === 'certified') {
       await promotePlace(db, merged, source.status, decision.at);
     } else {
@@ -84,15 +84,18 @@ export function mergePlaces(
 }
 
 /** The place that stays keeps what it has, fills its gaps, and answers to both names. */
-function inheritance(source: PlaceRow, target: PlaceRow): PlaceChanges {
+function inheritance(source: PlaceRow, target: PlaceRow, catalogued: boolean): PlaceChanges {
   const filled = FILLED_FIELDS.filter((field) => !target[field] && source[field]);
   const names = new Set([...target.otherNames, source.name, ...source.otherNames]);
   names.delete(target.name);
+  // What came from no catalogue is a person's word, which imports leave alone.
+  const marks = catalogued ? [MERGED_MARK] : filled.filter((field) => field !== 'listedAt');
   return {
     ...Object.fromEntries(filled.map((field) => [field, source[field]])),
     otherNames: [...names],
     facts: { ...source.facts, ...target.facts },
     prominence: Math.max(source.prominence, target.prominence),
+    editedFields: [...new Set([...target.editedFields, 'otherNames', ...marks])],
   };
 }
 
@@ -101,8 +104,10 @@ async function mergeContents(db: Db, source: PlaceRow, target: PlaceRow): Promis
     const offered = await findContentRow(db, { placeId: source.id, locale });
     const kept = await findContentRow(db, { placeId: target.id, locale });
     if (!offered || !kept || kept.certified) continue;
-    if (offered.certified) await putCertified(db, { ...offered, placeId: target.id });
-    else await upsertContentRow(db, withGapsFilled(kept, offered));
+    await upsertContentRow(
+      db,
+      offered.certified ? { ...offered, placeId: target.id } : withGapsFilled(kept, offered),
+    );
   }
 }
 

@@ -9,9 +9,9 @@ import { findPhoto, lockPhoto, type PhotoRow } from '../../database/photos.queri
 import { inTransaction } from '../../database/transaction';
 import { Problem } from '../../utils/problem';
 import { changePhotoVisibility, type PhotoNeeds } from '../photo.service';
+import { lockManagedPlace } from '../places.service';
 import {
   answerReportsAbout,
-  lockManagedPlace,
   logDecision,
   requireReason,
   tellAuthor,

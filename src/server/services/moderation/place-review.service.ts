@@ -2,19 +2,19 @@ import type { PlaceDecision } from '../../../models/moderation.model';
 import type { PlaceReview } from '../../../models/moderation.schema';
 import type { PointReason } from '../../../models/points.model';
 import type { User } from '../../../models/user.model';
+import { hasCheck } from '../../database/checks.queries';
 import type { Db } from '../../database/connection';
 import { findLastLogRow } from '../../database/moderation-log.queries';
 import { updatePlace, type PlaceRow } from '../../database/places.queries';
-import { hasCheck } from '../../database/review.queries';
 import type { LogDetails } from '../../database/tables/moderation.tables';
 import { inTransaction } from '../../database/transaction';
 import { Problem } from '../../utils/problem';
 import type { Needs } from '../context';
 import { promotePlace } from '../place-status.service';
 import { awardPoints, revokePoints } from '../points.service';
+import { lockManagedPlace } from '../places.service';
 import {
   answerReportsAbout,
-  lockManagedPlace,
   logDecision,
   requireReason,
   tellAuthor,

@@ -2,19 +2,18 @@ import type { NewProposal, ProposalReview } from '../../../models/proposal.schem
 import type { User } from '../../../models/user.model';
 import { proposalRefusal, type ProposalRefusal } from '../../../utils/proposal-rights';
 import type { Db } from '../../database/connection';
+import { findContentRow, upsertContentRow } from '../../database/contents.queries';
 import {
   decideProposals,
-  findContentRow,
   findProposal,
   replaceProposal,
-  upsertContentRow,
   type ProposalRow,
 } from '../../database/proposals.queries';
 import { inTransaction } from '../../database/transaction';
 import { Problem } from '../../utils/problem';
 import type { Needs } from '../context';
-import { requirePlace } from '../places.service';
-import { lockManagedPlace, logDecision, requireReason, tellAuthor } from './decision';
+import { lockManagedPlace, requirePlace } from '../places.service';
+import { logDecision, requireReason, tellAuthor } from './decision';
 
 const REFUSALS: Readonly<Record<ProposalRefusal, string>> = {
   content_certified: 'Only its heritage service can change certified text.',

@@ -1,16 +1,16 @@
 import type { NewReport } from '../../../models/moderation.schema';
 import type { User } from '../../../models/user.model';
+import { findComment } from '../../database/comments.queries';
 import type { Db } from '../../database/connection';
 import { findPhoto } from '../../database/photos.queries';
 import { findReport, upsertReport, type ReportRow } from '../../database/reports.queries';
-import { findModeratedComment } from '../../database/review.queries';
 import { findModeratedAccount } from '../../database/suspension.queries';
 import { inTransaction } from '../../database/transaction';
 import { Problem } from '../../utils/problem';
 import type { Needs } from '../context';
 import { requireOwnPhoto } from '../photo-access.service';
-import { requirePlace } from '../places.service';
-import { answerReports, assertManages, lockManagedPlace, logDecision } from './decision';
+import { assertManages, lockManagedPlace, requirePlace } from '../places.service';
+import { answerReports, logDecision } from './decision';
 
 export function fileReport(
   { db, clock }: Needs<'db' | 'clock'>,
@@ -60,7 +60,7 @@ async function locate(
   if (subjectType === 'user') {
     if (await findModeratedAccount(tx, subjectId)) return { subjectId, placeId: null };
   } else {
-    const find = subjectType === 'photo' ? findPhoto : findModeratedComment;
+    const find = subjectType === 'photo' ? findPhoto : findComment;
     const subject = await find(tx, subjectId);
     if (subject?.placeId && ['public', 'visible'].includes(subject.state)) {
       const { id: placeId } = await requirePlace(tx, subject.placeId, { lock: true });

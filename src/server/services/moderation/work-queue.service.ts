@@ -7,8 +7,8 @@ import type { Db } from '../../database/connection';
 import { findLogEntries } from '../../database/moderation-log.queries';
 import { countWork, findTerritoryFamily, findWork } from '../../database/work-queue.queries';
 import { toPage } from '../../utils/paging';
+import { assertManages } from '../places.service';
 import type { Needs } from '../context';
-import { assertManages } from './decision';
 
 const WORK_PAGE_SIZE = 25;
 const LOG_PAGE_SIZE = 50;

@@ -10,7 +10,7 @@ import {
   sampleSub,
   STAND_IN_POOL,
 } from '../../../../src/server/services/demo/cognito-stand-in';
-import { cognitoStandInRoutes } from '../../../../src/server/services/demo/cognito-stand-in-routes';
+import { cognitoStandInRoutes } from '../../../../src/server/routes/cognito-stand-in.routes';
 import { systemClock } from '../../../../src/server/utils/clock';
 
 const VERIFIER = 'a-verifier-that-only-the-app-knows';
