@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Db } from '../../src/server/database/connection';
 import { test as base, expect } from '../support/browser';
-import { aPlace, metersFrom, VEZELAY } from '../support/builders';
+import { aCampaign, anEvent, aPlace, metersFrom, VEZELAY } from '../support/builders';
 import { FakePhone } from '../support/fake-phone';
 import { aJpeg } from '../support/images';
 
@@ -153,4 +153,33 @@ test('location that is off, refused or approximate leads to the pin', async ({ p
   await expect(page.getByText(/only known to within 2\skm/)).toBeVisible();
   await expect(button(page, 'Place a pin')).toBeVisible();
   await expect(page.getByText('Nothing is listed')).toBeHidden();
+});
+
+test('a reminder is set for the day before and taken back, and Donate opens the in-app browser', async ({
+  phone,
+  db,
+  demo,
+}) => {
+  const place = await aPlace(db);
+  await anEvent(db, place, { startsAt: '2099-06-02T08:00:00Z' });
+  const { externalUrl } = await aCampaign(db, place);
+  const page = await phone.launch({ link: `${demo.url}/places/${place.id}` });
+
+  await button(page, /^Remind me/).click();
+  expect(await phone.lastCall('LocalNotifications.schedule')).toMatchObject({
+    notifications: [
+      {
+        title: 'Tomorrow: Tour of the capitals',
+        body: expect.stringContaining('10:00'),
+        schedule: { at: '2099-06-01T08:00:00.000Z' },
+        isExactNotification: false,
+      },
+    ],
+  });
+  await page.getByRole('button', { name: /^Remind me/, pressed: true }).click();
+  await phone.lastCall('LocalNotifications.cancel');
+
+  await page.getByRole('link', { name: 'Support this restoration' }).click();
+  await button(page, 'Donate').click();
+  expect(await phone.lastCall('Browser.open')).toEqual({ url: externalUrl });
 });

@@ -44,7 +44,12 @@ export class FakePlugins {
     Network: { getStatus: () => ({ connected: this.connected, connectionType: 'cellular' }) },
     Share: { canShare: () => ({ value: true }), share: () => ({}) },
     TextToSpeech: { speak: done, stop: done },
-    LocalNotifications: { getPending: () => ({ notifications: [] }), schedule: done, cancel: done },
+    LocalNotifications: {
+      getPending: () => ({ notifications: [] }),
+      requestPermissions: () => ({ display: 'granted' }),
+      schedule: done,
+      cancel: done,
+    },
     Preferences: {
       get: ({ key }) => ({ value: this.preferences.get(key) ?? null }),
       set: ({ key, value }) => void this.preferences.set(key, value),

@@ -13,6 +13,8 @@ import { worldMeters } from './map-framing';
 const MARKER_SPACING = { x: 50, y: 56 } as const;
 /** A pin stands on its point, where a disc is centred on it. */
 const PIN_RISE_PX = 26;
+/** A cluster of this many is not shown under the name of whichever place stands next to it. */
+const CROWD = 10;
 const NAME_BOX = { width: 112, height: 32 } as const;
 
 interface Group extends Position {
@@ -74,8 +76,10 @@ export function arrangeMarkers(
   for (const cluster of clusters) {
     if (cluster.face) groupAt(cluster.face, cluster.face).clusters.push(cluster);
   }
+  const crowds = faceless.filter(({ count }) => count >= CROWD);
+  for (const cluster of crowds) groupAt(cluster).clusters.push(cluster);
   for (const place of places) groupAt(place, place).places.push(place);
-  for (const cluster of faceless) groupAt(cluster).clusters.push(cluster);
+  for (const cluster of faceless.slice(crowds.length)) groupAt(cluster).clusters.push(cluster);
 
   for (const group of groups) {
     group.named = !!group.face && neighbours.around(group.x, group.y).every(leavesRoomFor(group));

@@ -1,5 +1,7 @@
-import type { TileAddress } from '../../models/map.model';
+import { sql, type RawBuilder } from 'kysely';
+import type { Bounds, TileAddress } from '../../models/map.model';
 import type { PlaceCategory } from '../../models/place.model';
+import { tilesCovering } from '../../utils/map-tiles';
 import type { Db } from './connection';
 import { COVER_PHOTO_URL } from './place-lists.queries';
 import { listRead } from './prepared';
@@ -56,4 +58,14 @@ export function mapTileJson(
   categories?: readonly PlaceCategory[],
 ): Promise<string> {
   return (z <= LAST_STORED_ZOOM ? storedTile : liveTile)(db, [z, x, y, categories]);
+}
+
+/** SQL for the places of the map that lie in a box, in a form that the map's index answers. */
+export function onMapWithin(box: Bounds): RawBuilder<boolean> {
+  const { south, west, north, east } = box;
+  // The index's columns are the tiles of zoom 11, which a map shows at zoom 12.
+  const columns = tilesCovering({ ...box, south: north }, LAST_STORED_ZOOM + 2).map(({ x }) => x);
+  return sql`on_map and map_x(lng) >> 17 = any (${columns}::integer[])
+    and map_y(lat) between map_y(${north}) and map_y(${south}) and lat between ${south} and ${north}
+    and ${west <= east ? sql`lng between ${west} and ${east}` : sql`(lng >= ${west} or lng <= ${east})`}`;
 }

@@ -3,6 +3,7 @@ import type { Bounds } from '../../models/map.model';
 import type { Place } from '../../models/place.model';
 import type { Position } from '../../models/position.model';
 import type { Db } from './connection';
+import { onMapWithin } from './map.queries';
 
 export interface PlaceWeight {
   readonly id: string;
@@ -11,15 +12,13 @@ export interface PlaceWeight {
 }
 
 export async function weighPlacesIn(db: Db, box: Bounds, limit: number): Promise<PlaceWeight[]> {
-  const { south, west, north, east } = box;
   const { rows } = await sql<PlaceWeight>`
     select id, cover_photo_id is not null as has_cover,
       (select coalesce(sum(octet_length(history) + octet_length(use) + octet_length(meaning)), 0)
        from place_contents where place_id = inside.id) as text_bytes
     from (
       select id, cover_photo_id from places
-      where on_map and lat between ${south} and ${north}
-        and ${west <= east ? sql`lng between ${west} and ${east}` : sql`(lng >= ${west} or lng <= ${east})`}
+      where ${onMapWithin(box)}
       limit ${limit}
     ) inside
     order by id`.execute(db);
