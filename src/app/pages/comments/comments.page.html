@@ -13,7 +13,7 @@
   } @else if (thread.items().length === 0) {
     <hd-state
       state="empty"
-      [icon]="icons.chatbubblesOutline"
+      [icon]="emptyIcon"
       [heading]="'comments.none.heading' | translate"
       [message]="'comments.none.message' | translate"
     />
@@ -27,45 +27,17 @@
   }
 </hd-page>
 
-<ng-template #list let-items>
-  @if (items.length > 0) {
-    <ol class="hd-list">
-      @for (comment of items; track comment.id) {
-        <li>
-          <hd-comment [comment]="comment" [parent]="byId().get(comment.parentId)">
-            <div class="actions">
-              @if (comment.unsent && comment.unsent !== 'pending') {
-                <a class="hd-button plain" routerLink="/profile/not-sent">{{
-                  'comments.seeWhy' | translate
-                }}</a>
-              } @else if (comment.state === 'visible') {
-                <button type="button" class="hd-button plain" (click)="reply(comment)">
-                  {{ 'comments.reply' | translate }}
-                </button>
-              }
-              @if (comment.authorId === me()?.id) {
-                <button
-                  type="button"
-                  class="hd-button plain"
-                  (click)="comments.delete(comment, thread)"
-                >
-                  {{ 'common.delete' | translate }}
-                </button>
-              } @else {
-                <button
-                  type="button"
-                  class="hd-icon-button"
-                  aria-haspopup="dialog"
-                  [attr.aria-label]="'menu.open' | translate"
-                  (click)="openMenu(comment)"
-                >
-                  <ion-icon [icon]="icons.ellipsisHorizontal" aria-hidden="true" />
-                </button>
-              }
-            </div>
-          </hd-comment>
-        </li>
+<ng-template #list let-groups>
+  @if (groups.length > 0) {
+    <div class="hd-list" role="list">
+      @for (lines of groups; track $index) {
+        <hd-comment-group
+          [lines]="lines"
+          (reply)="reply($event)"
+          (remove)="comments.delete($event, thread)"
+          (menu)="openMenu($event)"
+        />
       }
-    </ol>
+    </div>
   }
 </ng-template>

@@ -7,15 +7,13 @@ import {
   inject,
   Injector,
   input,
+  linkedSignal,
   viewChild,
 } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe, TranslateService } from '@ngx-translate/core';
-import { RouterLink } from '@angular/router';
-import { chatbubblesOutline, ellipsisHorizontal } from 'ionicons/icons';
+import { chatbubblesOutline } from 'ionicons/icons';
 import type { PlaceComment } from '../../../models/comment.model';
 import { placeName } from '../../../utils/place-name';
-import { CommentComponent } from '../../components/comment/comment.component';
 import { MoreComponent } from '../../components/more/more.component';
 import { PageComponent } from '../../components/page/page.component';
 import { StaleNoteComponent } from '../../components/stale-note/stale-note.component';
@@ -23,49 +21,25 @@ import { StateComponent } from '../../components/state/state.component';
 import { CommentService } from '../../services/comment.service';
 import { LanguageService } from '../../services/language.service';
 import { PlaceReadService } from '../../services/place-read.service';
-import { SessionService } from '../../services/session.service';
 import { SubjectMenuService } from '../../services/subject-menu.service';
+import { groupThread, type ThreadGroup } from '../../utils/thread-groups';
 import { CommentFormComponent } from './comment-form.component';
+import { CommentGroupComponent } from './comment-group.component';
 
 @Component({
   selector: 'hd-comments',
   imports: [
-    CommentComponent,
     CommentFormComponent,
-    IonIcon,
+    CommentGroupComponent,
     MoreComponent,
     NgTemplateOutlet,
     PageComponent,
-    RouterLink,
     StaleNoteComponent,
     StateComponent,
     TranslatePipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './comments.page.html',
-  styles: `
-    /* What is off screen is neither laid out nor painted, so a thread of thousands scrolls smoothly. */
-    li {
-      content-visibility: auto;
-      contain-intrinsic-block-size: auto 120px;
-    }
-    .actions {
-      display: flex;
-      flex-wrap: wrap;
-      margin: -2px 0 -12px -9px;
-    }
-    .actions .hd-button {
-      color: var(--hd-ink-soft);
-      font-size: 0.875rem;
-      outline-offset: -4px;
-    }
-    .actions .hd-icon-button {
-      margin-left: auto;
-      color: var(--hd-ink-soft);
-      font-size: 18px;
-      outline-offset: -4px;
-    }
-  `,
 })
 export class CommentsPage {
   private readonly injector = inject(Injector);
@@ -74,7 +48,6 @@ export class CommentsPage {
   private readonly translate = inject(TranslateService);
   private readonly locale = inject(LanguageService).locale;
   protected readonly comments = inject(CommentService);
-  protected readonly me = inject(SessionService).me;
 
   readonly id = input.required<string>();
   /** Set by the place's Comment button, which comes here to write. */
@@ -82,29 +55,31 @@ export class CommentsPage {
 
   private readonly page = viewChild.required(PageComponent);
   private readonly form = viewChild(CommentFormComponent);
-  protected readonly icons = { chatbubblesOutline, ellipsisHorizontal };
+  protected readonly emptyIcon = chatbubblesOutline;
   protected readonly place = this.reads.place(this.id);
   protected readonly thread = this.reads.comments(this.id);
   protected readonly name = computed(() => {
     const place = this.place.value();
     return place ? placeName(place, this.locale()) : '';
   });
-  protected readonly byId = computed(
-    () => new Map(this.thread.items().map((comment) => [comment.id, comment])),
-  );
   protected readonly missing = computed(() => this.thread.failed()?.kind === 'refused');
-  private readonly readCount = computed(() => this.thread.value()?.items.length ?? 0);
-  protected readonly read = computed(() =>
-    this.thread.items().slice(0, this.thread.hasMore() ? this.readCount() : undefined),
+  private readonly readCount = computed(
+    () => (this.thread.hasMore() ? this.thread.value()?.items.length : undefined) ?? Infinity,
   );
+  protected readonly read = linkedSignal<readonly PlaceComment[], ThreadGroup[]>({
+    source: () => this.thread.items().slice(0, this.readCount()),
+    computation: (comments, previous) => groupThread(comments, previous?.value),
+  });
   /** The member's own new comments, when slices that are not read yet lie between. */
-  protected readonly beyond = computed(() => this.thread.items().slice(this.read().length));
+  protected readonly beyond = computed(() =>
+    groupThread(this.thread.items().slice(this.readCount()), [], this.thread.items()),
+  );
 
   ionViewDidEnter(): void {
     if (this.write() !== undefined) this.form()?.focus();
   }
 
-  protected nameOf({ author }: PlaceComment): string {
+  private nameOf({ author }: PlaceComment): string {
     return author?.displayName ?? (this.translate.instant('comments.deletedUser') as string);
   }
 
