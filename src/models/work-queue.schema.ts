@@ -4,7 +4,7 @@ import { CONTENT_SECTIONS } from './content.model';
 import { LOCALES } from './locale.model';
 import { REPORT_REASONS, SUBJECT_TYPES } from './moderation.model';
 import { placeSchema } from './place.schema';
-import { MEMBER_STATUSES } from './points.model';
+import { publicUserSchema } from './public-user.schema';
 import { WORK_KINDS, type DigestSetting, type WorkQueue } from './work-queue.model';
 
 const territoryIdSchema = idSchema
@@ -25,9 +25,7 @@ export type WorkQueueQuery = z.infer<typeof workQueueQuerySchema>;
 
 export const logQuerySchema = cursorQuerySchema.extend({ territoryId: territoryIdSchema });
 
-const authorSchema = z
-  .object({ id: z.string(), displayName: z.string(), status: z.enum(MEMBER_STATUSES) })
-  .nullable();
+const authorSchema = publicUserSchema.nullable();
 
 const workItemSchema = z.object({
   kind: z.enum(WORK_KINDS),

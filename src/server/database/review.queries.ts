@@ -67,6 +67,12 @@ export async function findPhotosDueForRelease(db: Db, offeredBy: Date): Promise<
         in (('photo', photos.id::text), ('user', photos.owner_id))
     )`,
     )
+    .where(
+      // A picture added to two places has two rows.
+      sql<boolean>`not exists (
+        select from photos twin where twin.storage_path = photos.storage_path and twin.state = 'hidden'
+      )`,
+    )
     .execute();
   return photos.map(({ id }) => id);
 }

@@ -238,6 +238,20 @@ describe('review', () => {
     });
     expect(await inboxOf(server.db, member)).toEqual(['photo_approved']);
   });
+
+  it('does not release a picture that staff have hidden on another place', async () => {
+    const [church, cross] = [await aPlace(server.db, aSpot()), await aPlace(server.db, aSpot())];
+    const member = await aMember(server.db);
+    const { id } = await anOfferedPhoto(server, member, church);
+    await server.as(member).post(`/api/places/${cross.id}/photos`, { photoIds: [id] });
+    await server
+      .as(await anAdmin(server.db))
+      .post(`/api/photos/${id}/review`, { decision: 'hide', reason: 'A face.' });
+
+    server.clock.advance({ hours: 49 });
+    await releaseJob.run(server.ctx);
+    expect((await stateOf(member, cross)).photos).toMatchObject([{ state: 'pending' }]);
+  });
 });
 
 describe('editing a place', () => {

@@ -22,10 +22,13 @@ const WRITE_ATTEMPTS = 3;
 type Turn = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 export function mountRoutes(app: FastifyInstance, ctx: Context, routes: readonly Route[]): void {
-  // An upload holds a connection while it is encoded and stored: half the pool stays for the rest.
-  const uploadTurn = pLimit(Math.floor(ctx.settings.databasePoolSize / 2));
-  for (const route of routes)
-    mountRoute(app, ctx, route, route.upload ? uploadTurn : (work) => work());
+  // A write holds its connection while it waits for a row that an import has locked, and an upload
+  // while it is encoded and stored. Neither may take the whole pool.
+  const { databasePoolSize } = ctx.settings;
+  const writeTurn: Turn = pLimit(Math.floor(databasePoolSize * 0.8));
+  const uploads = pLimit(Math.floor(databasePoolSize / 2));
+  const uploadTurn: Turn = (work) => uploads(() => writeTurn(work));
+  for (const route of routes) mountRoute(app, ctx, route, route.upload ? uploadTurn : writeTurn);
 }
 
 function mountRoute(app: FastifyInstance, ctx: Context, route: Route, inTurn: Turn): void {

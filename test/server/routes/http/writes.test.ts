@@ -3,11 +3,12 @@ import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { anyone, signedIn } from '../../../../src/server/guards/session.guards';
 import { defineRoute } from '../../../../src/server/routes/define-route';
+import { meRoutes } from '../../../../src/server/routes/me.routes';
 import { forgetRequestsJob } from '../../../../src/server/services/jobs/forget-requests.job';
 import type { Db } from '../../../../src/server/database/connection';
 import { Problem } from '../../../../src/server/utils/problem';
 import { aComment, aMember, anAdmin, aPlace } from '../../../support/builders';
-import { startTestServer } from '../../../support/test-server';
+import { startTestServer, type TestClient } from '../../../support/test-server';
 
 const noteSchema = z.object({ text: z.string() });
 
@@ -34,6 +35,7 @@ function noteRoute(url: string, options = {}) {
 }
 
 const routes = [
+  ...meRoutes,
   noteRoute('/api/notes/:book'),
   noteRoute('/api/scans', { upload: true, maxBytes: 1000 }),
   noteRoute('/api/rationed', { limit: { max: 3, per: 'day' } }),
@@ -159,24 +161,39 @@ describe('a write among others', () => {
     expect((await first.as(member).post('/api/notes/a', { text: 'x' })).statusCode).toBe(401);
   });
 
-  it('finds a connection while more uploads are under way than the pool could serve', async () => {
-    const stored = Promise.withResolvers<void>();
-    let storing = 0;
-    meanwhile = async (_, text) => text === 'scan' && ++storing && stored.promise;
-    const size = first.ctx.settings.databasePoolSize;
-    const senders = await Promise.all(Array.from({ length: 2 * size }, () => aMember(first.db)));
-    const uploads = Promise.all(
-      senders.map((sender) =>
-        first.as(sender).upload('/api/scans', Buffer.from('a'), { text: 'scan' }),
-      ),
-    );
-    await vi.waitUntil(() => storing >= size / 2, { timeout: 20_000 });
+  it.each([
+    [
+      'uploads',
+      'a write',
+      (client: TestClient) => client.upload('/api/scans', Buffer.from('a'), { text: 'slow' }),
+      (client: TestClient) => client.post('/api/notes/a', { text: 'x' }),
+      5,
+      201,
+    ],
+    [
+      'writes',
+      'a read',
+      (client: TestClient) => client.post('/api/notes/a', { text: 'slow' }),
+      (client: TestClient) => client.get('/api/me'),
+      8,
+      200,
+    ],
+  ])(
+    'held up with a crowd of %s leaves a connection for %s',
+    async (_crowd, _other, slow, quick, room, status) => {
+      const released = Promise.withResolvers<void>();
+      let held = 0;
+      meanwhile = async (_, text) => text === 'slow' && ++held && released.promise;
+      const senders = await Promise.all(Array.from({ length: 20 }, () => aMember(first.db)));
+      const crowd = Promise.all(senders.map((sender) => slow(first.as(sender))));
+      await vi.waitUntil(() => held >= room, { timeout: 20_000 });
 
-    const note = await first.as(member).post('/api/notes/a', { text: 'x' });
-    stored.resolve();
-    expect(note.statusCode).toBe(201);
-    expect(new Set((await uploads).map(({ statusCode }) => statusCode))).toEqual(new Set([201]));
-  });
+      const { statusCode } = await quick(first.as(member));
+      released.resolve();
+      expect(statusCode).toBe(status);
+      expect((await crowd).map(({ statusCode }) => statusCode)).toEqual(Array(20).fill(201));
+    },
+  );
 });
 
 describe("a route's limit", () => {
