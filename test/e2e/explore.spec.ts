@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from '../support/browser';
+import { expect, expectAccessible, givePhoto, test } from '../support/browser';
 import { aMember, aPlace, metersFrom, VEZELAY } from '../support/builders';
 
 const rowsOf = (page) => page.getByRole('region', { name: 'List of places' }).getByRole('listitem');
@@ -99,6 +99,25 @@ test('the map shows both sides of the antimeridian, and asks only for real longi
   await mapOf(page).press('ArrowRight');
   await expect(rowsOf(page)).toHaveText([/East/, /West/]);
   await expect(mapOf(page).getByRole('button', { name: 'West' })).toBeInViewport();
+});
+
+test('a pin is placed by a name, moved by the keyboard, and wraps past the antimeridian', async ({
+  page,
+  db,
+}) => {
+  await aPlace(db, { name: 'Date line stone', lat: -16.8, lng: 179.9999 });
+  await page.goto('/identify');
+  await givePhoto(page.getByRole('button', { name: 'Take a photo' }));
+
+  await page.getByRole('searchbox').fill('date line');
+  await page.getByRole('button', { name: /Date line stone/ }).click();
+  await page.getByText('Enter coordinates').click();
+  await expect(page.getByLabel('Longitude')).toHaveValue('179.999900');
+  await expect(page.getByText(/^\d+ m$/)).toBeVisible();
+
+  await page.getByRole('application', { name: /^Pin/ }).press('Shift+ArrowRight');
+  await expect(page.getByLabel('Longitude')).toHaveValue(/^-179\.999/);
+  await expect(page.getByLabel('Latitude')).toHaveValue('-16.800000');
 });
 
 test.describe('with a tile provider that fails', () => {
