@@ -25,6 +25,8 @@ export type SkipReason = (typeof SKIP_REASONS)[number];
 export interface SkippedRow {
   readonly row: number;
   readonly reason: SkipReason;
+  /** For the screen; a report leaves it out. */
+  readonly name?: string;
 }
 
 /** Every row read is counted exactly once. */
@@ -80,7 +82,7 @@ export interface ImportSummary extends Readonly<Record<RowOutcome | 'skipped', n
 
 export interface ImportRows {
   readonly places: readonly PreviewedPlace[];
-  readonly skipped: readonly (SkippedRow & { readonly name?: string })[];
+  readonly skipped: readonly SkippedRow[];
 }
 
 export interface ImportUndoing {

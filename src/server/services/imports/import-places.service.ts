@@ -105,7 +105,7 @@ async function stageRows(
   for await (const next of source) {
     for (const place of 'row' in next ? [next] : next) {
       if ('reason' in place) {
-        summary.refused.push(place);
+        summary.refused.push({ row: place.row, reason: place.reason });
         continue;
       }
       const row = stagePlace(place, ++summary.rows, options);

@@ -119,7 +119,7 @@ async function runFile(
   const names = new Map<number, string>();
   async function* named(): AsyncGenerator<readonly SourceRow[]> {
     for await (const batch of rows) {
-      for (const place of batch) if ('name' in place) names.set(place.row, place.name);
+      for (const place of batch) if (place.name) names.set(place.row, place.name);
       yield batch;
     }
   }

@@ -55,9 +55,9 @@ export function readPlace(record: SourceRecord, layout: FileLayout): ImportedPla
   const reason = record.overflows
     ? 'extra_cells'
     : dialect.refusal?.((...columns) => reader.named(record, columns));
-  if (reason) return { row, reason };
-
   const line = (field: ImportField): string => tidyLine(reader.first(record, field), dialect);
+  if (reason) return { row, reason, name: line('name') };
+
   const names = readNames(record, layout);
   const references = reader.references(record, 'reference');
   const id = reader.ownId(record);
