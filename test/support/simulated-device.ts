@@ -17,6 +17,7 @@ import type { IdToken } from '../../src/app/models/session.model';
 import { AccountService } from '../../src/app/services/account.service';
 import { ConnectivityService } from '../../src/app/services/connectivity.service';
 import { FileStoreService } from '../../src/app/services/file-store.service';
+import { ProblemService } from '../../src/app/services/problem.service';
 import { SERVER_ADDRESS } from '../../src/app/services/server-address';
 import { TabsService } from '../../src/app/services/tabs.service';
 import { LOAD_COGNITO } from '../../src/app/services/token.service';
@@ -147,6 +148,7 @@ export class SimulatedDevice {
           provide: ErrorHandler,
           useValue: { handleError: (error: unknown) => this.errors.push(error) },
         },
+        { provide: ProblemService, useValue: { toast: ignore } },
         { provide: SERVER_ADDRESS, useValue: SERVER },
         { provide: ValueStoreService, useValue: mortals(this.valueStore()) },
         { provide: FileStoreService, useValue: mortals(this.fileStore()) },

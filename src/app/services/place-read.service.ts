@@ -128,6 +128,7 @@ export class PlaceReadService {
     try {
       await this.pages.save(id, page);
       await this.pages.noteViewed(id);
+      await this.areas.dropLostPhotos(page);
     } catch (error) {
       ignoreFullDevice(error);
       return;

@@ -5,7 +5,6 @@ import type { Page } from '../../../models/page.model';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { IDENTIFY_RADIUS_METERS } from '../../../models/place.model';
 import { padBounds } from '../../../utils/pad-bounds';
-import { placeSearchText } from '../../../utils/search-text';
 import {
   AREA_BATCH_PREFIX,
   AREA_INDEX_FILE,
@@ -13,10 +12,10 @@ import {
   type AreaChoice,
   type AreaEntry,
 } from '../../models/area.model';
+import { areaEntry } from '../../utils/area-entry';
 import { inBatches, inParallel, pause } from '../../utils/async';
 import { asFailure, isTemporary, localFailure } from '../../utils/failure';
 import { newId } from '../../utils/new-id';
-import { summaryOf } from '../../utils/pending-overlay';
 import { parsePhotoUrl, photoFileName, type PhotoRef } from '../../utils/photo-files';
 import { backoffMs } from '../../utils/queue-order';
 import { AccountService } from '../account.service';
@@ -145,9 +144,7 @@ export class AreaDownloadService {
         this.api.getPublic('/api/offline/places', { query: { ids }, signal });
       const { items } = await this.patiently(ask, signal);
       await write(AREA_BATCH_PREFIX + batch, JSON.stringify(items));
-      for (const page of items) {
-        index.push({ place: summaryOf(page), searchText: placeSearchText(page), batch });
-      }
+      index.push(...items.map((page) => areaEntry(page, batch)));
 
       const covers = items.flatMap(({ coverPhotoUrl }) => parsePhotoUrl(coverPhotoUrl) ?? []);
       advance(ids.length - covers.length);

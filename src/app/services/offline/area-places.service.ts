@@ -8,6 +8,7 @@ import {
   type AreaEntry,
 } from '../../models/area.model';
 import type { Stored } from '../../models/storage.model';
+import { areaEntry } from '../../utils/area-entry';
 import { parsePhotoUrl, photoFileName } from '../../utils/photo-files';
 import { FileStoreService } from '../file-store.service';
 import { AreaListService } from './area-list.service';
@@ -39,26 +40,44 @@ export class AreaPlacesService {
   }
 
   /** The server no longer shows this place, so no area may. */
-  async forget(id: string): Promise<void> {
+  forget(id: string): Promise<void> {
+    return this.rewrite(id, []);
+  }
+
+  /** An area waits to be refreshed by hand, but must not keep a photo that was hidden since. */
+  async dropLostPhotos(page: PlaceDetail): Promise<void> {
+    const kept = (await this.page(page.id))?.value.photos ?? [];
+    if (kept.some(({ id }) => !page.photos.some((photo) => photo.id === id)))
+      await this.rewrite(page.id, [page]);
+  }
+
+  /** Replaces a place's page with one, or with none, in every area that holds it. */
+  private async rewrite(id: string, replacement: readonly PlaceDetail[]): Promise<void> {
     if (!(await this.catalogue()).entries.has(id)) return;
     for (const area of await this.list.current()) {
       const { folder } = area;
-      const index = await this.readIndex(area);
-      const entry = index.find(({ place }) => place.id === id);
+      const before = await this.readIndex(area);
+      const entry = before.find(({ place }) => place.id === id);
       if (!entry) continue;
       const batchFile = AREA_BATCH_PREFIX + entry.batch;
       const pages = (await this.files.readJson<PlaceDetail[]>(folder, batchFile)) ?? [];
-      const others = index.filter((other) => other !== entry);
-      await this.files.write(folder, AREA_INDEX_FILE, JSON.stringify(others));
+      const index = [
+        ...before.filter((other) => other !== entry),
+        ...replacement.map((page) => areaEntry(page, entry.batch)),
+      ];
+      await this.files.write(folder, AREA_INDEX_FILE, JSON.stringify(index));
       await this.files.write(
         folder,
         batchFile,
-        JSON.stringify(pages.filter((page) => page.id !== id)),
+        JSON.stringify([...pages.filter((page) => page.id !== id), ...replacement]),
       );
-      const cover = parsePhotoUrl(entry.place.coverPhotoUrl);
-      if (cover) await this.files.remove(folder, photoFileName({ id: cover.id, size: 'thumb' }));
-      await this.list.put({ ...area, places: others.length });
+      const { coverPhotoUrl } = entry.place;
+      const cover = parsePhotoUrl(coverPhotoUrl);
+      if (cover && coverPhotoUrl !== replacement[0]?.coverPhotoUrl)
+        await this.files.remove(folder, photoFileName({ id: cover.id, size: 'thumb' }));
+      await this.list.put({ ...area, places: index.length });
     }
+    this.loaded = undefined;
   }
 
   private async catalogue(): Promise<Catalogue> {

@@ -1,4 +1,5 @@
 import { Injectable, effect, inject, signal, untracked } from '@angular/core';
+import type { PlaceComment } from '../../../models/comment.model';
 import { PAGES_PER_REQUEST } from '../../../models/offline.model';
 import type { Page } from '../../../models/page.model';
 import type { PlaceDetail } from '../../../models/place-detail.model';
@@ -11,7 +12,7 @@ import { ConnectivityService } from '../connectivity.service';
 import { TabsService } from '../tabs.service';
 import { AreaPlacesService } from './area-places.service';
 import { CacheService } from './cache.service';
-import { ignoreFullDevice, PageStoreService } from './page-store.service';
+import { commentsFile, ignoreFullDevice, PageStoreService } from './page-store.service';
 import { PictureService } from './picture.service';
 
 /** When each page was last stored whole, photos included, by place id. */
@@ -89,8 +90,11 @@ export class CacheRefreshService {
       await inParallel(items, PAGES_AT_ONCE, async (page) => {
         if (isSameAccount()) await this.pages.save(page.id, page);
       });
+      // One after the other, since places share their area's files.
+      for (const page of items) await this.areas.dropLostPhotos(page);
       await inParallel(items, PAGES_AT_ONCE, async (page) => {
         if (isSameAccount()) await this.pictures.keepFor(page);
+        if (isSameAccount()) await this.refreshComments(page.id, isSameAccount);
         refreshed.set(page.id, Date.now());
       });
       if (!isSameAccount()) return;
@@ -100,6 +104,29 @@ export class CacheRefreshService {
       }
       await record();
     }
+  }
+
+  /** Reads again as much of a thread as is stored, so that what was hidden or deleted leaves it. */
+  private async refreshComments(placeId: string, isSameAccount: () => boolean): Promise<void> {
+    const file = commentsFile(placeId);
+    const stored = (await this.cache.read<Page<PlaceComment>>(file))?.value.items.length;
+    if (!stored) return;
+    const items: PlaceComment[] = [];
+    let next: string | undefined;
+    try {
+      do {
+        const slice = await this.api.getPublic<Page<PlaceComment>>(
+          `/api/places/${placeId}/comments`,
+          { query: { cursor: next } },
+        );
+        items.push(...slice.items);
+        next = slice.next;
+      } while (next && items.length < stored);
+    } catch (error) {
+      if (isTemporary(error)) throw error;
+      return this.cache.remove(file);
+    }
+    if (isSameAccount()) await this.pages.withRoom(() => this.cache.write(file, { items, next }));
   }
 
   private async forget(id: string): Promise<void> {

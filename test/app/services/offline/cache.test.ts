@@ -4,6 +4,7 @@ import { AccountService } from '../../../../src/app/services/account.service';
 import { AreaDownloadService } from '../../../../src/app/services/offline/area-download.service';
 import { AreaListService } from '../../../../src/app/services/offline/area-list.service';
 import { AreaSearchService } from '../../../../src/app/services/offline/area-search.service';
+import { CacheRefreshService } from '../../../../src/app/services/offline/cache-refresh.service';
 import { CacheService } from '../../../../src/app/services/offline/cache.service';
 import {
   COLLECTION_FILE,
@@ -13,7 +14,8 @@ import { PlaceReadService } from '../../../../src/app/services/place-read.servic
 import { QueueService } from '../../../../src/app/services/queue/queue.service';
 import type { PlaceDetail } from '../../../../src/models/place-detail.model';
 import { padBounds } from '../../../../src/utils/pad-bounds';
-import { aMember, aPlace, metersFrom, VEZELAY } from '../../../support/builders';
+import { aComment, aMember, anAdmin, aPlace, metersFrom, VEZELAY } from '../../../support/builders';
+import { anAddedPlace } from '../../../support/contributions';
 import { startTestServer, type TestServer } from '../../../support/test-server';
 
 const TOWN = {
@@ -156,4 +158,32 @@ test('a place that the server has hidden leaves the viewed pages and the areas',
   expect([place.value(), place.failed()?.code]).toEqual([undefined, 'place_not_found']);
   expect([...device.files.values()].join()).not.toContain('Marked');
   expect(await search('folly')).toBeUndefined();
+});
+
+test('a refresh takes a hidden comment, photo and place off the device, unopened', async () => {
+  const { db } = server;
+  const author = await aMember(db, { status: 'connoisseur' });
+  const shown = await anAddedPlace(server, author, metersFrom(VEZELAY, 100));
+  const folly = await aPlace(db, { name: 'Marked tower' });
+  const comment = await aComment(db, shown, author, { text: 'Marked words' });
+  await aComment(db, shown, author, { text: 'Kind words' });
+  const photoId = shown.coverPhotoUrl!.match(/photos\/([\w-]+)/)![1]!;
+  const onDevice = () => [...device.files].join();
+  await device.get(AreaDownloadService).download(TOWN);
+  for (const { id } of [shown, folly]) open(id);
+  device.run(() => device.get(PlaceReadService).comments(() => shown.id));
+  for (const mark of ['Marked words', `cache/photo-${photoId}-medium`, `cache/place-${folly.id}`])
+    await eventually(() => expect(onDevice()).toContain(mark));
+
+  device.restart();
+  const admin = server.as(await anAdmin(db));
+  await admin.patch(`/api/comments/${comment.id}`, { state: 'hidden', reason: 'Spam' });
+  for (const path of [`photos/${photoId}`, `places/${folly.id}`])
+    await admin.post(`/api/${path}/review`, { decision: 'hide', reason: 'Spam' });
+  const refresher = device.get(CacheRefreshService);
+  await eventually(() => expect(refresher.readyIds()).toContain(shown.id));
+  expect(onDevice()).toContain('Kind words');
+  const holding = (mark: string) =>
+    [...device.files].filter((file) => file.join().includes(mark)).map(([name]) => name);
+  expect([holding('Marked'), holding(photoId)]).toEqual([[], []]);
 });
