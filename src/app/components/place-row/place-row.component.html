@@ -17,6 +17,9 @@
       >{{ 'kind.' + shown.kind | translate }}{{ shown.commune ? ' · ' + shown.commune : '' }}</span
     >
     <span class="hd-name">{{ shown | placeName: locale() }}</span>
+    @if (address()) {
+      <span class="more hd-caption">{{ address() }}</span>
+    }
     <span class="more hd-caption">
       @if (shown.status && shown.status !== 'identified') {
         <hd-place-status [status]="shown.status" />

@@ -1,9 +1,10 @@
-import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { NgTemplateOutlet } from '@angular/common';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { PlaceLink } from '../../../models/place-detail.model';
 import type { Place } from '../../../models/place.model';
+import { isGenericName } from '../../../utils/place-name';
 import { DistancePipe } from '../../pipes/distance.pipe';
 import { PlaceNamePipe } from '../../pipes/place-name.pipe';
 import { LanguageService } from '../../services/language.service';
@@ -59,11 +60,19 @@ import { PlaceThumbComponent } from '../place-thumb/place-thumb.component';
   `,
 })
 export class PlaceRowComponent {
-  readonly place = input.required<PlaceLink & Partial<Pick<Place, 'commune' | 'status'>>>();
+  readonly place = input.required<
+    PlaceLink & Partial<Pick<Place, 'address' | 'commune' | 'status'>>
+  >();
   readonly distanceM = input<number | null | undefined>();
   /** When false the row is a button that emits `chosen`, instead of a link to the place. */
   readonly link = input(true);
+  /** Otherwise only a generic name comes with its address. */
+  readonly withAddress = input(false);
   readonly chosen = output();
 
   protected readonly locale = inject(LanguageService).locale;
+  protected readonly address = computed(() => {
+    const { name, address } = this.place();
+    return this.withAddress() || isGenericName(name) ? address : undefined;
+  });
 }

@@ -86,11 +86,13 @@
     <ul class="hd-list">
       @for (place of shown.places; track $index + place.id) {
         <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
-          <hd-place-row [place]="place" [distanceM]="fromVisitor() ? place.distanceM : null">
+          <hd-place-row
+            [place]="place"
+            [distanceM]="fromVisitor() ? place.distanceM : null"
+            [withAddress]="true"
+          >
             @if (explore.inReviewIds().has(place.id)) {
               <span class="hd-badge caution">{{ 'explore.inReview' | translate }}</span>
-            } @else if (place.address) {
-              {{ place.address }}
             }
           </hd-place-row>
         </li>
