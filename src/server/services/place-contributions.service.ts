@@ -9,14 +9,14 @@ import { findOfferedPhotos, findUnsharedDiscoveryPhoto } from '../database/revie
 import type { Needs } from './context';
 import { witnessesOf } from './discovery.service';
 import { REVIEW_MS } from './moderation/release.job';
-import { requirePlace } from './places.service';
+import { requireReadablePlace } from './place-detail.service';
 
 export async function describeContributions(
   { db }: Needs<'db'>,
   user: User,
   placeId: string,
 ): Promise<PlaceContributions> {
-  const place = await requirePlace(db, placeId, { includeHidden: true });
+  const place = await requireReadablePlace(db, user, placeId);
   const follows = place.discovererId === user.id || canManage(user, place);
   const [review, photos, proposals, discoveryPhotoId] = await Promise.all([
     follows && place.status === 'unverified' ? reviewStateOf(db, place) : null,

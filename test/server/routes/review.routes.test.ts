@@ -66,6 +66,26 @@ describe('deciding on a new place', () => {
     expect(await pointsOf(server.db, member)).toBe(30);
   });
 
+  it('keeps a hidden place from other members, and restores it as certified only with its text', async () => {
+    const { center, member, review } = await aTown();
+    const place = await aPlace(server.db, { ...center, status: 'certified' });
+    await aContent(server.db, place, { certified: true });
+    const hideThenRestore = async (meanwhile: () => Promise<unknown>) => {
+      await review(place, { decision: 'hide', reason: 'Closed to visitors.' });
+      await meanwhile();
+      return (await review(place, { decision: 'restore' })).json().status;
+    };
+    const contributions = () => server.as(member).get(`/api/places/${place.id}/contributions`);
+    expect(
+      await hideThenRestore(async () => expect((await contributions()).statusCode).toBe(404)),
+    ).toBe('certified');
+    expect(
+      await hideThenRestore(() =>
+        server.db.deleteFrom('placeContents').where('placeId', '=', place.id).execute(),
+      ),
+    ).toBe('identified');
+  });
+
   it('hides it only with a reason, takes back the points of an abuse, and can undo it all', async () => {
     const { center, member, staff, review } = await aTown();
     const place = await anAddedPlace(server, member, center);
@@ -232,22 +252,18 @@ describe('the work queue', () => {
     );
     const steps = [
       () =>
-        server
-          .as(member)
-          .post(`/api/places/${listed.id}/proposals`, {
-            locale: 'fr',
-            section: 'use',
-            text: 'Halle.',
-          }),
+        server.as(member).post(`/api/places/${listed.id}/proposals`, {
+          locale: 'fr',
+          section: 'use',
+          text: 'Halle.',
+        }),
       () => anAddedPlace(server, member, { ...center, description: 'By the bridge.' }),
       () =>
-        server
-          .as(member)
-          .post('/api/reports', {
-            subjectType: 'comment',
-            subjectId: comment.id,
-            reason: 'offensive',
-          }),
+        server.as(member).post('/api/reports', {
+          subjectType: 'comment',
+          subjectId: comment.id,
+          reason: 'offensive',
+        }),
       () => anOfferedPhoto(server, member, listed),
       async () => anAddedPlace(server, await aMember(server.db, { status: 'expert' }), center),
     ];

@@ -4,6 +4,7 @@ import type { PointReason } from '../../../models/points.model';
 import type { User } from '../../../models/user.model';
 import { hasCheck } from '../../database/checks.queries';
 import type { Db } from '../../database/connection';
+import { findContents } from '../../database/contents.queries';
 import { findLastLogRow } from '../../database/moderation-log.queries';
 import { updatePlace, type PlaceRow } from '../../database/places.queries';
 import type { LogDetails } from '../../database/tables/moderation.tables';
@@ -100,7 +101,14 @@ export async function restorePlace(tx: Db, place: PlaceRow, decision: Decision):
   }
   await log(tx, place, 'restore', decision);
   await tell(tx, place, 'place_restored', decision);
-  return updatePlace(tx, place, { status: placeStatus, hiddenReason: null });
+  // The import that certified it may have been undone meanwhile.
+  const lostText =
+    placeStatus === 'certified' &&
+    !(await findContents(tx, placeId)).some(({ certified }) => certified);
+  return updatePlace(tx, place, {
+    status: lostText ? 'identified' : placeStatus,
+    hiddenReason: null,
+  });
 }
 
 /** Returns the reasons for which the discoverer did hold points. */
