@@ -68,6 +68,13 @@ describe('a filled demo', () => {
     expect(named('margaux')).toMatchObject({ status: 'connoisseur' });
   });
 
+  it('leaves two places waiting for the sample professional', async () => {
+    const { body } = await server.as({ id: sampleSub('helene') }).get('/api/workspace/queue');
+    expect(body).toContain('Niche d’angle à la Vierge');
+    // The connoisseur's place skipped the review, and only waits to be identified.
+    expect(JSON.parse(body)).toMatchObject({ counts: { place: 1, unverified: 1 } });
+  });
+
   it('is enriched by a Mérimée import, not doubled', async () => {
     const row = {
       row: 1,
