@@ -27,19 +27,19 @@
 }
 .bar {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 4px;
   min-height: 56px;
 }
 .top:not(.pushed) .bar {
-  flex-wrap: wrap;
   padding-block: 16px 8px;
 }
 .bar > button {
   margin-left: -12px;
 }
 .titles {
-  flex: 1;
+  flex: 1 1 4rem;
   min-width: 0;
 }
 .pushed .titles {

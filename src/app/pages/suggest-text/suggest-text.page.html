@@ -1,7 +1,7 @@
 @let shown = place.value();
 <hd-page
   [heading]="'suggest.title' | translate"
-  [subheading]="shown?.name"
+  [subheading]="shown && (shown | placeName: interfaceLocale())"
   [back]="'/places/' + id()"
 >
   <hd-read-state [read]="place" skeleton="text" />

@@ -24,6 +24,7 @@ import { FieldComponent } from '../../components/field/field.component';
 import { PageComponent } from '../../components/page/page.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
 import { TextDiffComponent } from '../../components/text-diff/text-diff.component';
+import { PlaceNamePipe } from '../../pipes/place-name.pipe';
 import { ContributionService } from '../../services/contribution.service';
 import { DraftService } from '../../services/draft.service';
 import { LanguageService } from '../../services/language.service';
@@ -41,6 +42,7 @@ import { settled } from '../../utils/settled';
   imports: [
     FieldComponent,
     PageComponent,
+    PlaceNamePipe,
     ReactiveFormsModule,
     ReadStateComponent,
     TextDiffComponent,
@@ -69,7 +71,8 @@ export class SuggestTextPage {
   protected readonly chosen = linkedSignal<ContentSection>(
     () => CONTENT_SECTIONS.find((section) => section === this.section()) ?? 'history',
   );
-  protected readonly locale = signal(inject(LanguageService).locale());
+  protected readonly interfaceLocale = inject(LanguageService).locale;
+  protected readonly locale = signal(this.interfaceLocale());
   protected readonly text = textControl({ min: 1, max: SECTION_MAX_LENGTH });
   protected readonly typed = settled(toSignal(this.text.valueChanges, { initialValue: '' }));
   protected readonly write = submission();
