@@ -51,7 +51,7 @@ test('a member reports damage with a photo, adds a photo, suggests text, and blo
   await expect(page.getByText('Your text for “Use” is waiting to be read.')).toBeVisible();
 
   await page.goto(`/places/${place.id}/comments`);
-  await button(page, 'More actions').click();
+  await button(page, 'More actions on the comment by Pest P.').click();
   await button(page, 'Block Pest P.').click();
   await button(page, 'Block').click();
   await expect(page.getByText('Ugly.')).toBeHidden();
@@ -138,7 +138,7 @@ test('an admin renames a place, merges its duplicate, and suspends its author', 
   await expect(page.getByText('Cheap watches.')).toBeVisible();
 
   await page.goto(`/places/${duplicate.id}/comments`);
-  await button(page, 'More actions').click();
+  await button(page, 'More actions on the comment by Spam S.').click();
   await button(page, 'Suspend Spam S.').click();
   await page.getByLabel('Reason', { exact: true }).fill('Spam.');
   await button(page, 'Suspend the account').click();

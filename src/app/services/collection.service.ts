@@ -78,6 +78,10 @@ export class CollectionService {
     }
   }
 
+  gpx(): Promise<Blob> {
+    return this.api.download('/api/me/collection.gpx');
+  }
+
   private async download(asAccount: string, signal: AbortSignal): Promise<CollectedPlace[]> {
     const places: CollectedPlace[] = [];
     let cursor: string | undefined;

@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { Circle, ListedPlace } from '../../models/map.model';
+import type { Town } from '../../models/offline.model';
 import type { Page } from '../../models/page.model';
 import type { NearbyPlace, PlaceCategory } from '../../models/place.model';
 import type { Position } from '../../models/position.model';
@@ -35,6 +36,10 @@ export class PlaceListsService {
   ): Promise<readonly NearbyPlace[]> {
     const options = { query: { lat, lng, radius: radiusM, ...filter }, signal };
     return (await this.api.getPublic<Page<NearbyPlace>>('/api/places', options)).items;
+  }
+
+  towns(q: string, signal: AbortSignal): Promise<Page<Town>> {
+    return this.api.getPublic('/api/offline/towns', { query: { q }, signal });
   }
 
   async nextNearby(placeId: string, signal: AbortSignal): Promise<readonly NearbyPlace[]> {

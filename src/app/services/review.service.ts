@@ -5,7 +5,7 @@ import type { Place } from '../../models/place.model';
 import type { DigestSetting, WorkKind, WorkQueue } from '../../models/work-queue.model';
 import { DISCARD_CHANGES } from '../models/question.model';
 import type { Account, ReasonRequest, Subject } from '../models/subject.model';
-import { textControl } from '../utils/place-form';
+import { textControl } from '../utils/form-controls';
 import { ApiService } from './api.service';
 import { LanguageService } from './language.service';
 import { ProblemService } from './problem.service';

@@ -48,7 +48,6 @@ export class SafetyService {
   async block({ id, displayName: name }: Account): Promise<boolean> {
     const question = { title: 'block.title', message: 'block.message', action: 'block.action' };
     return (
-      (await this.session.requireSignIn()) &&
       (await this.sheets.confirm({ ...question, params: { name }, danger: true })) &&
       this.attempt(this.api.put(blockPath(id)), 'block.done', name)
     );

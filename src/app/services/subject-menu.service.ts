@@ -58,20 +58,17 @@ export class SubjectMenuService {
     }
     if (author && !isOwn) {
       const params = { name: author.displayName };
-      items.push(
-        {
-          label: 'menu.reportUser',
-          params,
-          icon: personOutline,
-          run: () => this.safety.report({ type: 'user', id: author.id }).then(() => false),
-        },
-        {
-          label: 'menu.block',
-          params,
-          icon: removeCircleOutline,
-          run: () => this.safety.block(author),
-        },
-      );
+      items.push({
+        label: 'menu.reportUser',
+        params,
+        icon: personOutline,
+        run: () => this.safety.report({ type: 'user', id: author.id }).then(() => false),
+      });
+      // A block belongs to an account, and a visitor has none to attach it to.
+      if (me) {
+        const run = (): Promise<boolean> => this.safety.block(author);
+        items.push({ label: 'menu.block', params, icon: removeCircleOutline, run });
+      }
     }
     if (!me) {
       const run = (): Promise<boolean> => this.router.navigateByUrl('/about/contact');

@@ -5,7 +5,7 @@ import {
   PLACE_NAME_LENGTH,
   type PlaceCategory,
 } from '../../models/place.model';
-import { textOfLength } from './validators';
+import { textControl } from './form-controls';
 
 export type PlaceForm = FormGroup<{
   name: FormControl<string>;
@@ -13,10 +13,6 @@ export type PlaceForm = FormGroup<{
   description: FormControl<string>;
   commune: FormControl<string>;
 }>;
-
-export function textControl(length: { min?: number; max: number }): FormControl<string> {
-  return new FormControl('', { nonNullable: true, validators: textOfLength(length) });
-}
 
 /** What adding a place and correcting it have in common. */
 export function placeForm(): PlaceForm {
@@ -26,11 +22,4 @@ export function placeForm(): PlaceForm {
     description: textControl({ max: PLACE_DESCRIPTION_MAX_LENGTH }),
     commune: textControl({ max: COMMUNE_MAX_LENGTH }),
   });
-}
-
-/** Brings the first thing that is wrong into view, and under the keyboard's cursor. */
-export function focusFirstError(form: HTMLElement): void {
-  const wrong = form.querySelector<HTMLElement>('[data-invalid] button, :not(form).ng-invalid');
-  wrong?.focus({ preventScroll: true });
-  wrong?.scrollIntoView({ block: 'center' });
 }

@@ -18,6 +18,7 @@ import { PLACE_CATEGORIES, PLACE_KINDS, PLACE_STATUSES } from '../../../src/mode
 import { MEMBER_STATUSES, POINT_REASONS, PRIVILEGES } from '../../../src/models/points.model';
 import { PROBLEM_STATUS } from '../../../src/models/problem.model';
 import { ROLES } from '../../../src/models/user.model';
+import { PLAINEST_KINDS } from '../../../src/utils/kind-within';
 
 interface Entry {
   key: string;
@@ -127,4 +128,11 @@ describe('the app', () => {
     }
     expect(found).toEqual([]);
   });
+});
+
+it('calls a building of no known kind a building, and claims no more', () => {
+  for (const strings of [french, english]) {
+    const textOf = (wanted: string) => strings.find(({ key }) => key === wanted)!.text;
+    expect(textOf(`kind.${PLAINEST_KINDS.building}`)).toBe(textOf('category.building'));
+  }
 });

@@ -8,7 +8,7 @@ import {
   signal,
   type OnInit,
 } from '@angular/core';
-import { FormControl, FormGroup, ReactiveFormsModule, Validators } from '@angular/forms';
+import { FormGroup, ReactiveFormsModule } from '@angular/forms';
 import { TranslatePipe, TranslateService } from '@ngx-translate/core';
 import type { AreaChoice } from '../../models/area.model';
 import { BytesPipe } from '../../pipes/bytes.pipe';
@@ -19,6 +19,7 @@ import { ProblemService } from '../../services/problem.service';
 import { read } from '../../services/read';
 import { SheetService } from '../../services/sheet.service';
 import { ToastService } from '../../services/toast.service';
+import { textControl } from '../../utils/form-controls';
 import { FieldComponent } from '../field/field.component';
 import { SheetComponent } from '../sheet/sheet.component';
 import { AreaProgressComponent } from './area-progress.component';
@@ -60,16 +61,7 @@ export class AreaSheetComponent implements OnInit {
   readonly choice = input.required<AreaChoice>();
 
   protected readonly locale = inject(LanguageService).locale;
-  protected readonly form = new FormGroup({
-    name: new FormControl('', {
-      nonNullable: true,
-      validators: [
-        Validators.required,
-        Validators.pattern(/\S/),
-        Validators.maxLength(NAME_MAX_LENGTH),
-      ],
-    }),
-  });
+  protected readonly form = new FormGroup({ name: textControl({ min: 1, max: NAME_MAX_LENGTH }) });
   protected readonly manifest = read({
     request: () => this.choice().bounds,
     load: (bounds, abort) => this.downloads.manifest(bounds, abort),

@@ -4,9 +4,6 @@
 .hd-segment {
   flex-wrap: wrap;
 }
-hd-stale-note {
-  margin-top: 12px;
-}
 ul {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(22rem, 100%), 1fr));

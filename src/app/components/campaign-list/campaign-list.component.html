@@ -11,13 +11,9 @@
     </button>
   }
 </div>
-<hd-stale-note [storedAt]="campaigns.storedAt()" (retry)="campaigns.reload()" />
+<hd-read-state [read]="campaigns" />
 
-@if (campaigns.loading()) {
-  <hd-state state="loading" />
-} @else if (campaigns.failed()) {
-  <hd-state [state]="campaigns.offline() ? 'offline' : 'failed'" (retry)="campaigns.reload()" />
-} @else if (campaigns.items().length === 0) {
+@if (campaigns.value()?.items?.length === 0) {
   <hd-state
     state="empty"
     [icon]="heart"
@@ -26,7 +22,7 @@
   >
     <a class="hd-button" routerLink="/explore">{{ 'notFound.action' | translate }}</a>
   </hd-state>
-} @else {
+} @else if (campaigns.value()) {
   <ul>
     @for (campaign of campaigns.items(); track campaign.id) {
       <li>

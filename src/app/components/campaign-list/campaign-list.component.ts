@@ -20,7 +20,7 @@ import { StoredCopyService } from '../../services/stored-copy.service';
 import { CampaignProgressComponent } from '../campaign-card/campaign-progress.component';
 import { MoreComponent } from '../more/more.component';
 import { PlaceThumbComponent } from '../place-thumb/place-thumb.component';
-import { StaleNoteComponent } from '../stale-note/stale-note.component';
+import { ReadStateComponent } from '../read-state/read-state.component';
 import { StateComponent } from '../state/state.component';
 
 /** The campaigns, by state. Drafts are a member's own proposals, and everybody's for an admin. */
@@ -32,7 +32,7 @@ import { StateComponent } from '../state/state.component';
     PlaceNamePipe,
     PlaceThumbComponent,
     RouterLink,
-    StaleNoteComponent,
+    ReadStateComponent,
     StateComponent,
     TranslatePipe,
   ],

@@ -8,21 +8,19 @@ import {
 } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { MoreComponent } from '../more/more.component';
+import { ReadStateComponent } from '../read-state/read-state.component';
 import { StateComponent } from '../state/state.component';
 import type { PagedRead } from '../../services/read-pages';
 
 /** A list read in slices, in each of its states. Its child template draws an item; other children are what to do when it is empty. */
 @Component({
   selector: 'hd-paged-list',
-  imports: [MoreComponent, NgTemplateOutlet, StateComponent, TranslatePipe],
+  imports: [MoreComponent, NgTemplateOutlet, ReadStateComponent, StateComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let shown = list();
-    @if (shown.loading()) {
-      <hd-state state="loading" [skeleton]="skeleton()" />
-    } @else if (shown.failed()) {
-      <hd-state [state]="shown.offline() ? 'offline' : 'failed'" (retry)="shown.reload()" />
-    } @else if (shown.items().length === 0) {
+    <hd-read-state [read]="shown" [skeleton]="skeleton()" />
+    @if (shown.value()?.items?.length === 0) {
       <hd-state
         state="empty"
         [icon]="icon()"
@@ -30,7 +28,7 @@ import type { PagedRead } from '../../services/read-pages';
         [message]="empty() + '.message' | translate"
         ><ng-content
       /></hd-state>
-    } @else {
+    } @else if (shown.value()) {
       <ul class="hd-list">
         @for (item of shown.items(); track item.id) {
           <li>

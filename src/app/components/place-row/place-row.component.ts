@@ -41,10 +41,14 @@ import { PlaceThumbComponent } from '../place-thumb/place-thumb.component';
       -webkit-box-orient: vertical;
       -webkit-line-clamp: 3;
     }
-    .grow > .more {
+    .hd-row > .grow > .more {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      gap: 4px 6px;
       margin-top: 2px;
     }
-    .more:empty,
+    .hd-row > .grow > .more:empty,
     .end:empty {
       display: none;
     }

@@ -2,12 +2,13 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import { TranslatePipe } from '@ngx-translate/core';
 import { ProblemService } from '../../services/problem.service';
 import type { Read } from '../../services/read';
+import { StaleNoteComponent } from '../stale-note/stale-note.component';
 import { StateComponent } from '../state/state.component';
 
 /** Stands in for a read that has nothing to show, and warns when what it shows may be old. */
 @Component({
   selector: 'hd-read-state',
-  imports: [StateComponent, TranslatePipe],
+  imports: [StaleNoteComponent, StateComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (read().loading()) {
@@ -18,16 +19,13 @@ import { StateComponent } from '../state/state.component';
         [message]="failure.kind === 'refused' ? (problems.key(failure) | translate) : undefined"
         (retry)="read().reload()"
       />
-    } @else if (read().storedAt() !== null) {
-      <p class="hd-note caution" role="status">{{ 'state.stale' | translate }}</p>
+    } @else if (read().storedAt(); as storedAt) {
+      <hd-stale-note [storedAt]="storedAt" (retry)="read().reload()" />
     }
   `,
   styles: `
     :host {
       display: contents;
-    }
-    p {
-      margin-block: 8px;
     }
   `,
 })

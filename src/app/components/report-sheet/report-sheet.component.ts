@@ -24,7 +24,7 @@ import { DraftService } from '../../services/draft.service';
 import { SafetyService } from '../../services/safety.service';
 import { SheetService } from '../../services/sheet.service';
 import { submission } from '../../services/submission';
-import { textControl } from '../../utils/place-form';
+import { textControl } from '../../utils/form-controls';
 import { FieldComponent } from '../field/field.component';
 import { PhotoPickerComponent } from '../photo-picker/photo-picker.component';
 import { SheetComponent } from '../sheet/sheet.component';

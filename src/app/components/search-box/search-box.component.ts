@@ -4,8 +4,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { searchOutline } from 'ionicons/icons';
 import { debounceTime, Subject } from 'rxjs';
 import { SEARCH_MAX_LENGTH } from '../../../models/map.model';
-
-const PAUSE_MS = 200;
+import { TYPING_PAUSE_MS } from '../../utils/settled';
 
 /** A field that filters the list under it, once the typing pauses. */
 @Component({
@@ -51,5 +50,5 @@ export class SearchBoxComponent {
   protected readonly maxLength = SEARCH_MAX_LENGTH;
 
   readonly label = input.required<string>();
-  readonly searched = outputFromObservable(this.typed.pipe(debounceTime(PAUSE_MS)));
+  readonly searched = outputFromObservable(this.typed.pipe(debounceTime(TYPING_PAUSE_MS)));
 }

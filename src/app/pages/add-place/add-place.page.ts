@@ -35,7 +35,8 @@ import { SheetService } from '../../services/sheet.service';
 import { SightingService } from '../../services/sighting.service';
 import { submission } from '../../services/submission';
 import { positionFromFix } from '../../utils/photo-position';
-import { focusFirstError, placeForm, type PlaceForm } from '../../utils/place-form';
+import { focusFirstError } from '../../utils/form-controls';
+import { placeForm, type PlaceForm } from '../../utils/place-form';
 import { settled } from '../../utils/settled';
 
 const DRAFT = 'add-place';

@@ -36,8 +36,8 @@ const pages: Routes = [
   {
     path: 'campaigns',
     title: 'campaigns.title',
-    loadComponent: () =>
-      import('./campaigns/admin-campaigns.page').then((m) => m.AdminCampaignsPage),
+    loadComponent: async () =>
+      (await import('../admin-campaigns/admin-campaigns.page')).AdminCampaignsPage,
   },
 ];
 

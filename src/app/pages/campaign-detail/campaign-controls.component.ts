@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
-import { FormControl, ReactiveFormsModule, Validators } from '@angular/forms';
+import { ReactiveFormsModule } from '@angular/forms';
 import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
@@ -10,6 +10,7 @@ import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
 import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
+import { textControl } from '../../utils/form-controls';
 
 /** What an admin can do with a campaign, and a proposer with their draft. */
 @Component({
@@ -30,10 +31,7 @@ export class CampaignControlsComponent {
   protected readonly isAdmin = computed(() => this.me()?.role === 'admin');
   protected readonly action = submission();
   protected readonly declining = signal(false);
-  protected readonly reason = new FormControl('', {
-    nonNullable: true,
-    validators: [Validators.required, Validators.maxLength(CAMPAIGN_REASON_MAX_LENGTH)],
-  });
+  protected readonly reason = textControl({ min: 1, max: CAMPAIGN_REASON_MAX_LENGTH });
 
   protected publish(): void {
     void this.action.run(async () => {
@@ -52,9 +50,8 @@ export class CampaignControlsComponent {
   }
 
   protected decline(): void {
-    this.reason.setValue(this.reason.value.trim());
     this.reason.markAsTouched();
-    if (this.reason.valid) void this.remove(this.reason.value);
+    if (this.reason.valid) void this.remove(this.reason.value.trim());
   }
 
   private remove(reason?: string): Promise<boolean> {

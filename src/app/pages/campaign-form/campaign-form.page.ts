@@ -22,8 +22,9 @@ import { read } from '../../services/read';
 import { SessionService } from '../../services/session.service';
 import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
+import { campaignForm } from '../../utils/campaign-form';
+import { focusFirstError } from '../../utils/form-controls';
 import { newId } from '../../utils/new-id';
-import { campaignForm } from './campaign-form';
 
 /** Proposes a campaign for the place `placeId`, or edits the campaign `id`. */
 @Component({
@@ -85,7 +86,7 @@ export class CampaignFormPage implements HoldsUnsavedChanges {
   protected save(state: 'draft' | 'active' = 'draft'): void {
     this.form.markAllAsTouched();
     if (this.form.invalid) {
-      this.host.querySelector<HTMLElement>('form .ng-invalid')?.focus();
+      focusFirstError(this.host);
       return;
     }
     const typed = this.form.getRawValue();

@@ -3,8 +3,8 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { FieldComponent } from '../../components/field/field.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
 import { SheetComponent } from '../../components/sheet/sheet.component';
-import { ApiService } from '../../services/api.service';
 import { CalendarFeedService } from '../../services/calendar-feed.service';
+import { CollectionService } from '../../services/collection.service';
 import { FileSaveService } from '../../services/file-save.service';
 import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
@@ -26,7 +26,7 @@ import { ToastService } from '../../services/toast.service';
   `,
 })
 export class CollectionExportComponent {
-  private readonly api = inject(ApiService);
+  private readonly collection = inject(CollectionService);
   private readonly files = inject(FileSaveService);
   private readonly toasts = inject(ToastService);
   protected readonly calendar = inject(CalendarFeedService);
@@ -35,7 +35,7 @@ export class CollectionExportComponent {
 
   protected saveGpx(): void {
     void this.action.run(async () =>
-      this.files.save('collection.gpx', await this.api.download('/api/me/collection.gpx')),
+      this.files.save('collection.gpx', await this.collection.gpx()),
     );
   }
 

@@ -20,7 +20,11 @@
           type="button"
           class="hd-icon-button"
           aria-haspopup="dialog"
-          [attr.aria-label]="'menu.open' | translate"
+          [attr.aria-label]="
+            'comments.options'
+              | translate
+                : { name: comment.author?.displayName ?? ('comments.deletedUser' | translate) }
+          "
           (click)="menu.emit(comment)"
         >
           <ion-icon [icon]="menuIcon" aria-hidden="true" />

@@ -1,16 +1,14 @@
 <hd-page [heading]="'comments.title' | translate" [subheading]="name()" [back]="'/places/' + id()">
-  <hd-stale-note [storedAt]="thread.storedAt()" (retry)="thread.reload()" />
   @if (missing()) {
     <hd-state
       state="empty"
       [heading]="'place.missing.heading' | translate"
       [message]="'place.missing.message' | translate"
     />
-  } @else if (thread.loading()) {
-    <hd-state state="loading" skeleton="text" />
-  } @else if (thread.failed()) {
-    <hd-state [state]="thread.offline() ? 'offline' : 'failed'" (retry)="thread.reload()" />
-  } @else if (thread.items().length === 0) {
+  } @else {
+    <hd-read-state skeleton="text" [read]="thread" />
+  }
+  @if (thread.value() && thread.items().length === 0) {
     <hd-state
       state="empty"
       [icon]="emptyIcon"

@@ -16,7 +16,7 @@ import type { PlaceComment } from '../../../models/comment.model';
 import { placeName } from '../../../utils/place-name';
 import { MoreComponent } from '../../components/more/more.component';
 import { PageComponent } from '../../components/page/page.component';
-import { StaleNoteComponent } from '../../components/stale-note/stale-note.component';
+import { ReadStateComponent } from '../../components/read-state/read-state.component';
 import { StateComponent } from '../../components/state/state.component';
 import { CommentService } from '../../services/comment.service';
 import { LanguageService } from '../../services/language.service';
@@ -34,7 +34,7 @@ import { CommentGroupComponent } from './comment-group.component';
     MoreComponent,
     NgTemplateOutlet,
     PageComponent,
-    StaleNoteComponent,
+    ReadStateComponent,
     StateComponent,
     TranslatePipe,
   ],

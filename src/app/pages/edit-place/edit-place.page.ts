@@ -33,7 +33,8 @@ import { PlaceReadService } from '../../services/place-read.service';
 import { SessionService } from '../../services/session.service';
 import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
-import { focusFirstError, placeForm, textControl } from '../../utils/place-form';
+import { focusFirstError, textControl } from '../../utils/form-controls';
+import { placeForm } from '../../utils/place-form';
 
 /** A place's record, for its staff and, until it is identified, for its discoverer. */
 @Component({

@@ -7,7 +7,7 @@
     }
   </div>
 
-  @let error = fault() ? (fault() | translate) : null;
+  @let error = fault() ? (fault() | translate) : write.message();
   @if (kind() === 'address') {
     <hd-field
       [label]="'feeds.add.addressLabel' | translate"
@@ -41,9 +41,9 @@
     }
   </div>
 
-  <button type="submit" class="hd-button primary" [disabled]="working()">
+  <button type="submit" class="hd-button primary" [disabled]="write.busy()">
     {{
-      'feeds.add.' + (working() ? 'working' : kind() === 'file' ? 'import' : 'subscribe')
+      'feeds.add.' + (write.busy() ? 'working' : kind() === 'file' ? 'import' : 'subscribe')
         | translate
     }}
   </button>

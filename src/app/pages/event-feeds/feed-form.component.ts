@@ -7,8 +7,8 @@ import { FieldComponent } from '../../components/field/field.component';
 import { PlaceChooserComponent } from '../../components/place-chooser/place-chooser.component';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { EventFeedsService } from '../../services/event-feeds.service';
-import { ProblemService } from '../../services/problem.service';
 import { SheetService } from '../../services/sheet.service';
+import { submission } from '../../services/submission';
 import { FeedReportComponent } from './feed-report.component';
 
 type SourceKind = 'address' | 'file';
@@ -27,7 +27,6 @@ type SourceKind = 'address' | 'file';
 })
 export class FeedFormComponent {
   private readonly service = inject(EventFeedsService);
-  private readonly problems = inject(ProblemService);
   private readonly sheets = inject(SheetService);
 
   readonly added = output();
@@ -37,7 +36,7 @@ export class FeedFormComponent {
   protected readonly form = new FormGroup({ address: new FormControl('', { nonNullable: true }) });
   protected readonly file = signal<File | undefined>(undefined);
   protected readonly place = signal<Place | undefined>(undefined);
-  protected readonly working = signal(false);
+  protected readonly write = submission();
   /** A translation key. */
   protected readonly fault = signal('');
   protected readonly report = signal<EventImportReport | undefined>(undefined);
@@ -46,6 +45,7 @@ export class FeedFormComponent {
     this.kind.set(kind);
     this.file.set(undefined);
     this.fault.set('');
+    this.write.clear();
   }
 
   protected async choosePlace(): Promise<void> {
@@ -62,15 +62,11 @@ export class FeedFormComponent {
     this.report.set(undefined);
     this.fault.set(faultOf(source));
     if (!source || this.fault()) return;
-    this.working.set(true);
-    try {
+    await this.write.run(async () => {
       this.report.set(await this.service.add(source, this.place()?.id));
       this.form.reset();
       this.added.emit();
-    } catch (error) {
-      this.fault.set(this.problems.key(error));
-    }
-    this.working.set(false);
+    });
   }
 }
 

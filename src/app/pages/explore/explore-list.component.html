@@ -57,7 +57,12 @@
       state="empty"
       [icon]="shown.mode === 'search' ? icons.searchOutline : undefined"
       [heading]="topic + '.heading' | translate"
-      [message]="topic + '.message' | translate"
+      [message]="
+        (explore.category() && shown.mode !== 'search'
+          ? 'explore.nothing.filtered'
+          : topic + '.message'
+        ) | translate
+      "
     >
       @if (explore.category()) {
         <button type="button" class="hd-button" (click)="explore.category.set(undefined)">

@@ -4,19 +4,16 @@ import { FormControl, ReactiveFormsModule } from '@angular/forms';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { downloadOutline } from 'ionicons/icons';
-import { debounceTime, map } from 'rxjs';
 import { SEARCH_MAX_LENGTH } from '../../../models/map.model';
 import type { Town } from '../../../models/offline.model';
-import type { Page } from '../../../models/page.model';
 import { FieldComponent } from '../../components/field/field.component';
 import { CountryPipe } from '../../pipes/country.pipe';
-import { ApiService } from '../../services/api.service';
 import { LanguageService } from '../../services/language.service';
 import { AreaOfferService } from '../../services/offline/area-offer.service';
+import { PlaceListsService } from '../../services/place-lists.service';
 import { ProblemService } from '../../services/problem.service';
 import { read } from '../../services/read';
-
-const TYPING_PAUSE_MS = 200;
+import { settled } from '../../utils/settled';
 
 @Component({
   selector: 'hd-town-search',
@@ -73,21 +70,16 @@ const TYPING_PAUSE_MS = 200;
 })
 export class TownSearchComponent {
   protected readonly problems = inject(ProblemService);
-  private readonly api = inject(ApiService);
+  private readonly lists = inject(PlaceListsService);
   private readonly offers = inject(AreaOfferService);
 
   protected readonly locale = inject(LanguageService).locale;
   protected readonly field = new FormControl('', { nonNullable: true });
-  private readonly query = toSignal(
-    this.field.valueChanges.pipe(
-      debounceTime(TYPING_PAUSE_MS),
-      map((text) => text.trim() || undefined),
-    ),
-  );
+  private readonly typed = toSignal(this.field.valueChanges, { initialValue: '' });
+  private readonly query = settled(() => this.typed().trim() || undefined);
   protected readonly towns = read({
     request: this.query,
-    load: (q, signal) =>
-      this.api.getPublic<Page<Town>>('/api/offline/towns', { query: { q }, signal }),
+    load: (q, signal) => this.lists.towns(q, signal),
     keepPrevious: true,
   });
   protected readonly maxLength = SEARCH_MAX_LENGTH;

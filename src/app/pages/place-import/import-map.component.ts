@@ -1,11 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { ImportSummary, PreviewedPlace } from '../../../models/place-import.model';
-import type { TerritoryDetail } from '../../../models/territory.model';
 import { boundsOf } from '../../../utils/map-tiles';
 import { MapComponent } from '../../components/map/map.component';
-import { ApiService } from '../../services/api.service';
-import { read, sameJson } from '../../services/read';
+import { sameJson } from '../../services/read';
+import { TerritoriesService } from '../../services/territories.service';
 import { WorkspaceService } from '../../services/workspace.service';
 
 const PICKED_MAX = 8;
@@ -63,17 +62,15 @@ const PICKED_MAX = 8;
   `,
 })
 export class ImportMapComponent {
-  private readonly api = inject(ApiService);
   private readonly workspace = inject(WorkspaceService);
 
   readonly places = input.required<readonly PreviewedPlace[]>();
   readonly summary = input.required<ImportSummary>();
 
   private readonly pickedIds = signal<readonly string[]>([]);
-  protected readonly territory = read({
-    request: () => this.workspace.territory()?.id,
-    load: (id, signal) => this.api.get<TerritoryDetail>(`/api/territories/${id}`, { signal }),
-  });
+  protected readonly territory = inject(TerritoriesService).detail(
+    () => this.workspace.territory()?.id,
+  );
   // Every poll brings the same places anew, which must not move the map from under the user.
   protected readonly pins = computed(
     () => this.places().map((place) => ({ ...place, id: String(place.row) })),

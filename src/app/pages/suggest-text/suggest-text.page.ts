@@ -33,7 +33,7 @@ import { read } from '../../services/read';
 import { SessionService } from '../../services/session.service';
 import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
-import { textControl } from '../../utils/place-form';
+import { textControl } from '../../utils/form-controls';
 import { settled } from '../../utils/settled';
 
 /** One section in one language at a time. Each keeps its own draft on the device. */

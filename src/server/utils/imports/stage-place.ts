@@ -14,6 +14,7 @@ import {
   type PlaceCategory,
   type PlaceKind,
 } from '../../../models/place.model';
+import { PLAINEST_KINDS } from '../../../utils/kind-within';
 import { categoryOfKind, readPlaceKind } from '../../../utils/place-kind';
 import { placeSearchText } from '../../../utils/search-text';
 import { shorten } from '../../../utils/text-length';
@@ -37,13 +38,6 @@ const WITHOUT_POINT = 1_000_000_000;
 
 /** A name in another language stands in until any source has a French one. */
 const BORROWED_NAME_TRUST = 15;
-
-const USUAL_KIND: Readonly<Record<PlaceCategory, PlaceKind>> = {
-  building: 'house',
-  architectural_element: 'doorway',
-  sculpture: 'statue',
-  monumental_object: 'object',
-};
 
 export interface StagingOptions {
   readonly source: PlaceSource;
@@ -123,7 +117,7 @@ function classify(place: ImportedPlace): {
   const kind =
     place.parent && !place.kind && (!read || categoryOfKind(read) === 'building') ? 'object' : read;
   const category = place.category ?? (kind ? categoryOfKind(kind) : 'building');
-  return { kind: kind ?? USUAL_KIND[category], category, isGuess: !kind && !place.category };
+  return { kind: kind ?? PLAINEST_KINDS[category], category, isGuess: !kind && !place.category };
 }
 
 function trustIn(place: ImportedPlace, source: PlaceSource, isGuess: boolean): FieldTrust {

@@ -3,9 +3,9 @@ import {
   CAMPAIGN_DESCRIPTION_MAX_LENGTH,
   CAMPAIGN_MAX_EUR,
   CAMPAIGN_TITLE_LENGTH,
-} from '../../../models/campaign.model';
-import { isDonationAddress } from '../../../utils/campaign';
-import { textOfLength } from '../../utils/validators';
+} from '../../models/campaign.model';
+import { isDonationAddress } from '../../utils/campaign';
+import { textControl } from './form-controls';
 
 export type CampaignForm = FormGroup<{
   title: FormControl<string>;
@@ -34,8 +34,8 @@ function euros(initial: number | null, min: number): FormControl<number | null> 
 
 export function campaignForm(): CampaignForm {
   return new FormGroup({
-    title: text(textOfLength(CAMPAIGN_TITLE_LENGTH)),
-    description: text(textOfLength({ max: CAMPAIGN_DESCRIPTION_MAX_LENGTH })),
+    title: textControl(CAMPAIGN_TITLE_LENGTH),
+    description: textControl({ max: CAMPAIGN_DESCRIPTION_MAX_LENGTH }),
     targetEur: euros(null, 1),
     raisedEur: euros(0, 0),
     deadline: text(Validators.required, Validators.pattern(/^\d{4}-\d\d-\d\d$/)),

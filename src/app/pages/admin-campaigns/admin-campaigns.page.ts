@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Place } from '../../../../models/place.model';
-import { CampaignListComponent } from '../../../components/campaign-list/campaign-list.component';
-import { PlaceChooserComponent } from '../../../components/place-chooser/place-chooser.component';
-import { WorkspaceComponent } from '../../../components/workspace/workspace.component';
-import { SheetService } from '../../../services/sheet.service';
+import type { Place } from '../../../models/place.model';
+import { CampaignListComponent } from '../../components/campaign-list/campaign-list.component';
+import { PlaceChooserComponent } from '../../components/place-chooser/place-chooser.component';
+import { WorkspaceComponent } from '../../components/workspace/workspace.component';
+import { SheetService } from '../../services/sheet.service';
 
 @Component({
   selector: 'hd-admin-campaigns',

@@ -1,0 +1,13 @@
+import { FormControl } from '@angular/forms';
+import { textOfLength } from './validators';
+
+export function textControl(length: { min?: number; max: number }): FormControl<string> {
+  return new FormControl('', { nonNullable: true, validators: textOfLength(length) });
+}
+
+/** Brings the first thing that is wrong into view, and under the keyboard's cursor. */
+export function focusFirstError(form: HTMLElement): void {
+  const wrong = form.querySelector<HTMLElement>('[data-invalid] button, :not(form).ng-invalid');
+  wrong?.focus({ preventScroll: true });
+  wrong?.scrollIntoView({ block: 'center' });
+}
