@@ -21,7 +21,7 @@ import { MapTilesService } from './map-tiles.service';
 import { areaCopy } from './offline/area-copy';
 import { type NearbyRequest, PlaceListsService, type SearchRequest } from './place-lists.service';
 import { PositionService } from './position.service';
-import { read } from './read';
+import { read, sameJson } from './read';
 import { SessionService } from './session.service';
 
 /** Wider than this, what is nearest to the centre says little, and the list shows the best known. */
@@ -91,7 +91,7 @@ export class ExploreService {
   });
 
   private readonly subject = computed(() => this.describeList(), {
-    equal: (a, b) => JSON.stringify(a) === JSON.stringify(b),
+    equal: sameJson,
   });
   private readonly rows = linkedSignal({ source: this.subject, computation: () => FIRST_ROWS });
 

@@ -8,13 +8,14 @@ import {
   type OnDestroy,
 } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { FormControl, FormGroup } from '@angular/forms';
+import { FormGroup } from '@angular/forms';
 import { map } from 'rxjs';
 import { NO_TEXTS, type CertifiedState } from '../../models/certified.model';
 import { SECTION_MAX_LENGTH } from '../../models/content.model';
 import { certifiedTextsOf } from '../../utils/certified-texts';
 import { mergeEdits } from '../../utils/merge-edits';
 import { asFailure } from '../utils/failure';
+import { textControl } from '../utils/form-controls';
 import {
   differingFields,
   mapFields,
@@ -24,7 +25,6 @@ import {
   type TextField,
   type TextFields,
 } from '../utils/text-fields';
-import { textOfLength } from '../utils/validators';
 import { DraftService } from './draft.service';
 import { PlaceEditingService } from './place-editing.service';
 import { read } from './read';
@@ -51,15 +51,7 @@ export class TextEditorService implements OnDestroy {
   private readonly overtaken = signal<{ name: string | null } | null>(null);
   private readonly resumed = signal(false);
 
-  readonly form = new FormGroup(
-    mapFields(
-      () =>
-        new FormControl('', {
-          nonNullable: true,
-          validators: textOfLength({ max: SECTION_MAX_LENGTH }),
-        }),
-    ),
-  );
+  readonly form = new FormGroup(mapFields(() => textControl({ max: SECTION_MAX_LENGTH })));
   readonly typed = toSignal(this.form.valueChanges.pipe(map(() => this.form.getRawValue())), {
     initialValue: this.form.getRawValue(),
   });

@@ -32,4 +32,13 @@ test('2. a member 50 m from a place takes a photo, and finds it listed with its 
 
   await page.getByRole('button', { name: 'Add my photo' }).click();
   await expect(page.getByText('Your photo is in review')).toBeVisible();
+
+  // Back offers the list again, in case the choice was wrong. A later visit starts afresh.
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.locator('hd-place-detail')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /Porte Neuve/ })).toBeVisible();
+  await page.getByRole('link', { name: 'Campaigns' }).click();
+  await expect(page.getByRole('heading', { level: 1, name: 'Campaigns' })).toBeVisible();
+  await page.getByRole('link', { name: 'Identify' }).click();
+  await expect(page.getByRole('heading', { name: 'What are you looking at?' })).toBeVisible();
 });

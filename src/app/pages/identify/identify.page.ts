@@ -126,7 +126,8 @@ export class IdentifyPage {
 
   ionViewWillEnter(): void {
     // Back from the place, the list is still there in case it was the wrong one.
-    const isBack = this.router.lastSuccessfulNavigation()?.trigger === 'popstate';
+    const cameFrom = this.router.lastSuccessfulNavigation()?.previousNavigation?.finalUrl;
+    const isBack = String(cameFrom).startsWith('/places/');
     if (!isBack && this.chosenFor === this.photo() && this.photo()) void this.sightings.close();
     void this.device.locateIfAllowed();
     this.sightings.recover().catch((error: unknown) => {
