@@ -1,5 +1,6 @@
 import { Injectable, effect, inject, signal, untracked } from '@angular/core';
 import type { AppConfig } from '../../models/config.model';
+import { sameJson } from '../utils/same-json';
 import { ConnectivityService } from './connectivity.service';
 import { HttpService } from './http.service';
 import { ValueStoreService } from './value-store.service';
@@ -43,7 +44,7 @@ export class ConfigService {
   private async download(): Promise<AppConfig> {
     try {
       const config = await this.http.json<AppConfig>({ method: 'GET', path: '/api/config' });
-      if (JSON.stringify(config) !== JSON.stringify(this.latest())) this.latest.set(config);
+      if (!sameJson(config, this.latest())) this.latest.set(config);
       await this.values.write('device', CONFIG_KEY, config);
       return config;
     } catch (error) {

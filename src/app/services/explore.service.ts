@@ -14,6 +14,7 @@ import { isWithin, tilesCovering } from '../../utils/map-tiles';
 import { MAP_ZOOM, type FacedCluster, type ShownView } from '../models/map-view.model';
 import { isCentredOn, roundedBounds, roundedPosition } from '../utils/map-framing';
 import { withFaces } from '../utils/map-markers';
+import { sameJson } from '../utils/same-json';
 import { settled } from '../utils/settled';
 import { ApiService } from './api.service';
 import { AreaFillService } from './area-fill.service';
@@ -21,7 +22,7 @@ import { MapTilesService } from './map-tiles.service';
 import { areaCopy } from './offline/area-copy';
 import { type NearbyRequest, PlaceListsService, type SearchRequest } from './place-lists.service';
 import { PositionService } from './position.service';
-import { read, sameJson } from './read';
+import { read } from './read';
 import { SessionService } from './session.service';
 
 /** Wider than this, what is nearest to the centre says little, and the list shows the best known. */

@@ -12,6 +12,7 @@ import type { ApiFailure } from '../models/api-failure.model';
 import type { StoredCopy } from '../models/storage.model';
 import { within } from '../utils/async';
 import { asFailure, failureOf, isTemporary } from '../utils/failure';
+import { sameJson } from '../utils/same-json';
 import { AccountService } from './account.service';
 import { ConnectivityService } from './connectivity.service';
 import { TokenService } from './token.service';
@@ -199,8 +200,4 @@ export function read<Value, Request = null>(options: ReadOptions<Request, Value>
     reload: () => untracked(() => reload({ byHand: true })),
     update: (change) => untracked(() => update(change)),
   };
-}
-
-export function sameJson(a: unknown, b: unknown): boolean {
-  return a === b || JSON.stringify(a) === JSON.stringify(b);
 }

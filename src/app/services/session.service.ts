@@ -2,6 +2,7 @@ import { Injectable, Injector, computed, effect, inject, signal, untracked } fro
 import type { Me } from '../../models/user.model';
 import type { SignInIntent } from '../models/session.model';
 import { coalesced } from '../utils/async';
+import { sameJson } from '../utils/same-json';
 import { AccountService } from './account.service';
 import { ApiService } from './api.service';
 import type { SignOutService } from './sign-out.service';
@@ -31,7 +32,7 @@ export class SessionService {
   });
 
   async setMe(me: Me): Promise<void> {
-    if (JSON.stringify(me) !== JSON.stringify(this.me())) await this.account.amend(me.id, { me });
+    if (!sameJson(me, this.me())) await this.account.amend(me.id, { me });
   }
 
   /**

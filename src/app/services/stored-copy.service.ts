@@ -1,5 +1,6 @@
 import { Injectable, inject } from '@angular/core';
 import type { StoredCopy } from '../models/storage.model';
+import { sameJson } from '../utils/same-json';
 import { CacheService } from './offline/cache.service';
 import { ignoreFullDevice, PageStoreService } from './offline/page-store.service';
 
@@ -14,7 +15,7 @@ export class StoredCopyService {
     return {
       load: async (request) => {
         const stored = await this.cache.read<{ request: Request; answer: Value }>(file);
-        return stored && JSON.stringify(stored.value.request) === JSON.stringify(request)
+        return stored && sameJson(stored.value.request, request)
           ? { value: stored.value.answer, storedAt: stored.storedAt }
           : undefined;
       },

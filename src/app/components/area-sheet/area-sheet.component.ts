@@ -20,6 +20,7 @@ import { read } from '../../services/read';
 import { SheetService } from '../../services/sheet.service';
 import { ToastService } from '../../services/toast.service';
 import { textControl } from '../../utils/form-controls';
+import { sameJson } from '../../utils/same-json';
 import { FieldComponent } from '../field/field.component';
 import { SheetComponent } from '../sheet/sheet.component';
 import { AreaProgressComponent } from './area-progress.component';
@@ -80,9 +81,7 @@ export class AreaSheetComponent implements OnInit {
     const name = this.form.controls.name.value.trim();
     const { bounds } = this.choice();
     // Choosing the same town twice refreshes it.
-    const same = this.list
-      .areas()
-      ?.find((area) => JSON.stringify(area.bounds) === JSON.stringify(bounds));
+    const same = this.list.areas()?.find((area) => sameJson(area.bounds, bounds));
     this.failure.set(null);
     try {
       if (!(await this.downloads.download({ name, bounds, id: same?.id }))) return;

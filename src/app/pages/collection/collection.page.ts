@@ -27,6 +27,7 @@ import { LanguageService } from '../../services/language.service';
 import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
 import { firstRows, groupByRegion, upcomingEvents } from '../../utils/collection-groups';
+import { sameJson } from '../../utils/same-json';
 import { CollectedPlaceComponent } from './collected-place.component';
 
 /** Rows are drawn this many at a time, as the scroll nears them. */
@@ -116,7 +117,7 @@ export class CollectionPage {
       const bounds = boundsOf(this.matches());
       return bounds && { bounds };
     },
-    { equal: (a, b) => JSON.stringify(a) === JSON.stringify(b) },
+    { equal: sameJson },
   );
 
   ionViewWillEnter(): void {

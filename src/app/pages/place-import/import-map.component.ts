@@ -3,9 +3,9 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { ImportSummary, PreviewedPlace } from '../../../models/place-import.model';
 import { boundsOf } from '../../../utils/map-tiles';
 import { MapComponent } from '../../components/map/map.component';
-import { sameJson } from '../../services/read';
 import { TerritoriesService } from '../../services/territories.service';
 import { WorkspaceService } from '../../services/workspace.service';
+import { sameJson } from '../../utils/same-json';
 
 const PICKED_MAX = 8;
 

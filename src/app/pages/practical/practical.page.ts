@@ -18,6 +18,7 @@ import type { HoldsUnsavedChanges } from '../../guards/unsaved.guard';
 import { PlaceEditingService } from '../../services/place-editing.service';
 import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
+import { sameJson } from '../../utils/same-json';
 import { completeLink, textOfLength, webLink } from '../../utils/validators';
 
 @Component({
@@ -75,7 +76,7 @@ export class PracticalPage implements HoldsUnsavedChanges {
   }
 
   hasUnsavedChanges(): boolean {
-    return JSON.stringify(this.typed()) !== JSON.stringify(this.saved());
+    return !sameJson(this.typed(), this.saved());
   }
 
   protected async save(): Promise<void> {

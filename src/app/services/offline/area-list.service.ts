@@ -1,5 +1,6 @@
 import { Injectable, computed, effect, inject, signal, untracked } from '@angular/core';
 import type { Area } from '../../models/area.model';
+import { sameJson } from '../../utils/same-json';
 import { AccountService } from '../account.service';
 import { FileStoreService } from '../file-store.service';
 import { TabsService } from '../tabs.service';
@@ -29,7 +30,7 @@ export class AreaListService {
 
   async current(): Promise<readonly Area[]> {
     const areas = await this.cache.readIndex<Area>(AREAS_KEY);
-    if (JSON.stringify(areas) !== JSON.stringify(this.listed())) this.listed.set(areas);
+    if (!sameJson(areas, this.listed())) this.listed.set(areas);
     return this.areas() ?? [];
   }
 

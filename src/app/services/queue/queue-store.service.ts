@@ -8,6 +8,7 @@ import type {
 import type { WithFiles } from '../../models/storage.model';
 import { oneAtATime } from '../../utils/async';
 import { newId } from '../../utils/new-id';
+import { sameJson } from '../../utils/same-json';
 import { scopeOf } from '../../utils/storage-scope';
 import { AccountService } from '../account.service';
 import { RecordStoreService } from '../record-store.service';
@@ -63,7 +64,7 @@ export class QueueStoreService {
           .filter((action) => action !== undefined)
           .filter(({ id }) => !this.removedElsewhere.has(id)),
       );
-      if (JSON.stringify(queue) !== JSON.stringify(this.loaded())) this.loaded.set(queue);
+      if (!sameJson(queue, this.loaded())) this.loaded.set(queue);
       return this.actions();
     });
   }
