@@ -16,7 +16,13 @@ import { StateComponent } from '../state/state.component';
     } @else if (read().failed(); as failure) {
       <hd-state
         [state]="read().offline() ? 'offline' : 'failed'"
-        [message]="failure.kind === 'refused' ? (problems.key(failure) | translate) : undefined"
+        [message]="
+          failure.kind === 'refused'
+            ? (problems.key(failure) | translate)
+            : read().offline()
+              ? offlineMessage()
+              : undefined
+        "
         (retry)="read().reload()"
       />
     } @else if (read().storedAt(); as storedAt) {
@@ -34,4 +40,6 @@ export class ReadStateComponent {
 
   readonly read = input.required<Omit<Read<unknown>, 'update'>>();
   readonly skeleton = input<'rows' | 'text'>('rows');
+  /** For a screen that is still of some use without a network. */
+  readonly offlineMessage = input<string>();
 }

@@ -6,7 +6,11 @@
       [message]="'place.missing.message' | translate"
     />
   } @else {
-    <hd-read-state skeleton="text" [read]="thread" />
+    <hd-read-state
+      skeleton="text"
+      [read]="thread"
+      [offlineMessage]="'comments.offline' | translate"
+    />
   }
   @if (thread.value() && thread.items().length === 0) {
     <hd-state
