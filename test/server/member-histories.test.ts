@@ -66,14 +66,12 @@ const ACTS = {
   },
   async add(member, _, world) {
     const photo = await anUploadedPhoto(server, member);
-    const reply = await server
-      .as(member)
-      .post('/api/places', {
-        name: 'Lavoir',
-        category: 'building',
-        photoIds: [photo.id],
-        ...aNewSpot(),
-      });
+    const reply = await server.as(member).post('/api/places', {
+      name: 'Lavoir',
+      category: 'building',
+      photoIds: [photo.id],
+      ...aNewSpot(),
+    });
     if (reply.statusCode === 201) world.places.push(reply.json());
     return reply;
   },
