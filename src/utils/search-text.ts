@@ -21,7 +21,12 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'gu');
 
-const PLAIN_WESTERN = /^[ -~À-ÅÇ-ÏÑ-ÖÙ-Ýà-åç-ïñ-öù-ý]*$/;
+const PLAIN_WESTERN = /[ -~À-ÅÇ-ÏÑ-ÖÙ-Ýà-åç-ïñ-öù-ý]/;
+/** By character code: what it folds to, and nothing for a space or a punctuation mark. */
+const WESTERN_LETTERS = Array.from({ length: 256 }, (_, code) => {
+  const character = String.fromCharCode(code);
+  return PLAIN_WESTERN.test(character) ? foldAnyScript(character) : undefined;
+});
 
 const ABBREVIATIONS = new Map([
   ['st', ['saint']],
@@ -42,14 +47,19 @@ export const QUERY_MAX_WORDS = 12;
 
 /** Lower case, no accents or ligatures, and one space wherever there was anything but a letter or digit. */
 export function foldText(text: string): string {
-  // An import folds millions of names, and these tests are far cheaper than Unicode's classes.
-  if (PLAIN_WESTERN.test(text)) {
-    const bare = text
-      .normalize('NFD')
-      .toLowerCase()
-      .replace(/[\u0300-\u036f]/g, '');
-    return bare.replace(/[^a-z0-9]+/g, ' ').trim();
+  // An import folds millions of names, and a table is far cheaper than Unicode's classes.
+  let folded = '';
+  let gap = '';
+  for (let index = 0; index < text.length; index++) {
+    const letter = WESTERN_LETTERS[text.charCodeAt(index)];
+    if (letter === undefined) return foldAnyScript(text);
+    if (letter) folded += gap + letter;
+    gap = folded && !letter ? ' ' : '';
   }
+  return folded;
+}
+
+function foldAnyScript(text: string): string {
   return (
     text
       .normalize('NFKD')

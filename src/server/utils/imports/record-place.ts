@@ -58,12 +58,12 @@ export function readPlace(record: SourceRecord, layout: FileLayout): ImportedPla
   const line = (field: ImportField): string => tidyLine(reader.first(record, field), dialect);
   if (reason) return { row, reason, name: line('name') };
 
-  const names = readNames(record, layout);
+  const { name, nameEn, otherNames } = readNames(record, layout);
   const references = reader.references(record, 'reference');
   const id = reader.ownId(record);
   const insee = readInseeCode(reader.first(record, 'insee'));
   const country = dialect.isNational || insee ? 'FR' : optional(line('country'), readCountry);
-  const position = readPosition(record, layout, { name: names.name, country });
+  const position = readPosition(record, layout, { name, country });
   const isFrench = (country ?? position.countryCode) === 'FR';
   const type = reader.all(record, 'type').join(' ; ').slice(0, LINE_MAX_LENGTH);
   const isExported = references.some(({ scheme }) => scheme === 'heritage');
@@ -71,8 +71,11 @@ export function readPlace(record: SourceRecord, layout: FileLayout): ImportedPla
   return {
     row,
     references: id ? [...references, { scheme: 'local', reference: id }] : references,
-    ...names,
-    ...position,
+    name,
+    nameEn,
+    otherNames,
+    point: position.point,
+    pointFault: position.pointFault,
     type,
     kind: dialect.isVerbatim ? PLACE_KINDS.find((kind) => kind === type) : undefined,
     category: optional(line('category'), readCategory),
