@@ -58,7 +58,7 @@ export class FakePlugins {
     },
     Filesystem: {
       mkdir: done,
-      getUri: ({ path }) => ({ uri: `file:///data/${String(path)}` }),
+      stat: ({ path }) => ({ uri: `file:///data/${String(path)}` }),
       writeFile: ({ path, data }) => {
         if (typeof data !== 'string') refuse('OS-PLUG-FILE-0005', 'Blobs do not cross the bridge');
         this.files.set(String(path), data);

@@ -8,6 +8,7 @@ import { CaptureRecoveryService } from './capture-recovery.service';
 import { CelebrationService } from './celebration.service';
 import { CollectionService } from './collection.service';
 import { ConnectivityService } from './connectivity.service';
+import { preloadAreas } from './offline/area-copy';
 import { PageStoreService } from './offline/page-store.service';
 import { ProblemService } from './problem.service';
 import { SenderService } from './queue/sender.service';
@@ -69,13 +70,9 @@ export class BackgroundService {
 
   private async startChores(): Promise<void> {
     // A first visit that loses its network this early has no chores to do.
-    const loaded = await Promise.all([
-      import('./offline/chores'),
-      import('./offline/area-search.service'),
-    ]).catch(() => undefined);
-    if (!loaded) return;
-    await loaded[0].startChores(this.injector);
-    await this.injector.get(loaded[1].AreaSearchService).preload();
+    const chores = await import('./offline/chores').catch(() => undefined);
+    await chores?.startChores(this.injector);
+    await preloadAreas(this.injector);
   }
 
   private announce({ id, kind, state, failure }: QueuedAction): void {

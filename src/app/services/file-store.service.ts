@@ -25,8 +25,8 @@ export class FileStoreService {
   private readonly folders = new Map<StorageScope, Promise<unknown>>();
 
   constructor() {
-    // The web plugin is a chunk of its own: fetch it while the session is being read, not after.
-    void Filesystem.getUri(locate('cache')).catch(() => undefined);
+    // On the web this fetches the plugin and opens its database, ahead of the first read.
+    void Filesystem.stat(locate('cache')).catch(() => undefined);
   }
 
   async readJson<T>(scope: StorageScope, name: string): Promise<T | undefined> {

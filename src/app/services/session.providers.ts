@@ -5,11 +5,14 @@ import {
   provideEnvironmentInitializer,
   type EnvironmentProviders,
 } from '@angular/core';
+import { FileStoreService } from './file-store.service';
 
 /** Starts the queue and the other background work, outside the first bundle. */
 export function provideSession(): EnvironmentProviders {
   return provideEnvironmentInitializer(() => {
     const injector = inject(Injector);
+    // The storage opens while the first page's code loads.
+    inject(FileStoreService);
     afterNextRender(() => {
       void import('./background.service').then(({ BackgroundService }) =>
         injector.get(BackgroundService),

@@ -1,11 +1,11 @@
-import { Injectable, inject } from '@angular/core';
+import { Injectable, Injector, inject } from '@angular/core';
 import { NEARBY_MAX_RADIUS_METERS } from '../../models/map.model';
 import type { Page } from '../../models/page.model';
 import { IDENTIFY_RADIUS_METERS, type NearbyPlace } from '../../models/place.model';
 import type { Position } from '../../models/position.model';
 import type { Surroundings } from '../models/sighting.model';
 import { ApiService } from './api.service';
-import { areaCopy } from './offline/area-copy';
+import { areaCopy, preloadAreas } from './offline/area-copy';
 import { PlaceListsService } from './place-lists.service';
 import { read, type Read } from './read';
 
@@ -18,6 +18,8 @@ export class SurroundingsService {
 
   /** What stands around a position. Call it where `inject` works. */
   around(position: () => Position | undefined): Read<Surroundings> {
+    // While the member frames the building. A failure is met again, and shown, by the read.
+    preloadAreas(inject(Injector)).catch(() => undefined);
     return read({
       request: () => {
         const at = position();

@@ -42,12 +42,12 @@ export class StringCompiler implements TranslateCompiler {
   }
 
   private compilePlural(forms: PluralForms, language: string): InterpolatableTranslation {
+    let rules: Intl.PluralRules | undefined;
     return (params = {}) => {
       const count: unknown = params['count'];
       if (typeof count !== 'number') return this.fill(forms.other, params, language);
-      const form =
-        (count === 0 ? forms.zero : undefined) ??
-        forms[new Intl.PluralRules(language).select(count)];
+      rules ??= new Intl.PluralRules(language);
+      const form = (count === 0 ? forms.zero : undefined) ?? forms[rules.select(count)];
       return this.fill(
         form ?? forms.other,
         { ...params, count: count.toLocaleString(language) },

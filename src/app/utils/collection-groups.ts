@@ -27,7 +27,8 @@ export function groupByRegion<Item extends CollectedPlace>(
   const groups = new Map<string, Item[]>();
   for (const place of places) {
     const { region, countryCode } = place;
-    if (!countries.has(countryCode)) countries.set(countryCode, formatCountry(countryCode, locale));
+    if (!region && !countries.has(countryCode))
+      countries.set(countryCode, formatCountry(countryCode, locale));
     const name = region || (countries.get(countryCode) ?? '');
     const group = groups.get(name) ?? [];
     group.push(place);

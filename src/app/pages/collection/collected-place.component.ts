@@ -6,9 +6,7 @@ import {
   input,
   linkedSignal,
 } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
-import { bookmark } from 'ionicons/icons';
 import type { CollectedPlace } from '../../../models/collection.model';
 import { placeName } from '../../../utils/place-name';
 import { EventActionsComponent } from '../../components/event-actions/event-actions.component';
@@ -22,7 +20,7 @@ import type { MaybeUnsent } from '../../utils/pending-overlay';
 /** A checked place and its programme: the next event, and the others on request. */
 @Component({
   selector: 'hd-collected-place',
-  imports: [EventActionsComponent, EventRowComponent, IonIcon, PlaceRowComponent, TranslatePipe],
+  imports: [EventActionsComponent, EventRowComponent, PlaceRowComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <div class="place">
@@ -39,7 +37,10 @@ import type { MaybeUnsent } from '../../utils/pending-overlay';
         [attr.aria-label]="'collection.uncheck' | translate: { name: name() }"
         (click)="uncheck()"
       >
-        <ion-icon [icon]="bookmark" aria-hidden="true" />
+        <!-- Not an ion-icon, which builds a shadow tree in every row. -->
+        <svg viewBox="0 0 24 24" aria-hidden="true">
+          <path d="M7.5 1.5h9a3 3 0 0 1 3 3v18L12 16l-7.5 6.5v-18a3 3 0 0 1 3-3" />
+        </svg>
       </button>
     </div>
     @if (events().length > 0) {
@@ -71,6 +72,10 @@ import type { MaybeUnsent } from '../../utils/pending-overlay';
       margin-right: -10px;
       color: var(--hd-accent);
     }
+    svg {
+      width: 1em;
+      fill: currentColor;
+    }
     .programme {
       margin-bottom: 12px;
       padding-inline: 12px;
@@ -90,7 +95,6 @@ export class CollectedPlaceComponent {
   readonly place = input.required<MaybeUnsent<CollectedPlace>>();
   readonly wholeProgramme = input(false);
 
-  protected readonly bookmark = bookmark;
   protected readonly open = linkedSignal(this.wholeProgramme);
   protected readonly name = computed(() => placeName(this.place(), this.locale()));
   protected readonly events = computed(() =>

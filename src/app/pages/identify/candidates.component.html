@@ -36,13 +36,16 @@
               (row.direction ? 'compassPoint.' + row.direction : 'identify.rightHere') | translate
             }}
             @if (row.direction) {
-              <ion-icon
+              <!-- Not an ion-icon, which builds a shadow tree in every row. -->
+              <svg
                 hdEnd
                 class="arrow"
+                viewBox="0 0 24 24"
                 aria-hidden="true"
-                [icon]="icons.arrowUp"
                 [style.rotate.deg]="row.bearingDegrees"
-              />
+              >
+                <path d="M12 19.5V5M5.3 11.5 12 4.8l6.7 6.7" />
+              </svg>
             }
           </hd-place-row>
         </li>

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
-import { arrowUp, warningOutline } from 'ionicons/icons';
+import { warningOutline } from 'ionicons/icons';
 import type { NearbyPlace } from '../../../models/place.model';
 import { courseBetween } from '../../../utils/distance';
 import { PhotoMatchComponent } from '../../components/photo-match/photo-match.component';
@@ -28,8 +28,13 @@ const NO_DIRECTION_METERS = 5;
       gap: 8px;
     }
     .arrow {
+      width: 1.125rem;
       color: var(--hd-accent);
-      font-size: 1.125rem;
+      fill: none;
+      stroke: currentColor;
+      stroke-width: 2.25;
+      stroke-linecap: round;
+      stroke-linejoin: round;
     }
     .hd-section {
       margin-top: 16px;
@@ -44,7 +49,7 @@ export class CandidatesComponent {
   readonly chosen = output<NearbyPlace>();
 
   protected readonly locale = inject(LanguageService).locale;
-  protected readonly icons = { arrowUp, warningOutline };
+  protected readonly icons = { warningOutline };
   private readonly drawn = gradually(this.candidates);
   /** Without a picture to compare it with, the photo need not leave the device. */
   protected readonly comparable = computed(() =>
