@@ -13,10 +13,18 @@ const HELP_WORDS = ['help', '--help', '-h', '--version', '-V'];
 
 await launch(async (args) => {
   const command = args.some((arg) => HELP_WORDS.includes(arg)) ? undefined : args[0];
+  if (command === 'serve') limitAllocatorArenas();
   if (command) await preparePostgres(command);
   if (IS_CHECKOUT) await build(command);
   await import('../dist/server/cli.js');
 });
+
+/** glibc gives each of sharp's threads a heap that seldom shrinks. It reads this limit only at start. */
+function limitAllocatorArenas() {
+  if (process.platform !== 'linux' || process.env.MALLOC_ARENA_MAX) return;
+  const args = [process.execPath, ...process.execArgv, ...process.argv.slice(1)];
+  process.execve(process.execPath, args, { ...process.env, MALLOC_ARENA_MAX: '2' });
+}
 
 async function preparePostgres(command) {
   const dotEnv = existsSync('.env') ? util.parseEnv(readFileSync('.env', 'utf8')) : {};
