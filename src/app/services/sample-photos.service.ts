@@ -1,4 +1,4 @@
-import { Injectable, inject } from '@angular/core';
+import { Injectable, computed, inject } from '@angular/core';
 import type { Page } from '../../models/page.model';
 import type { SamplePhoto } from '../../models/sample-photo.model';
 import type { CapturedPhoto } from '../models/captured-photo.model';
@@ -12,11 +12,14 @@ export class SamplePhotosService {
   private readonly api = inject(ApiService);
   private readonly config = inject(ConfigService).config;
 
-  readonly samples = read({
+  private readonly listed = read({
     request: () => (this.config()?.demo ? true : undefined),
     load: async (_, signal) =>
       (await this.api.getPublic<Page<SamplePhoto>>('/api/sample-photos', { signal })).items,
-  }).value;
+  });
+
+  readonly samples = this.listed.value;
+  readonly awaited = computed(() => this.config()?.demo === true && this.listed.loading());
 
   /** The sample as a gallery photo that knows where it was taken. */
   async capture({ url, lat, lng }: SamplePhoto): Promise<CapturedPhoto> {

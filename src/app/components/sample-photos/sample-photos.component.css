@@ -16,7 +16,8 @@ ul {
   list-style: none;
 }
 
-button {
+button,
+.placeholder {
   display: block;
   width: 100%;
   aspect-ratio: 5 / 6;

@@ -1,4 +1,4 @@
-@if (samples()?.length) {
+@if (awaited() || samples()?.length) {
   <section aria-labelledby="sample-photos-title">
     <h2 id="sample-photos-title" class="hd-eyebrow">{{ 'samplePhotos.title' | translate }}</h2>
     <p class="hd-caption">{{ 'samplePhotos.hint' | translate }}</p>
@@ -9,6 +9,8 @@
             <img [hdPicture]="sample.url" [alt]="'samplePhotos.' + sample.id | translate" />
           </button>
         </li>
+      } @empty {
+        <li class="placeholder"></li>
       }
     </ul>
   </section>

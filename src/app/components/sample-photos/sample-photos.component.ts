@@ -21,6 +21,7 @@ export class SamplePhotosComponent {
   readonly picked = output<CapturedPhoto>();
 
   protected readonly samples = this.service.samples;
+  protected readonly awaited = this.service.awaited;
 
   protected async pick(sample: SamplePhoto): Promise<void> {
     try {

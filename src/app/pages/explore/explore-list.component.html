@@ -73,36 +73,39 @@
       }
     </hd-state>
   } @else if (shown.mode === 'highlights') {
-    <ul class="arcade">
-      <!-- A place that changes rank is drawn afresh, so that nothing slides under the thumb. -->
-      @for (place of shown.places; track $index + place.id) {
-        <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
-          <a [routerLink]="['/places', place.id]">
-            <hd-place-thumb [place]="place" />
-            <span class="name">{{ place | placeName: locale() }}</span>
-            <span class="hd-eyebrow">{{
-              place.commune || (place.countryCode | country: locale())
-            }}</span>
-          </a>
-        </li>
-      }
-    </ul>
+    @for (rows of [firstRows()]; track rows) {
+      <ul class="arcade">
+        @for (place of shown.places; track place.id) {
+          <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
+            <a [routerLink]="['/places', place.id]">
+              <hd-place-thumb [place]="place" />
+              <span class="name">{{ place | placeName: locale() }}</span>
+              <span class="hd-eyebrow">{{
+                place.commune || (place.countryCode | country: locale())
+              }}</span>
+            </a>
+          </li>
+        }
+      </ul>
+    }
   } @else {
-    <ul class="hd-list">
-      @for (place of shown.places; track $index + place.id) {
-        <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
-          <hd-place-row
-            [place]="place"
-            [distanceM]="fromVisitor() ? place.distanceM : null"
-            [withAddress]="true"
-          >
-            @if (explore.inReviewIds().has(place.id)) {
-              <span class="hd-badge caution">{{ 'explore.inReview' | translate }}</span>
-            }
-          </hd-place-row>
-        </li>
-      }
-    </ul>
+    @for (rows of [firstRows()]; track rows) {
+      <ul class="hd-list">
+        @for (place of shown.places; track place.id) {
+          <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
+            <hd-place-row
+              [place]="place"
+              [distanceM]="fromVisitor() ? place.distanceM : null"
+              [withAddress]="true"
+            >
+              @if (explore.inReviewIds().has(place.id)) {
+                <span class="hd-badge caution">{{ 'explore.inReview' | translate }}</span>
+              }
+            </hd-place-row>
+          </li>
+        }
+      </ul>
+    }
     <div class="hd-actions">
       @if (shown.more) {
         <button type="button" class="hd-button" (click)="explore.showMore()">

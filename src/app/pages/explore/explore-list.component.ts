@@ -55,6 +55,13 @@ export class ExploreListComponent {
   protected readonly icons = { chevronUp, close, mapOutline, searchOutline };
   protected readonly list = this.explore.list.value;
   protected readonly mode = computed(() => this.list()?.mode ?? 'highlights');
+  /** When these change the list is drawn afresh, so that no row slides under the thumb. */
+  protected readonly firstRows = computed(() =>
+    this.list()
+      ?.places.slice(0, 6)
+      .map(({ id }) => id)
+      .join(),
+  );
   /** A distance from the map's centre would be taken for a distance from the visitor. */
   protected readonly fromVisitor = computed(
     () => this.mode() === 'around' || (this.mode() === 'search' && this.fix() !== null),
