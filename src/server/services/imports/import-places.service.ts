@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ImportedPlace } from '../../../models/imported-place.model';
 import type { ImportReport, PreviewedPlace, SkippedRow } from '../../../models/place-import.model';
 import type { Db } from '../../database/connection';
@@ -39,7 +40,7 @@ export interface ImportOptions extends StagingOptions {
   readonly preview?: { readonly limit: number; receive(places: PreviewedPlace[]): void };
 }
 
-const BATCH_ROWS = 1000;
+const BATCH_ROWS = 500;
 const ANALYZE_FROM_ROWS = 1000;
 
 /**
@@ -100,6 +101,8 @@ async function stageRows(
     sending.catch(() => undefined);
     [rows, references] = [[], []];
     options.onProgress?.({ step: 'reading', rows: summary.rows + summary.refused.length });
+    // Without a turn of the event loop, the batch would wait here while the next one is read.
+    await setImmediate();
   };
 
   for await (const next of source) {
