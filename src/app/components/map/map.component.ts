@@ -38,6 +38,7 @@ import { nextPaint } from '../../utils/next-paint';
 import type { LeafletMap, Shapes } from './leaflet-map';
 import { MapMarkerComponent } from './map-marker.component';
 
+const PINS_HEAD_START_MS = 1000;
 const UNSEEN_VIEW: ShownView = { center: { lat: 46.6, lng: 2.3 }, zoom: 5, bounds: FRANCE };
 
 /** The app's one map. Give it a height. Children are extra controls, shown above the zoom buttons. */
@@ -80,6 +81,8 @@ export class MapComponent {
   private openingView: MapView | undefined;
   private readonly zoom = signal(0);
   private readonly tilesFailed = signal(false);
+  /** Outlines are slow to fetch and to trace, so the first pins go before them. */
+  private readonly pinsHadTheirTurn = signal(false);
   private readonly pinLabel = translate(() => (this.pinMovable() ? 'map.movablePin' : 'map.pin'));
   private readonly markers = computed(() =>
     arrangeMarkers(this.places(), this.clusters(), this.zoom()),
@@ -102,7 +105,7 @@ export class MapComponent {
       map.setTiles(tiles);
     });
     this.whenOpen(
-      () => this.outlined() && this.base.outlines(),
+      () => this.outlined() && this.pinsHadTheirTurn() && this.base.outlines(),
       (map, outlines) => {
         if (!outlines) return;
         this.base.loadOutlines();
@@ -113,6 +116,7 @@ export class MapComponent {
       () => ({ markers: this.markers(), selectedId: this.selectedId() ?? undefined }),
       (map, { markers, selectedId }) => {
         map.markers.show(markers, selectedId);
+        if (markers.length > 0) void nextPaint().then(() => this.pinsHadTheirTurn.set(true));
       },
     );
     this.whenOpen(
@@ -177,6 +181,10 @@ export class MapComponent {
   }
 
   private open(Engine: typeof LeafletMap): LeafletMap {
+    setTimeout(
+      () => this.pinsHadTheirTurn.set(true),
+      this.base.outlines().length > 0 ? 0 : PINS_HEAD_START_MS,
+    );
     this.openingView = this.view() ?? { bounds: FRANCE };
     return new Engine(this.canvas().nativeElement, this.openingView, {
       inset: this.inset,
