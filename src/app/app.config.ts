@@ -10,6 +10,7 @@ import {
   TitleStrategy,
   withComponentInputBinding,
   withNavigationErrorHandler,
+  withRouterConfig,
 } from '@angular/router';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { routes } from './app.routes';
@@ -26,6 +27,8 @@ export const appConfig: ApplicationConfig = {
     provideRouter(
       routes,
       withComponentInputBinding(),
+      // Choosing to stay on an unsaved form must not overwrite the page behind it in the history.
+      withRouterConfig({ canceledNavigationResolution: 'computed' }),
       withNavigationErrorHandler(({ error }) => {
         // A page whose code could not be fetched would otherwise leave its tap unanswered.
         if (error instanceof TypeError) inject(ToastService).show('state.offline.message');

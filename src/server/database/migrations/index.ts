@@ -12,11 +12,13 @@ import placeImports from './300-place-imports';
 import moderation from './400-moderation';
 import geocoding from './410-geocoding';
 import identityDeletions from './500-identity-deletions';
+import demo from './600-demo';
+import recognition from './610-recognition';
 import photoFiles from './800-photo-files';
 import eventFeeds from './900-event-feeds';
 import wikimedia from './910-wikimedia';
-import demo from './600-demo';
-import recognition from './610-recognition';
+import moderationReach from './920-moderation-reach';
+import appleRevocations from './921-apple-revocations';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -39,4 +41,6 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '800-photo-files': photoFiles,
   '900-event-feeds': eventFeeds,
   '910-wikimedia': wikimedia,
+  '920-moderation-reach': moderationReach,
+  '921-apple-revocations': appleRevocations,
 };
