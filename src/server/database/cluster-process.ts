@@ -76,6 +76,8 @@ export async function startPostmaster(cluster: Cluster, durable: boolean): Promi
     'shared_buffers=256MB',
     'maintenance_work_mem=128MB',
     'max_wal_size=2GB',
+    // Room for the log writer to keep up with an import, which would otherwise write the log itself.
+    'wal_buffers=64MB',
     'random_page_cost=1.1',
     'jit=off',
     // A failed statement can hold a member's text or position.

@@ -1,6 +1,6 @@
 import { borders, iso1A2Code } from '@rapideditor/country-coder';
 
-const CELLS_PER_DEGREE = 8;
+const CELLS_PER_DEGREE = 16;
 const COLUMNS = 360 * CELLS_PER_DEGREE + 1;
 const ROWS = 180 * CELLS_PER_DEGREE + 1;
 const REMEMBERED_CELLS_MAX = 100_000;
@@ -26,7 +26,7 @@ export function countryCodeAt({ lat, lng }: { lat: number; lng: number }): strin
   return code;
 }
 
-/** Marks the whole box around each stretch of border: a cell too many only costs a lookup. */
+/** Follows each border a cell at a time, and marks the box around each step: too many is harmless. */
 function markBorderCells(): Uint8Array {
   const cells = new Uint8Array(ROWS * COLUMNS);
   const rings = borders.features.flatMap(({ geometry }) =>
@@ -35,9 +35,16 @@ function markBorderCells(): Uint8Array {
   for (const ring of rings) {
     for (const [index, [lng = 0, lat = 0]] of ring.entries()) {
       const [fromLng = 0, fromLat = 0] = ring.at(index - 1) ?? [];
-      const [west, east] = [columnOf(Math.min(lng, fromLng)), columnOf(Math.max(lng, fromLng))];
-      for (let row = rowOf(Math.min(lat, fromLat)); row <= rowOf(Math.max(lat, fromLat)); row++) {
-        cells.fill(1, row * COLUMNS + west, row * COLUMNS + east + 1);
+      const steps = Math.ceil(Math.abs(lat - fromLat) * CELLS_PER_DEGREE) || 1;
+      let [column, row] = [columnOf(lng), rowOf(lat)];
+      for (let left = steps - 1; left >= 0; left--) {
+        const nextColumn = columnOf(fromLng + ((lng - fromLng) * left) / steps);
+        const nextRow = rowOf(fromLat + ((lat - fromLat) * left) / steps);
+        const [west, east] = [Math.min(column, nextColumn), Math.max(column, nextColumn)];
+        for (let y = Math.min(row, nextRow); y <= Math.max(row, nextRow); y++) {
+          cells.fill(1, y * COLUMNS + west, y * COLUMNS + east + 1);
+        }
+        [column, row] = [nextColumn, nextRow];
       }
     }
   }

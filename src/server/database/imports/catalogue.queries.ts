@@ -39,24 +39,26 @@ function insertContents(from: RawBuilder<unknown>, at: Date): RawBuilder<unknown
 }
 
 /**
- * Neighbours go in together: the indexes fill faster, and a map reads fewer pages ever after.
- * Column and row make one key, which sorts twice as fast as two.
+ * The places of one map tile go in together, so that a map reads fewer pages ever after. The tiles
+ * go in scattered: a spatial index filled from edge to edge is slower to write, and larger.
  */
 export async function insertNewPlaces(tx: Db, importId: string | null, at: Date): Promise<void> {
   await sql`
     insert into places (id, name, name_en, other_names, category, kind, lat, lng, description,
       address, commune, region, country_code, facts, opening_hours, wheelchair, website, parent_id,
       prominence, search_text, import_trust, import_id, territory_id, status, listed_at, created_at)
-    select o.place_id, name, "nameEn", coalesce("otherNames", '{}'), category, kind, lat, lng,
+    select place_id, name, "nameEn", coalesce("otherNames", '{}'), category, kind, lat, lng,
       coalesce(description, ''), coalesce(address, ''), coalesce(commune, ''), coalesce(region, ''),
       coalesce("countryCode", ''), coalesce(facts, '{}'), coalesce("openingHours", ''), wheelchair,
       website, "parentId", coalesce(prominence, 0), "searchText", "importTrust", ${importId},
       ${territoryOf(sql`lat`, sql`lng`)},
       case when contents @> '[{"certified": true}]' then 'certified' else 'identified' end,
       ${at}, ${at}
-    from import_rows join import_outcomes o using (n)
-    where o.outcome = 'new'
-    order by (map_x(lng) >> 17)::bigint << 28 | map_y(lat)
+    from (
+      select r.*, o.place_id from import_rows r join import_outcomes o using (n)
+      where o.outcome = 'new'
+      order by hashint4(map_x(lng) >> 17 << 11 | (map_y(lat) >> 17))::bigint << 28 | map_y(lat)
+    ) sorted
   `.execute(tx);
   await insertContents(
     sql`select place_id, contents from import_rows join import_outcomes using (n)
@@ -73,12 +75,13 @@ export async function insertReferences(
 ): Promise<void> {
   await sql`
     insert into place_references (scheme, reference, place_id, import_id)
-    select distinct on (scheme, reference) scheme, reference, o.place_id, ${importId}::uuid
+    select distinct on (scheme collate "C", reference collate "C")
+      scheme, reference, o.place_id, ${importId}::uuid
     from import_refs f join import_outcomes o using (n)
     where o.outcome = any (${outcomes}::text[]) and f.scheme <> 'heritage' and not exists (
       select from place_references known where (known.scheme, known.reference) = (f.scheme, f.reference)
     )
-    order by scheme, reference, n
+    order by scheme collate "C", reference collate "C", n
   `.execute(tx);
 }
 

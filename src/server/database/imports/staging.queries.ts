@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { StagedReference, StagedRow } from '../../models/catalogue-entry.model';
 import { cleanText } from '../../utils/clean-text';
 import type { Db } from '../connection';
+import { lockBoundaries } from '../territories.queries';
 import { takeTurn } from '../transaction';
 
 /** The JSON shape of `CatalogueFields`. */
@@ -26,6 +27,8 @@ export async function createStaging(tx: Db): Promise<void> {
     set local client_min_messages = warning;
     set local statement_timeout = 0;
     set local work_mem = '64MB';
+    -- Rough figures are enough to plan with, and autovacuum refines the catalogue's afterwards.
+    set local default_statistics_target = 20;
     drop table if exists pg_temp.import_rows, pg_temp.import_refs, pg_temp.import_repeats,
       pg_temp.import_outcomes;
     create temp table import_rows (${ROW_COLUMNS}, primary key (n)) on commit drop;
@@ -59,9 +62,13 @@ export async function analyzeStaging(tx: Db): Promise<void> {
   `.execute(tx);
 }
 
-/** Imports take turns, so that two of them cannot each create the same place. */
+/**
+ * Imports take turns, so that two of them cannot each create the same place. Boundaries wait too:
+ * one drawn meanwhile would never hear of the places that are not yet committed.
+ */
 export async function lockCatalogue(tx: Db): Promise<void> {
   await takeTurn(tx, 'place import');
+  await lockBoundaries(tx);
 }
 
 /** What PostgreSQL refuses always shows as an escape, which is rare enough to look for first. */
