@@ -19,6 +19,7 @@ import eventFeeds from './900-event-feeds';
 import wikimedia from './910-wikimedia';
 import moderationReach from './920-moderation-reach';
 import appleRevocations from './921-apple-revocations';
+import bulkTallies from './930-bulk-tallies';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -43,4 +44,5 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '910-wikimedia': wikimedia,
   '920-moderation-reach': moderationReach,
   '921-apple-revocations': appleRevocations,
+  '930-bulk-tallies': bulkTallies,
 };
