@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { claimKey, findAnswer, saveAnswer } from '../database/idempotency.queries';
-import { inTransaction } from '../database/transaction';
+import { inTransaction, limitLockWaits } from '../database/transaction';
 import { Problem } from '../utils/problem';
 import type { Context } from './context';
 
@@ -29,6 +29,7 @@ export function applyOnce(
   apply: (ctx: Context) => Promise<StoredAnswer>,
 ): Promise<StoredAnswer> {
   return inTransaction(ctx.db, async (db) => {
+    await limitLockWaits(db);
     if (key === undefined) return apply({ ...ctx, db });
 
     const id = { userId, key: digest(target, '\n', key) };

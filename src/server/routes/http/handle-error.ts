@@ -43,6 +43,7 @@ function toProblem(error: unknown, request: FastifyRequest): Problem {
   if (statusCode === 403 || statusCode === 404) return new Problem('not_found', 'No such file.');
   if (statusCode >= 400 && statusCode < 500) return new Problem('invalid_request', `${message}`);
   if (isUnstorableValue(error)) return new Problem('invalid_request', 'A value is out of range.');
-  if (isOutage(error)) return new Problem('unavailable', 'Storage is unavailable. Try again soon.');
+  if (isOutage(error))
+    return new Problem('unavailable', 'Storage is busy or unavailable. Try again soon.');
   return new Problem('internal', `Something went wrong (request ${request.id}).`);
 }

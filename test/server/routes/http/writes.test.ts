@@ -130,6 +130,17 @@ describe('an idempotency key', () => {
 });
 
 describe('a write among others', () => {
+  it('gives up behind a long transaction with a 503, and succeeds once when sent again', async () => {
+    const post = () => first.as(member).post('/api/notes/a', { text: 'patient' }, key('k'));
+    const long = await second.db.startTransaction().execute();
+    await sql`select from places where id = ${place.id} for update`.execute(long);
+    const refused = await post().finally(() => long.commit().execute());
+    expect(refused.json()).toMatchObject({ status: 503, code: 'unavailable' });
+    expect(refused.headers['retry-after']).toBe('5');
+    expect((await post()).statusCode).toBe(201);
+    expect(await notesOf(member)).toEqual(['patient']);
+  });
+
   it('is tried again when it loses a deadlock', async () => {
     const bothHold = Promise.withResolvers<void>();
     let holders = 0;
