@@ -32,8 +32,7 @@ CMD ["demo"]
 
 FROM base AS server
 USER node
-# Idle threads would otherwise each keep the memory of the last photo that they decoded.
-ENV MALLOC_ARENA_MAX=2 HERITAGE_MONITORING_PORT=9100
+ENV HERITAGE_MONITORING_PORT=9100
 EXPOSE 8100
 HEALTHCHECK --start-period=60s CMD ["node", "-e", "fetch('http://127.0.0.1:9100/ready').then((r) => process.exit(r.ok ? 0 : 1))"]
 CMD ["serve"]

@@ -4,6 +4,7 @@ import { homedir } from 'node:os';
 import { join } from 'node:path';
 import * as util from 'node:util';
 import { launch } from './launcher/launch.js';
+import { restartWithSteadyMemory } from './launcher/memory.js';
 import { ensurePostgres, ensurePostgresClient } from './launcher/postgres.js';
 import { ROOT } from './launcher/processes.js';
 
@@ -13,18 +14,11 @@ const HELP_WORDS = ['help', '--help', '-h', '--version', '-V'];
 
 await launch(async (args) => {
   const command = args.some((arg) => HELP_WORDS.includes(arg)) ? undefined : args[0];
-  if (command === 'serve') limitAllocatorArenas();
+  if (command === 'serve') restartWithSteadyMemory();
   if (command) await preparePostgres(command);
   if (IS_CHECKOUT) await build(command);
   await import('../dist/server/cli.js');
 });
-
-/** glibc gives each of sharp's threads a heap that seldom shrinks. It reads this limit only at start. */
-function limitAllocatorArenas() {
-  if (process.platform !== 'linux' || process.env.MALLOC_ARENA_MAX) return;
-  const args = [process.execPath, ...process.execArgv, ...process.argv.slice(1)];
-  process.execve(process.execPath, args, { ...process.env, MALLOC_ARENA_MAX: '2' });
-}
 
 async function preparePostgres(command) {
   const dotEnv = existsSync('.env') ? util.parseEnv(readFileSync('.env', 'utf8')) : {};

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SERVER_ALLOCATOR, SERVER_FLAGS } from '../../bin/launcher/memory.js';
 import { packagePath } from '../../src/server/utils/package-paths';
 
 export type Environment = Record<string, string | undefined>;
@@ -93,11 +94,11 @@ export async function runBuiltCli(args: readonly string[], env: Environment) {
 export async function startBuiltServer(
   args: readonly string[],
   env: Environment,
-  { launcher = [process.execPath, BUILT_CLI], cwd = tmpdir() } = {},
+  { launcher = [process.execPath, ...SERVER_FLAGS, BUILT_CLI], cwd = tmpdir() } = {},
 ): Promise<RunningServer> {
   const port = env['PORT'] ?? String(await freePort());
   const url = `http://127.0.0.1:${port}`;
-  const settings = { HERITAGE_HOST: '127.0.0.1', ...env, PORT: port };
+  const settings = { ...SERVER_ALLOCATOR, HERITAGE_HOST: '127.0.0.1', ...env, PORT: port };
   const server = startProcess([...launcher, ...args], settings, cwd);
   const hasEnded = () => server.child.exitCode !== null;
   try {

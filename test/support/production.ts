@@ -34,12 +34,15 @@ export interface Call {
   readonly key?: string;
   readonly json?: object;
   readonly file?: Uint8Array;
+  /** Sent beside the file. */
+  readonly fields?: Record<string, string | number>;
   readonly signal?: AbortSignal;
 }
 
 /** One request over the network. With a body it is a POST, unless told. */
-export function call(url: string, { method, token, key, json, file, signal }: Call = {}) {
+export function call(url: string, { method, token, key, json, file, fields, signal }: Call = {}) {
   const form = file && new FormData();
+  for (const [name, value] of Object.entries(fields ?? {})) form?.set(name, String(value));
   form?.set('file', new Blob([new Uint8Array(file!)]), 'photo.jpg');
   return fetch(url, {
     method: method ?? (json || file ? 'POST' : 'GET'),

@@ -73,6 +73,25 @@ describe('nearby places', () => {
     expect(found.map(({ id }) => id)).toEqual(expected.slice(0, 10).map(({ id }) => id));
   });
 
+  it.each([
+    ['France', { lat: 44, lng: -1 }, 55_000],
+    ['the North Pole', { lat: 90, lng: 0 }, 400_000],
+    ['the antimeridian', { lat: -44, lng: 180 }, 10_000],
+    ['Antarctica', { lat: -78, lng: -100 }, 2500],
+    ['the South Pole', { lat: -89.999, lng: 10 }, 300],
+  ])('gives the whole circle and its truly nearest in %s', async (_, center, radius) => {
+    const inside = [];
+    for (let n = 0; n < 24; n++) {
+      const meters = radius * (n < 16 ? 0.999 - n * 0.012 : 1.001);
+      const { id } = await aPlace(db, metersFrom(center, meters, n * 135));
+      if (meters < radius) inside.unshift(id);
+    }
+    for (const limit of [5, 50]) {
+      const found = await list({ ...center, radius, limit });
+      expect(found.map(({ id }) => id)).toEqual(inside.slice(0, limit));
+    }
+  });
+
   it('keeps 58 places on one point in one order, whatever the limit', async () => {
     const point = { lat: 30, lng: 30 };
     for (let n = 0; n < 58; n++) await aPlace(db, { name: 'Immeuble', ...point });
@@ -163,7 +182,7 @@ describe('search', () => {
   });
 
   it('finds the famous and the nearest among hundreds of namesakes', async () => {
-    for (let n = 0; n < 150; n++) await aPlace(db, { name: 'Moulin', lat: 5, lng: n / 10 });
+    for (let n = 0; n < 210; n++) await aPlace(db, { name: 'Moulin', lat: 5, lng: n / 10 });
     await aPlace(db, { name: 'Moulin', commune: 'Proche', lat: 20, lng: -100 });
     await aPlace(db, { name: 'Moulin Rouge', prominence: 80 });
     await aPlace(db, { name: 'Meule du moulin', category: 'monumental_object' });
@@ -172,6 +191,17 @@ describe('search', () => {
     expect(
       names(await list({ q: 'moulin', category: ['monumental_object', 'sculpture'] })),
     ).toEqual(['Meule du moulin']);
+  });
+
+  it('holds a rare word to the common one beside it, and to the category', async () => {
+    await aPlace(db, { name: 'Fontaine', commune: 'Galette' });
+    await aPlace(db, { name: 'Moulin de la Galette' });
+    for (let n = 0; n < 200; n++) await aPlace(db, { name: 'Moulin', lat: 6, lng: n / 10 });
+    expect(names(await list({ q: 'moulin galette' }))).toEqual([
+      'Moulin de la Galette',
+      'Fontaine',
+    ]);
+    expect(await list({ q: 'moulin galette', category: ['sculpture'] })).toEqual([]);
   });
 
   it('follows a change of name', async () => {

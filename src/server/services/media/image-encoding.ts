@@ -1,4 +1,4 @@
-import type { Sharp } from 'sharp';
+import type { Sharp, SharpConstructor } from 'sharp';
 import {
   PHOTO_EDGES,
   PHOTO_MAX_PIXELS,
@@ -30,8 +30,7 @@ export async function readImage<Result>(
     const found = format ? 'The file is a HEIC image' : 'The file is not an image that we read';
     throw new Problem('photo_format', `${found}: send a JPEG, a PNG or a WebP.`);
   }
-  // Loaded on first use: most commands never touch an image.
-  const { default: sharp } = await import('sharp');
+  const sharp = await loadSharp();
   try {
     // Some phones write JPEGs that draw a warning and are sound; a cut file is an error.
     const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
@@ -57,7 +56,7 @@ export async function encodePhoto(bytes: Uint8Array): Promise<EncodedPhoto> {
     fit(image, 'full').toColourspace('srgb').raw().toBuffer({ resolveWithObject: true }),
   );
   const { width, height, channels } = info;
-  const { default: sharp } = await import('sharp');
+  const sharp = await loadSharp();
   const encode = (size: PhotoSize): Promise<Buffer> =>
     fit(sharp(data, { raw: { width, height, channels } }), size)
       .jpeg({ quality: PHOTO_QUALITY * 100 })
@@ -68,6 +67,14 @@ export async function encodePhoto(bytes: Uint8Array): Promise<EncodedPhoto> {
     encode('full'),
   ]);
   return { width, height, files: { thumb, medium, full } };
+}
+
+/** On first use: most commands never touch an image. */
+async function loadSharp(): Promise<SharpConstructor> {
+  const { default: sharp } = await import('sharp');
+  // No photo is read twice, so libvips' cache would only hold on to the last ones' pixels.
+  sharp.cache(false);
+  return sharp;
 }
 
 function fit(image: Sharp, size: PhotoSize): Sharp {
