@@ -20,6 +20,8 @@ import wikimedia from './910-wikimedia';
 import moderationReach from './920-moderation-reach';
 import appleRevocations from './921-apple-revocations';
 import bulkTallies from './930-bulk-tallies';
+import searchSpeed from './940-search-speed';
+import placesOnPlane from './941-places-on-plane';
 
 /** SQL scripts, run in the order of their names. A released one is never edited. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -45,4 +47,6 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '920-moderation-reach': moderationReach,
   '921-apple-revocations': appleRevocations,
   '930-bulk-tallies': bulkTallies,
+  '940-search-speed': searchSpeed,
+  '941-places-on-plane': placesOnPlane,
 };
