@@ -4,6 +4,9 @@ import type { Position } from '../../models/position.model';
 import type { Db } from './connection';
 import { isoInstant, listRead, type JsonRead } from './prepared';
 
+const EARTH_RADIUS_METERS = 6_371_000;
+const MAX_SCALE_CHANGE = 0.004;
+
 export const COVER_PHOTO_URL = `'/api/photos/' || cover_photo_id as "coverPhotoUrl"`;
 
 /** The fields of `Place`, under the names they have in JSON. */
@@ -34,20 +37,20 @@ export interface SearchFilter extends ListFilter {
 
 // In this file, `(select …)` hides a value from the planner, which then keeps one plan for all calls.
 
-/** Past this, the search runs on the globe's index, which stops at the limit but not at the radius. */
-const CLOSE_RADIUS_METERS = 200_000;
-
-// The indexes order by distance on a sphere, up to 0.6 % off the ellipsoid's: hence the margins.
+// The indexes order by distances up to 1 % off the ellipsoid's: hence the few rows past the limit.
 const CLOSE_BY = /* sql */ `
-  geography_at(lat, lng) && (select _st_expand(geography_at($1, $2), $3::float8 * 1.01))
-  order by geography_at(lat, lng) <-> (select geography_at($1, $2))`;
+  plane_point(lat, lng) <@ (select plane_box($1, $2, $3))
+  order by plane_point(lat, lng) <-> (select plane_point($1, $2))`;
+/** The globe's index stops at the limit, but not at the radius. */
 const ANYWHERE = /* sql */ `
   parent_id is null order by globe_point(lat, lng) <<->> (select globe_point($1, $2))`;
 
 const nearbyWhere = (condition: string, reach = CLOSE_BY): string => /* sql */ `
   select ${PLACE_FIELDS}, round(distance * 100) / 100 as "distanceM"
   from (
-    select *, meters_between(lat, lng, $1, $2) as distance
+    select id, name, name_en, category, kind, lat, lng, address, commune, region, country_code,
+      territory_id, status, discoverer_id, cover_photo_id, check_count, created_at, parent_id,
+      meters_between(lat, lng, $1, $2) as distance
     from places
     where status <> 'hidden' and ${condition} and ${reach}
     fetch first (select $4::integer + 2 + $4 / 25) rows with ties
@@ -64,10 +67,17 @@ const nearby = listRead(NEARBY_ROWS);
 const nearest = listRead(nearbyWhere(AS_FILTERED, ANYWHERE));
 const nearestMinor = listRead(nearbyWhere(`${AS_FILTERED} and category <> 'building'`, ANYWHERE));
 
-function readFor({ radiusM, categories, includeParts }: NearbyFilter): JsonRead {
-  if (includeParts) return nearby;
-  if (categories?.includes('building') === false) return nearestMinor;
-  return radiusM > CLOSE_RADIUS_METERS ? nearest : nearby;
+/** Whether the plane's scale holds across the circle: 60 km in France, 10 km in New Zealand. */
+function fitsPlane({ center, radiusM }: Circle): boolean {
+  const reach = radiusM / EARTH_RADIUS_METERS;
+  const southernEdge = Math.min(Math.PI, ((90 - center.lat) * Math.PI) / 180 + reach);
+  return reach * Math.tan(southernEdge / 2) < MAX_SCALE_CHANGE;
+}
+
+function readFor(filter: NearbyFilter): JsonRead {
+  if (filter.includeParts) return nearby;
+  if (filter.categories?.includes('building') === false) return nearestMinor;
+  return fitsPlane(filter) ? nearby : nearest;
 }
 
 /** `{items}` as JSON text, nearest first. Places on one point keep one order. */
@@ -103,7 +113,8 @@ export function undiscoveredPlacesJson(
 }
 
 export const SEARCH_ROWS = /* sql */ `
-  select place.*, round(st_distance(geography_at(lat, lng), (select geography_at($4, $5))) * 100) / 100 as "distanceM"
+  select place.*, case when (select $4::float8 is not null)
+    then round(st_distance(geography_at(lat, lng), (select geography_at($4, $5))) * 100) / 100 end as "distanceM"
   from unnest((select search_places($1, $2, $3, geography_at($4, $5), $6))) with ordinality best (place_id, rank),
     lateral (select ${PLACE_FIELDS} from places where id = place_id offset 0) place
   order by rank`;

@@ -19,15 +19,12 @@ export async function findSitemapStarts(db: Db): Promise<string[]> {
 }
 
 export async function findSitemapIds(db: Db, from: string, before?: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('places')
-    .select('id')
-    .where('id', '>=', from)
-    .$if(before !== undefined, (query) => query.where('id', '<', before ?? from))
-    .where('status', '<>', 'hidden')
-    .where('listedAt', 'is not', null)
-    .orderBy('id')
-    .limit(MAX_PER_FILE)
-    .execute();
+  const inRange = sql`id >= ${from} ${before ? sql`and id < ${before}` : sql``}`;
+  const { rows } = await sql<{ id: string }>`
+    select id from places
+    where ${inRange} and id not in (
+      select id from places where ${inRange} and (status = 'hidden' or listed_at is null)
+    )
+    order by id limit ${MAX_PER_FILE}`.execute(db);
   return rows.map(({ id }) => id);
 }

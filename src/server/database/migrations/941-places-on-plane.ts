@@ -21,4 +21,7 @@ begin
 end $$;
 
 create index places_on_plane on places using spgist (plane_point(lat, lng));
+
+-- With these few set apart, the ids of all others are read from the primary key alone.
+create index places_unlisted on places (id) where status = 'hidden' or listed_at is null;
 `;
