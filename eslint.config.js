@@ -136,6 +136,7 @@ export default defineConfig(
     files: ['src/app/**/*.html'],
     ignores: ['src/app/index.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
+    rules: { '@angular-eslint/template/elements-content': ['error', { allowList: ['hdIcon'] }] },
   },
   Object.entries(FORBIDDEN_IMPORTS).map(([glob, patterns]) => ({
     files: [[glob, '**/*.ts']],

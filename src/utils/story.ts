@@ -43,6 +43,12 @@ export function tellStory(content: readonly PlaceContent[], locale: Locale): Sto
   });
 }
 
+/** The source that a certified section draws on, whose licence still asks for credit. */
+export function quotedSource({ credit, certifiedBy }: StorySection): SectionCredit | undefined {
+  if (certifiedBy === undefined || !(credit?.licence ?? credit?.source)) return undefined;
+  return { ...credit, author: credit.author === certifiedBy ? undefined : credit.author };
+}
+
 export function haveSameSource(a: StorySection, b: StorySection | undefined): boolean {
   const source = (part: StorySection): string =>
     JSON.stringify([part.locale, part.credit, part.certifiedBy]);

@@ -69,7 +69,7 @@ test('a place leads there, to the calendar, and on to the next', async ({ page, 
   await page.goto(`/places/${place.id}`);
 
   await expect(page.getByRole('link', { name: /Porte Neuve/ })).toContainText(/400\sm/);
-  await expect(page.getByRole('link', { name: 'Directions' })).toHaveAttribute(
+  await expect(page.getByRole('link', { name: 'Directions' }).first()).toHaveAttribute(
     'href',
     /47\.4664.*3\.7486/,
   );

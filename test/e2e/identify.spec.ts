@@ -90,6 +90,12 @@ test('a photo taken offline is identified later, for where it was taken', async 
   await signInAs(await aMember(db));
   await standAt(metersFrom(VEZELAY, 50));
   await page.goto('/identify', { waitUntil: 'networkidle' });
+  await expect(button(page, 'Take a photo')).toBeVisible();
+  // With no service worker here, what Ionic fetches once idle must arrive before the network goes.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await page.waitForFunction(
+    () => performance.now() - performance.getEntriesByType('resource').at(-1)!.startTime > 1000,
+  );
 
   await context.setOffline(true);
   await givePhoto(

@@ -55,7 +55,29 @@ test('a page says whose text it is and in what language, and keeps the time of t
   await expectAccessible(page);
 });
 
-test('photos open full screen with their credit, turn by keyboard, and close with the page', async ({
+test('a certified section that quotes a source names both the authority and the source', async ({
+  page,
+  db,
+}) => {
+  const place = await aPlace(db, { status: 'certified' });
+  const quoted = { origin: 'authority', source: 'Wikipedia', licence: 'CC BY-SA 4.0' } as const;
+  await aContent(db, place, {
+    certified: true,
+    authorityName: 'Vézelay',
+    meaning: '',
+    credits: { history: quoted, use: { origin: 'authority', author: 'Vézelay' } },
+  });
+
+  await page.goto(`/places/${place.id}`);
+
+  const [history, use] = ['history', 'use'].map((name) => page.locator(`[data-section=${name}]`));
+  await expect(history!).toContainText(
+    /service of Vézelay\s+Drawn from:\s+Wikipedia.*CC BY-SA 4.0/,
+  );
+  await expect(use!).toContainText(/service of Vézelay\s*$/);
+});
+
+test('photos open full screen with their credit, turn by keyboard, zoom by pinch, and close with the page', async ({
   page,
   db,
   demo,
@@ -78,6 +100,27 @@ test('photos open full screen with their credit, turn by keyboard, and close wit
   await page.keyboard.press('ArrowRight');
   await expect(viewer).toContainText('Photo: Margaux L.');
 
+  const touch = await page.context().newCDPSession(page);
+  const fingers = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...points: number[][]) =>
+    touch.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map(([x = 0, y = 0]) => ({ x, y })),
+    });
+  const width = async () => (await viewer.locator('.picture').last().boundingBox())?.width;
+  await fingers('touchStart', [145, 420], [245, 420]);
+  await fingers('touchMove', [120, 420], [270, 420]);
+  await fingers('touchMove', [95, 420], [295, 420]);
+  await fingers('touchEnd');
+  await expect.poll(width).toBeCloseTo(2 * 390, 0);
+  await viewer.getByRole('button', { name: 'Zoom out' }).click();
+  await expect.poll(width).toBe(390);
+  await fingers('touchStart', [200, 300]);
+  await fingers('touchMove', [205, 500]);
+  await fingers('touchEnd');
+  await expect(viewer).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Enlarge photo 1 of 2' }).click();
+  await expect(viewer).toBeVisible();
   await page.goBack();
   await expect(viewer).toHaveCount(0);
 });
@@ -119,6 +162,7 @@ test('Share copies the deep link, or hands it to the system where there is a she
 async function recordSpeech(page: Page) {
   await page.addInitScript(`
     window.spoken = [];
+    navigator.wakeLock.request = async () => { window.awake = true; return { release: () => { window.awake = false; } }; };
     speechSynthesis.speak = (utterance) => { window.speaking = utterance; spoken.push(utterance.lang + ' ' + utterance.text); };
     speechSynthesis.cancel = () => { const cut = window.speaking; window.speaking = null; cut?.onerror(new Event('error')); };
   `);
@@ -151,7 +195,9 @@ test('Listen reads each text in its own language, and resumes at the sentence th
   await page.getByRole('button', { name: 'Listen' }).click();
   await voice.finishPhrase();
   await voice.finishPhrase();
+  expect(await page.evaluate('awake')).toBe(true);
   await page.getByRole('button', { name: 'Pause' }).click();
+  await expect.poll(() => page.evaluate('awake')).toBe(false);
   await page.getByRole('button', { name: 'Resume' }).click();
   await voice.finishPhrase();
 

@@ -22,7 +22,11 @@ test('the language switches at once, plurals and dates included, and is remember
   ).toBeVisible();
 });
 
-test('a point that makes a new status is celebrated', async ({ page, db, signInAs }) => {
+test('a point that makes a new status is celebrated, until the card has been seen', async ({
+  page,
+  db,
+  signInAs,
+}) => {
   const place = await aPlace(db);
   await signInAs(await aMember(db, { points: 99 }));
   await page.goto(`/places/${place.id}/comments`);
@@ -30,8 +34,13 @@ test('a point that makes a new status is celebrated', async ({ page, db, signInA
   await page.getByRole('textbox').fill('What a tympanum.');
   await page.getByRole('button', { name: 'Send' }).click();
 
-  await expect(page.getByRole('alert').filter({ hasText: 'New status' })).toContainText(
-    'Enthusiast',
+  const card = page.getByRole('alert').filter({ hasText: 'New status' });
+  await expect(card).toContainText('Enthusiast');
+
+  await page.goto('/profile');
+  await card.getByRole('button', { name: 'Close' }).click();
+  await page.waitForFunction(() =>
+    /status-told":"\\"enthusiast/.test(JSON.stringify({ ...localStorage })),
   );
 });
 

@@ -1,10 +1,11 @@
 import { Pipe, type PipeTransform } from '@angular/core';
 import type { Locale } from '../../models/locale.model';
 import { type NamedPlace, placeName } from '../../utils/place-name';
+import { curlApostrophes } from '../utils/typography';
 
 @Pipe({ name: 'placeName' })
 export class PlaceNamePipe implements PipeTransform {
   transform(place: NamedPlace, locale: Locale): string {
-    return placeName(place, locale);
+    return curlApostrophes(placeName(place, locale));
   }
 }

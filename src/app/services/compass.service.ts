@@ -3,6 +3,7 @@ import { Geolocation } from '@capacitor/geolocation';
 import type { PositionFix } from '../models/position.model';
 import { type DeviceAngles, headingOf } from '../utils/directions';
 import { PositionService } from './position.service';
+import { keepScreenAwake } from './screen-awake';
 
 /** Safari gives the compass only when asked during a tap. */
 export function askForCompass(): void {
@@ -36,6 +37,7 @@ export class CompassService {
     inject(DestroyRef).onDestroy(() => {
       this.life.abort();
     });
+    keepScreenAwake(() => true);
     void this.follow();
   }
 

@@ -2,12 +2,15 @@ import { effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { Router } from '@angular/router';
 import { LocalNotifications } from '@capacitor/local-notifications';
 import { TranslateService } from '@ngx-translate/core';
+import { COLLECTION_EVENTS_PER_PLACE } from '../../models/check.model';
 import type { PlaceEvent } from '../../models/event.model';
 import { type NamedPlace, placeName } from '../../utils/place-name';
 import { formatEventDates } from '../utils/format';
 import { notificationId, reminderTime } from '../utils/reminders';
 import { CollectionService } from './collection.service';
 import { LanguageService } from './language.service';
+import type { Read } from './read';
+import { SheetService } from './sheet.service';
 
 interface Reminder {
   readonly eventId: string;
@@ -15,26 +18,24 @@ interface Reminder {
   readonly startsAt: string;
 }
 
+type Venue = NamedPlace & { readonly id: string; readonly events: readonly PlaceEvent[] };
+
 /** Notifications the day before an event. Phones only: a web page cannot wake itself. */
 @Injectable({ providedIn: 'root' })
 export class ReminderService {
   private readonly locale = inject(LanguageService).locale;
   private readonly translate = inject(TranslateService);
   private readonly pending = signal<ReadonlyMap<string, Reminder>>(new Map());
+  private readonly known = this.readPending();
 
   constructor() {
     const router = inject(Router);
-    const collection = inject(CollectionService);
+    const sheets = inject(SheetService);
     void LocalNotifications.addListener('localNotificationActionPerformed', ({ notification }) => {
-      void router.navigate(['/places', (notification.extra as Reminder).placeId]);
+      const { placeId } = notification.extra as Reminder;
+      void sheets.close().then(() => router.navigate(['/places', placeId]));
     });
-    void this.readPending();
-    effect(() => {
-      if (this.pending().size === 0) return;
-      for (const place of collection.items()) {
-        for (const event of place.events) untracked(() => void this.follow(event, place));
-      }
-    });
+    this.follow(inject(CollectionService).read, (places) => places, COLLECTION_EVENTS_PER_PLACE);
   }
 
   isSet(eventId: string): boolean {
@@ -53,12 +54,33 @@ export class ReminderService {
     this.pending.update((all) => new Map([...all].filter(([id]) => id !== eventId)));
   }
 
-  /** Moves or drops the reminder of an event that was moved or cancelled. */
-  async follow(event: PlaceEvent, place: NamedPlace): Promise<void> {
-    const reminder = this.pending().get(event.id);
-    if (!reminder || (!event.cancelled && reminder.startsAt === event.startsAt)) return;
-    if (event.cancelled || reminderTime(event) < Date.now()) await this.cancel(event.id);
-    else await this.schedule(event, place);
+  /**
+   * Moves or drops reminders as their events change. Only the server's answers count: a stored copy
+   * would move them back. Call it where `inject` works.
+   */
+  follow<Value>(
+    read: Read<Value>,
+    placesOf: (value: Value) => readonly Venue[],
+    mostEvents: number,
+  ): void {
+    effect(() => {
+      if (read.refreshing()) return;
+      const value = untracked(() => (read.storedAt() === null ? read.value() : undefined));
+      if (value) void this.adjust(placesOf(value), mostEvents);
+    });
+  }
+
+  private async adjust(places: readonly Venue[], mostEvents: number): Promise<void> {
+    await this.known;
+    for (const { eventId, placeId, startsAt } of this.pending().values()) {
+      const place = places.find(({ id }) => id === placeId);
+      const event = place?.events.find(({ id }) => id === eventId);
+      // An event that a full list leaves out may still be to come.
+      if (!place || (!event && place.events.length >= mostEvents)) continue;
+      if (event && !event.cancelled && event.startsAt === startsAt) continue;
+      if (!event || event.cancelled || reminderTime(event) < Date.now()) await this.cancel(eventId);
+      else await this.schedule(event, place);
+    }
   }
 
   private async schedule(event: PlaceEvent, place: NamedPlace): Promise<void> {

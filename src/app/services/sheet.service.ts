@@ -23,9 +23,9 @@ export class SheetService {
     inputs: Record<string, unknown> = {},
     { size = 'sheet', label, canDismiss }: SheetOptions = {},
   ): Promise<Result | undefined> {
-    const modal = await (
-      await this.modals()
-    ).create({
+    const [modals, { SHEET_MOTION }] = await Promise.all([this.modals(), import('./motion')]);
+    const modal = await modals.create({
+      ...SHEET_MOTION,
       component,
       componentProps: inputs,
       cssClass: ['hd-modal', size],
@@ -33,6 +33,8 @@ export class SheetService {
       htmlAttributes: { 'aria-label': label ?? document.title },
       canDismiss: canDismiss ? async (result) => result !== undefined || canDismiss() : true,
     });
+    // Ionic dims the page only for the first sheet, so a second would not stand out from it.
+    modal.style.setProperty('--backdrop-opacity', '0.5');
     const dismissed = modal.onDidDismiss<Result>();
     // The browser's Back button changes the page underneath, and a sheet must not outlive its page.
     const dismiss = (): void => void modal.dismiss();

@@ -2,6 +2,7 @@ import { computed, inject, Injectable, signal } from '@angular/core';
 import { TextToSpeech } from '@capacitor-community/text-to-speech';
 import { languageTag } from '../utils/format';
 import type { Phrase } from '../utils/speech';
+import { keepScreenAwake } from './screen-awake';
 import { ToastService } from './toast.service';
 
 interface Reading {
@@ -26,6 +27,11 @@ export class SpeechService {
     const reading = this.current();
     return reading ? reading.index / reading.phrases.length : 0;
   });
+
+  constructor() {
+    // A phone that locks itself suspends the app, and the voice would stop at the next sentence.
+    keepScreenAwake(computed(() => this.current()?.paused === false));
+  }
 
   read(subject: string, phrases: readonly Phrase[]): void {
     void this.speakFrom({ subject, phrases, index: 0, paused: false });

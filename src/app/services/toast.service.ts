@@ -9,15 +9,11 @@ interface ToastAction {
   readonly run: () => void;
 }
 
-const SHOWN_MS = 4000;
-const SHOWN_WITH_ACTION_MS = 8000;
-
-/** One short message at a time, at the top, where it covers neither the tabs nor the main action. */
+/** One short message at a time, above the tabs and the main action. */
 @Injectable({ providedIn: 'root' })
 export class ToastService {
   private readonly injector = inject(Injector);
   private readonly translate = inject(TranslateService);
-  private current?: HTMLIonToastElement;
 
   show(key: string, params?: Params, action?: ToastAction): void {
     void this.present(this.text(key, params), action);
@@ -34,17 +30,8 @@ export class ToastService {
   }
 
   private async present(message: string, action?: ToastAction): Promise<void> {
-    const { ToastController } = await import('@ionic/angular/toast-controller');
-    const toast = await this.injector.get(ToastController).create({
-      message,
-      duration: action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
-      position: 'top',
-      mode: 'md',
-      swipeGesture: 'vertical',
-      buttons: action ? [{ text: this.text(action.label), handler: action.run }] : [],
-    });
-    void this.current?.dismiss();
-    this.current = toast;
-    await toast.present();
+    const { presentToast } = await import('./present-toast');
+    const buttons = action ? [{ text: this.text(action.label), handler: action.run }] : [];
+    await presentToast(this.injector, message, buttons);
   }
 }

@@ -104,6 +104,7 @@
   margin: -4px;
   padding: 4px;
   overflow-x: auto;
+  scroll-padding-inline: 30%;
   scrollbar-width: none;
 }
 .hd-chips.wrap {

@@ -13,7 +13,6 @@ ion-icon {
 
 ion-modal.hd-modal {
   --background: var(--hd-surface);
-  --backdrop-opacity: 0.5;
   --width: 100%;
   --max-width: 32rem;
   --height: auto;
@@ -43,8 +42,8 @@ ion-modal.hd-modal.screen {
 }
 
 ion-toast {
-  /* Under the page's bar, so that Back stays within reach. */
-  --ion-safe-area-top: calc(var(--hd-safe-top) + 56px);
+  --ion-safe-area-bottom: 0px;
+  height: max(9rem, 100% - max(var(--hd-docked), var(--hd-safe-bottom)));
   --background: var(--hd-ink);
   --color: var(--hd-ground);
   --button-color: var(--hd-ground);

@@ -47,7 +47,7 @@ body {
   text-wrap: balance;
 }
 .hd-heading {
-  font: 500 1.375rem / 1.2 var(--hd-serif);
+  font: 500 min(1.375rem, 10vw) / 1.2 var(--hd-serif);
   letter-spacing: -0.005em;
 }
 .hd-name {
@@ -109,7 +109,8 @@ body {
 .hd-note {
   padding: 12px;
   border-radius: var(--hd-radius);
-  background: color-mix(in srgb, var(--tone, var(--hd-ink-soft)) 10%, var(--hd-ground));
+  background: color-mix(in srgb, var(--tone, var(--hd-surface)) 12%, var(--hd-surface));
+  box-shadow: inset 0 0 0 1px var(--hd-line);
   font-size: 0.9375rem;
 }
 .hd-note:has(> ion-icon) {

@@ -1,6 +1,6 @@
 import { commentChangeSchema, commentSchema, newCommentSchema } from '../../models/comment.schema';
 import { cursorQuerySchema, idParamsSchema, pageSchema } from '../../models/common.schema';
-import { signedIn, viewer } from '../guards/session.guards';
+import { accountHolder, signedIn, viewer } from '../guards/session.guards';
 import { changeComment, listComments, postComment } from '../services/comments.service';
 import { defineRoute } from './define-route';
 
@@ -31,7 +31,7 @@ export const commentRoutes = [
     method: 'PATCH',
     url: '/api/comments/:id',
     summary: "Delete one's own comment; as staff, hide or restore any",
-    guard: signedIn,
+    guard: accountHolder,
     params: idParamsSchema,
     body: commentChangeSchema,
     response: commentSchema,

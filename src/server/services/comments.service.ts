@@ -15,6 +15,7 @@ import {
 import type { Db } from '../database/connection';
 import { inTransaction } from '../database/transaction';
 import { toPage } from '../utils/paging';
+import type { Account } from '../models/account.model';
 import { Problem } from '../utils/problem';
 import type { Context, Needs } from './context';
 import { reviewComment } from './moderation/comment-review.service';
@@ -90,16 +91,17 @@ export function postComment(
   });
 }
 
-/** The author deletes; staff hide and restore. */
+/** The author deletes, even while suspended; staff hide and restore. */
 export function changeComment(
   ctx: Context,
-  user: User,
+  user: Account,
   id: string,
   { state, reason }: CommentChange,
 ): Promise<PlaceComment> {
   return inTransaction(ctx.db, async (tx) => {
     const { authorId } = await requireComment(tx, id);
     if (state !== 'deleted') {
+      if (user.suspended) throw new Problem('account_suspended', 'This account is suspended.');
       const decision = state === 'hidden' ? 'hide' : 'restore';
       await reviewComment({ ...ctx, db: tx }, user, id, { decision, reason });
     } else if (authorId === user.id) {

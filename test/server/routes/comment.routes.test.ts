@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { COMMENTS_PER_PAGE, type PlaceComment } from '../../../src/models/comment.model';
-import { aComment, aMember, aPlace, aProfessional, aTerritory } from '../../support/builders';
+import {
+  aComment,
+  aMember,
+  anAdmin,
+  aPlace,
+  aProfessional,
+  aTerritory,
+} from '../../support/builders';
 import { startTestServer, type TestClient, type TestServer } from '../../support/test-server';
 
 let server: TestServer;
@@ -230,4 +237,31 @@ describe('deleting and hiding', () => {
     }
     expect((await change(author, comment, { state: 'visible' })).statusCode).toBe(403);
   });
+});
+
+it("a suspension leaves the right to delete a comment of one's own, and no other", async () => {
+  const { db } = server;
+  const center = { lat: 48.39, lng: -4.49 };
+  const officer = await aProfessional(db, await aTerritory(db, { name: 'Brest', center }));
+  const place = await aPlace(db, center);
+  const [own, other] = [
+    await aComment(db, place, officer),
+    await aComment(db, place, await aMember(db)),
+  ];
+  await server.as(await anAdmin(db)).put(`/api/admin/users/${officer.id}/suspension`, {
+    reason: 'Spam.',
+    removeContributions: false,
+  });
+  const change = ({ id }: Row, body: object) =>
+    server.as(officer).patch(`/api/comments/${id}`, body);
+
+  expect((await change(own, { state: 'deleted' })).json()).toMatchObject({
+    state: 'deleted',
+    text: '',
+  });
+  expect((await change(other, { state: 'hidden', reason: 'Rude.' })).json()).toMatchObject({
+    code: 'account_suspended',
+  });
+  expect((await change(other, { state: 'deleted' })).json()).toMatchObject({ code: 'forbidden' });
+  expect((await threadOf(place)).map(({ id }) => id)).toEqual([other.id]);
 });

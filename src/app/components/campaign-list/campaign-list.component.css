@@ -1,9 +1,6 @@
 :host {
   display: block;
 }
-.hd-segment {
-  flex-wrap: wrap;
-}
 ul {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(22rem, 100%), 1fr));
@@ -23,6 +20,7 @@ li {
   padding-block: 20px;
 }
 hd-place-thumb {
+  align-self: start;
   width: 96px;
 }
 .about {

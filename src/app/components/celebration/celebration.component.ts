@@ -1,16 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { close } from 'ionicons/icons';
 import { type MemberStatus, PRIVILEGE_STATUS, PRIVILEGES } from '../../../models/points.model';
+import { IconButtonComponent } from '../icon-button/icon-button.component';
 import { StatusBadgeComponent } from '../status-badge/status-badge.component';
 
 /** Tells of a new status without stopping what the member was doing. */
 @Component({
   selector: 'hd-celebration',
-  imports: [IonIcon, StatusBadgeComponent, TranslatePipe],
+  imports: [IconButtonComponent, StatusBadgeComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'hd-float', role: 'alert' },
+  host: { class: 'hd-float hd-dock', role: 'alert', '(document:keydown.escape)': 'closed.emit()' },
   template: `
     <span class="rays"><hd-status-badge [status]="status()" /></span>
     <div>
@@ -19,23 +19,20 @@ import { StatusBadgeComponent } from '../status-badge/status-badge.component';
       <p class="hd-caption">{{ 'privilege.' + (unlocked() ?? 'new_badge') | translate }}</p>
     </div>
     <button
-      type="button"
-      class="hd-icon-button"
-      [attr.aria-label]="'common.close' | translate"
+      [hdIcon]="closeIcon"
+      [label]="'common.close' | translate"
       (click)="closed.emit()"
-    >
-      <ion-icon [icon]="closeIcon" aria-hidden="true" />
-    </button>
+    ></button>
   `,
   styles: `
     :host {
       position: absolute;
       z-index: 100;
-      inset: auto 12px calc(84px + var(--hd-safe-bottom));
+      inset: auto 8px calc(8px + max(var(--hd-docked), var(--hd-safe-bottom)));
       display: flex;
       align-items: center;
       gap: 12px;
-      max-width: 28rem;
+      max-width: 30rem;
       margin-inline: auto;
       padding: 4px;
       overflow: hidden;
@@ -51,7 +48,7 @@ import { StatusBadgeComponent } from '../status-badge/status-badge.component';
       inset: 0;
       background: repeating-conic-gradient(var(--hd-caution) 0 1.5deg, transparent 0 15deg);
       mask: radial-gradient(closest-side, transparent 76%, #000 78% 96%, transparent 98%);
-      animation: shine 200ms 200ms ease-out backwards;
+      animation: shine 200ms ease-out backwards;
       content: '';
     }
     hd-status-badge {
@@ -65,6 +62,7 @@ import { StatusBadgeComponent } from '../status-badge/status-badge.component';
     }
     .hd-heading {
       margin-top: 4px;
+      font-size: min(1.375rem, 7vw);
     }
     button {
       align-self: flex-start;

@@ -4,6 +4,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { bookmark, bookmarkOutline } from 'ionicons/icons';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { CollectionService } from '../../services/collection.service';
+import { ToastService } from '../../services/toast.service';
 
 @Component({
   selector: 'hd-check-button',
@@ -43,13 +44,18 @@ import { CollectionService } from '../../services/collection.service';
 })
 export class CheckButtonComponent {
   private readonly collection = inject(CollectionService);
+  private readonly toasts = inject(ToastService);
 
   readonly place = input.required<PlaceDetail>();
 
   protected readonly icons = { bookmark, bookmarkOutline };
   protected readonly checked = computed(() => this.collection.isChecked(this.place().id));
 
-  protected toggle(): void {
-    void this.collection.setChecked(this.place(), !this.checked());
+  protected async toggle(): Promise<void> {
+    const checking = !this.checked();
+    const isFirst = this.collection.items().length === 0;
+    // The button's one word does not tell a newcomer where the place went.
+    if ((await this.collection.setChecked(this.place(), checking)) && checking && isFirst)
+      this.toasts.show('check.first');
   }
 }

@@ -41,7 +41,7 @@
         }
       </p>
     }
-    <p class="text" dir="auto">{{ shown.text }}</p>
+    <p class="text" dir="auto">{{ shown.text | typedText }}</p>
     @if (shown.state === 'hidden') {
       <p class="hd-note caution">
         {{

@@ -2,13 +2,14 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { TranslatePipe } from '@ngx-translate/core';
 import type { PlaceComment } from '../../../models/comment.model';
 import { AgoPipe } from '../../pipes/ago.pipe';
+import { TypedTextPipe } from '../../pipes/typed-text.pipe';
 import { LanguageService } from '../../services/language.service';
 import type { MaybeUnsent } from '../../utils/pending-overlay';
 
 /** One comment, with a line of the one it answers. Children are its actions. */
 @Component({
   selector: 'hd-comment',
-  imports: [AgoPipe, TranslatePipe],
+  imports: [AgoPipe, TranslatePipe, TypedTextPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './comment.component.html',
   styles: `

@@ -13,17 +13,11 @@
     @if (reminders) {
       @let set = reminders.isSet(shown.id);
       <button
-        type="button"
-        class="hd-icon-button"
-        [attr.aria-label]="label"
+        [hdIcon]="set ? icons.notifications : icons.notificationsOutline"
+        [label]="label"
         [attr.aria-pressed]="set"
         (click)="toggleReminder(reminders)"
-      >
-        <ion-icon
-          [icon]="set ? icons.notifications : icons.notificationsOutline"
-          aria-hidden="true"
-        />
-      </button>
+      ></button>
     } @else {
       <a
         class="hd-icon-button"

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { calendarOutline, notifications, notificationsOutline } from 'ionicons/icons';
@@ -9,11 +9,12 @@ import { ProblemService } from '../../services/problem.service';
 import { ReminderService } from '../../services/reminder.service';
 import { ToastService } from '../../services/toast.service';
 import { reminderTime } from '../../utils/reminders';
+import { IconButtonComponent } from '../icon-button/icon-button.component';
 
 /** Add to calendar, and Remind me: by a notification on a phone, by the calendar's alarm on the web. */
 @Component({
   selector: 'hd-event-actions',
-  imports: [IonIcon, TranslatePipe],
+  imports: [IconButtonComponent, IonIcon, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './event-actions.component.html',
   styles: `
@@ -40,10 +41,6 @@ export class EventActionsComponent {
 
   protected readonly icons = { calendarOutline, notifications, notificationsOutline };
   protected readonly canRemind = computed(() => reminderTime(this.event()) > Date.now());
-
-  constructor() {
-    effect(() => void this.reminders?.follow(this.event(), this.place()));
-  }
 
   protected async toggleReminder(reminders: ReminderService): Promise<void> {
     try {

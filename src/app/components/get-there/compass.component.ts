@@ -32,10 +32,11 @@ const ARRIVED_METERS = 15;
     .body {
       display: grid;
       justify-items: center;
-      gap: 8px;
+      gap: 4px;
       text-align: center;
     }
     svg {
+      margin-bottom: 16px;
       width: min(260px, 70vw, 40vh);
       fill: none;
       stroke: var(--hd-ink-soft);

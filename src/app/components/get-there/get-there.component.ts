@@ -1,28 +1,21 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { compassOutline, mapOutline, navigateOutline } from 'ionicons/icons';
 import type { Place } from '../../../models/place.model';
-import { placeName } from '../../../utils/place-name';
 import { askForCompass } from '../../services/compass.service';
-import { LanguageService } from '../../services/language.service';
-import { OutsideAppsService } from '../../services/outside-apps.service';
 import { SheetService } from '../../services/sheet.service';
+import { DirectionsDirective } from './directions.directive';
 
 /** Three ways to a place: the maps app, a compass, and our own map. */
 @Component({
   selector: 'hd-get-there',
-  imports: [IonIcon, RouterLink, TranslatePipe],
+  imports: [DirectionsDirective, IonIcon, RouterLink, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'hd-actions' },
   template: `
-    <a
-      class="hd-button small"
-      rel="noopener noreferrer"
-      [attr.target]="apps.onPhone ? null : '_blank'"
-      [href]="directions()"
-    >
+    <a class="hd-button small" [hdDirections]="place()">
       <ion-icon [icon]="icons.navigateOutline" aria-hidden="true" />
       {{ 'getThere.directions' | translate }}
     </a>
@@ -46,16 +39,11 @@ import { SheetService } from '../../services/sheet.service';
   `,
 })
 export class GetThereComponent {
-  private readonly locale = inject(LanguageService).locale;
   private readonly sheets = inject(SheetService);
-  protected readonly apps = inject(OutsideAppsService);
 
   readonly place = input.required<Place>();
 
   protected readonly icons = { compassOutline, mapOutline, navigateOutline };
-  protected readonly directions = computed(() =>
-    this.apps.directionsUrl(this.place(), placeName(this.place(), this.locale())),
-  );
 
   protected async openCompass(): Promise<void> {
     askForCompass();

@@ -46,7 +46,7 @@
   padding-block: 4px;
 }
 .titles p {
-  margin-top: -4px;
+  margin-top: -2px;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -60,12 +60,8 @@ h1 {
   min-width: min-content;
 }
 .pushed h1 {
-  overflow: hidden;
   padding-top: 0.2em;
   font-size: min(1.375rem, 8vw);
-  line-height: 1.3;
-  text-overflow: ellipsis;
-  white-space: nowrap;
 }
 .actions {
   display: flex;
@@ -84,6 +80,10 @@ h1 {
   display: none;
 }
 
+/* What takes the focus stops clear of the edges, and of a heading that sticks there. */
+ion-content::part(scroll) {
+  scroll-padding-block: 4rem 1rem;
+}
 .body {
   position: relative;
   height: 100%;

@@ -23,6 +23,6 @@
 <ion-content role="none" [scrollY]="scrolls()">
   <div class="body" [class.column]="scrolls()"><ng-content /></div>
 </ion-content>
-<div class="foot">
+<div class="foot hd-dock">
   <div class="column"><ng-content select="[hdFooter]" /></div>
 </div>

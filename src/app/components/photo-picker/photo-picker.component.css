@@ -3,7 +3,7 @@
 }
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(6.25rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(6.25rem, 45%), 1fr));
   gap: 8px;
 }
 .tile {

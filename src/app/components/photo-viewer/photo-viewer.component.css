@@ -23,7 +23,14 @@
   padding-bottom: calc(8px + var(--hd-safe-bottom));
   font-size: 0.8125rem;
 }
-.top p,
+h2 {
+  overflow: hidden;
+  padding-top: 0.2em;
+  font-size: min(1.1875rem, 7vw);
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+.top > div,
 hd-photo-credit {
   flex: 1;
   min-width: 0;
@@ -36,16 +43,31 @@ hd-photo-credit {
   scroll-snap-type: x mandatory;
   scrollbar-width: none;
 }
-.row.zoomed {
+.row.held {
   overflow-x: hidden;
 }
 .slide {
-  position: relative;
+  --zoom: 1;
+  display: flex;
   flex: 0 0 100%;
+  overflow: auto;
+  container-type: size;
   scroll-snap-align: center;
   scroll-snap-stop: always;
+  scrollbar-width: none;
   outline-offset: -2px;
+  touch-action: pan-x pan-y;
   cursor: zoom-in;
+}
+.zoomed {
+  cursor: zoom-out;
+}
+.picture {
+  position: relative;
+  flex: none;
+  width: calc(var(--zoom) * min(100cqw, 100cqh * var(--shape)));
+  aspect-ratio: var(--shape);
+  margin: auto;
 }
 img {
   position: absolute;
@@ -56,12 +78,4 @@ img {
 }
 .full {
   opacity: 0;
-}
-.zoomed .current {
-  overflow: auto;
-  cursor: zoom-out;
-}
-.zoomed .current img {
-  width: 250%;
-  height: 250%;
 }

@@ -1,83 +1,70 @@
 @let photos = place().photos;
 <div class="top">
-  <p aria-live="polite">
-    @if (photos.length > 1) {
-      {{ 'photos.position' | translate: { index: index() + 1, total: photos.length } }}
-    }
-  </p>
-  <button
-    type="button"
-    class="hd-icon-button"
-    aria-haspopup="dialog"
-    [attr.aria-label]="'menu.open' | translate"
-    (click)="openMenu()"
-  >
-    <ion-icon [icon]="icons.ellipsisHorizontal" aria-hidden="true" />
-  </button>
-  <button
-    type="button"
-    class="hd-icon-button"
-    [attr.aria-label]="(zoomed() ? 'photos.zoomOut' : 'photos.zoomIn') | translate"
-    (click)="toggleZoom(row)"
-  >
-    <ion-icon [icon]="zoomed() ? icons.remove : icons.add" aria-hidden="true" />
-  </button>
-  <button
-    type="button"
-    class="hd-icon-button"
-    [attr.aria-label]="'common.close' | translate"
-    (click)="sheets.close()"
-  >
-    <ion-icon [icon]="icons.close" aria-hidden="true" />
-  </button>
-</div>
-<div
-  #row
-  class="row"
-  hdSlides
-  [class.zoomed]="zoomed()"
-  [(index)]="index"
-  (dblclick)="toggleZoom(row, $event)"
->
-  @for (slide of photos; track slide.id) {
-    @let current = $index === index();
-    <div class="slide" [class.current]="current" [tabindex]="current ? 0 : -1">
-      @if ($index >= index() - 1 && $index <= index() + 1) {
-        @let hidden = place().status === 'hidden';
-        <!-- The size that the page has already fetched shows first, and is all there is offline. -->
-        <img alt="" [hdPicture]="resized(slide.url, 'medium')" [hdPrivate]="hidden" />
-        <img
-          #full
-          class="full"
-          [alt]="place() | placeName: locale()"
-          [hdPicture]="slide.url"
-          [hdPrivate]="hidden"
-          (load)="full.style.opacity = '1'"
-        />
+  <div>
+    <h2 class="hd-name">{{ place() | placeName: locale() }}</h2>
+    <p aria-live="polite">
+      @if (photos.length > 1) {
+        {{ 'photos.position' | translate: { index: index() + 1, total: photos.length } }}
       }
+    </p>
+  </div>
+  <button
+    aria-haspopup="dialog"
+    [hdIcon]="icons.ellipsisHorizontal"
+    [label]="'menu.open' | translate"
+    (click)="openMenu()"
+  ></button>
+  <button
+    [hdIcon]="zoomed() ? icons.contractOutline : icons.expandOutline"
+    [label]="(zoomed() ? 'photos.zoomOut' : 'photos.zoomIn') | translate"
+    (click)="zoom()?.toggle()"
+  ></button>
+  <button
+    [hdIcon]="icons.close"
+    [label]="'common.close' | translate"
+    (click)="sheets.close()"
+  ></button>
+</div>
+<div class="row" hdSlides [class.held]="zoomed()" [(index)]="index">
+  @for (slide of photos; track slide.id) {
+    <div
+      class="slide"
+      hdZoom
+      [tabindex]="$index === index() ? 0 : -1"
+      (pulledDown)="sheets.close()"
+    >
+      <div class="picture" [style.--shape]="slide.width / slide.height">
+        @if ($index >= index() - 1 && $index <= index() + 1) {
+          @let hidden = place().status === 'hidden';
+          <!-- The size that the page has already fetched shows first, and is all there is offline. -->
+          <img alt="" [hdPicture]="resized(slide.url, 'medium')" [hdPrivate]="hidden" />
+          <img
+            #full
+            class="full"
+            [alt]="place() | placeName: locale()"
+            [hdPicture]="slide.url"
+            [hdPrivate]="hidden"
+            (load)="full.style.opacity = '1'"
+          />
+        }
+      </div>
     </div>
   }
 </div>
-<div class="foot">
+<div class="foot hd-dock">
   @if (photo(); as shown) {
     <hd-photo-credit [photo]="shown" />
   }
   @if (photos.length > 1) {
     <button
-      type="button"
-      class="hd-icon-button"
-      [attr.aria-label]="'photos.previous' | translate"
-      (click)="zoomed.set(false); turn(-1)"
-    >
-      <ion-icon [icon]="icons.chevronBack" aria-hidden="true" />
-    </button>
+      [hdIcon]="icons.chevronBack"
+      [label]="'photos.previous' | translate"
+      (click)="turn(-1)"
+    ></button>
     <button
-      type="button"
-      class="hd-icon-button"
-      [attr.aria-label]="'photos.next' | translate"
-      (click)="zoomed.set(false); turn(1)"
-    >
-      <ion-icon [icon]="icons.chevronForward" aria-hidden="true" />
-    </button>
+      [hdIcon]="icons.chevronForward"
+      [label]="'photos.next' | translate"
+      (click)="turn(1)"
+    ></button>
   }
 </div>

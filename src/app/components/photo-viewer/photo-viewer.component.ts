@@ -1,23 +1,21 @@
 import {
-  afterNextRender,
   ChangeDetectionStrategy,
   Component,
   computed,
   inject,
-  Injector,
   input,
   linkedSignal,
   viewChild,
+  viewChildren,
 } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import {
-  add,
   chevronBack,
   chevronForward,
   close,
   ellipsisHorizontal,
-  remove,
+  contractOutline,
+  expandOutline,
 } from 'ionicons/icons';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { resizedPhotoUrl } from '../../../utils/photo-url';
@@ -26,27 +24,32 @@ import { LanguageService } from '../../services/language.service';
 import { SheetService } from '../../services/sheet.service';
 import { SubjectMenuService } from '../../services/subject-menu.service';
 import { PhotoCreditComponent } from '../credit/photo-credit.component';
+import { IconButtonComponent } from '../icon-button/icon-button.component';
 import { PictureDirective } from '../picture.directive';
 import { SlidesDirective } from './slides.directive';
+import { ZoomDirective } from './zoom.directive';
 
 /** A place's photos, whole and on black: swipe or use the arrows, zoom to see the carving. */
 @Component({
   selector: 'hd-photo-viewer',
   imports: [
-    IonIcon,
+    IconButtonComponent,
     PhotoCreditComponent,
     PictureDirective,
     PlaceNamePipe,
     SlidesDirective,
     TranslatePipe,
+    ZoomDirective,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { '(document:keydown.arrowleft)': 'turn(-1)', '(document:keydown.arrowright)': 'turn(1)' },
+  host: {
+    '(document:keydown.arrowleft)': 'zoomed() || turn(-1)',
+    '(document:keydown.arrowright)': 'zoomed() || turn(1)',
+  },
   templateUrl: './photo-viewer.component.html',
   styleUrl: './photo-viewer.component.css',
 })
 export class PhotoViewerComponent {
-  private readonly injector = inject(Injector);
   private readonly menus = inject(SubjectMenuService);
   protected readonly sheets = inject(SheetService);
   protected readonly locale = inject(LanguageService).locale;
@@ -55,18 +58,20 @@ export class PhotoViewerComponent {
   readonly start = input(0);
 
   private readonly slides = viewChild.required(SlidesDirective);
+  private readonly zooms = viewChildren(ZoomDirective);
   protected readonly icons = {
-    add,
     chevronBack,
     chevronForward,
     close,
     ellipsisHorizontal,
-    remove,
+    contractOutline,
+    expandOutline,
   };
   protected readonly resized = resizedPhotoUrl;
   protected readonly index = linkedSignal(this.start);
   protected readonly photo = computed(() => this.place().photos[this.index()]);
-  protected readonly zoomed = linkedSignal({ source: this.index, computation: () => false });
+  protected readonly zoom = computed(() => this.zooms().at(this.index()));
+  protected readonly zoomed = computed(() => this.zoom()?.zoomed() ?? false);
 
   /** The viewer closes with true when the photo is no longer among the place's. */
   protected async openMenu(): Promise<void> {
@@ -79,22 +84,7 @@ export class PhotoViewerComponent {
   }
 
   protected turn(by: number): void {
-    if (!this.zoomed()) this.slides().step(by);
-  }
-
-  /** Keeps the point that was tapped, or else the centre, where it was. */
-  protected toggleZoom(row: HTMLElement, tap?: MouseEvent): void {
-    const slide = row.children[this.index()];
-    if (!slide) return;
-    const box = slide.getBoundingClientRect();
-    const x = tap ? (tap.clientX - box.left) / box.width : 0.5;
-    const y = tap ? (tap.clientY - box.top) / box.height : 0.5;
-    this.zoomed.update((zoomed) => !zoomed);
-    afterNextRender(
-      () => {
-        slide.scrollTo(x * (slide.scrollWidth - box.width), y * (slide.scrollHeight - box.height));
-      },
-      { injector: this.injector },
-    );
+    this.zoom()?.zoomTo(1);
+    this.slides().step(by);
   }
 }

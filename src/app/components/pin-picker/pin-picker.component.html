@@ -33,13 +33,11 @@
   (pinChange)="movePin($event)"
 >
   <button
-    type="button"
-    class="hd-icon-button hd-float"
-    [attr.aria-label]="'pinPicker.myPosition' | translate"
+    class="hd-float"
+    [hdIcon]="locateIcon"
+    [label]="'pinPicker.myPosition' | translate"
     (click)="useMyPosition()"
-  >
-    <ion-icon [icon]="locateIcon" aria-hidden="true" />
-  </button>
+  ></button>
 </hd-map>
 <p class="hd-caption">{{ (position() ? 'pinPicker.hint' : 'pinPicker.hintEmpty') | translate }}</p>
 <details>

@@ -10,7 +10,6 @@ import {
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { FormControl, FormGroup, ReactiveFormsModule } from '@angular/forms';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { locateOutline } from 'ionicons/icons';
 import { type Circle, SEARCH_MAX_LENGTH } from '../../../models/map.model';
@@ -23,6 +22,7 @@ import { ToastService } from '../../services/toast.service';
 import { parseCoordinate } from '../../utils/coordinate';
 import { settled } from '../../utils/settled';
 import { FieldComponent } from '../field/field.component';
+import { IconButtonComponent } from '../icon-button/icon-button.component';
 import { MapComponent } from '../map/map.component';
 import { PlaceRowComponent } from '../place-row/place-row.component';
 
@@ -41,7 +41,7 @@ function coordinateControl(limit: number): FormControl<string> {
   selector: 'hd-pin-picker',
   imports: [
     FieldComponent,
-    IonIcon,
+    IconButtonComponent,
     MapComponent,
     PlaceRowComponent,
     ReactiveFormsModule,

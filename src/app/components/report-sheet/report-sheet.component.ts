@@ -91,6 +91,9 @@ interface Draft {
     </hd-sheet>
   `,
   styles: `
+    hd-sheet {
+      scroll-padding-bottom: 6rem;
+    }
     /* A place has more reasons than a phone has room for. */
     .primary {
       position: sticky;

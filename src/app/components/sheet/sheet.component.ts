@@ -6,26 +6,24 @@ import {
   inject,
   input,
 } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { close } from 'ionicons/icons';
+import { IconButtonComponent } from '../icon-button/icon-button.component';
 
 /** The frame of a sheet's content: a heading that names the dialog, and a Close button. */
 @Component({
   selector: 'hd-sheet',
-  imports: [IonIcon, TranslatePipe],
+  imports: [IconButtonComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'hd-dock' },
   template: `
     <div class="top">
       <h2 class="hd-heading">{{ heading() }}</h2>
       <button
-        type="button"
-        class="hd-icon-button"
-        [attr.aria-label]="'common.close' | translate"
+        [hdIcon]="closeIcon"
+        [label]="'common.close' | translate"
         (click)="dismiss()"
-      >
-        <ion-icon [icon]="closeIcon" aria-hidden="true" />
-      </button>
+      ></button>
     </div>
     <ng-content />
   `,

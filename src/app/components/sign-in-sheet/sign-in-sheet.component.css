@@ -1,7 +1,11 @@
 .pitch {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 16px;
+}
+.pitch > div {
+  flex: 1 1 11rem;
 }
 .pitch .hd-caption {
   margin-top: 4px;

@@ -16,6 +16,9 @@ import { typeset } from '../../utils/typography';
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './about.page.html',
   styles: `
+    .hd-stack {
+      gap: 24px;
+    }
     .hd-prose > p + ul {
       margin-top: 0.4em;
     }

@@ -28,7 +28,7 @@
         [label]="'campaigns.admin.reason' | translate"
         [hint]="'campaigns.admin.reasonHint' | translate"
       >
-        <textarea rows="3" [formControl]="reason"></textarea>
+        <textarea #focusable rows="3" [formControl]="reason"></textarea>
       </hd-field>
       <div class="hd-actions">
         <button type="button" class="hd-button" (click)="declining.set(false)">
@@ -55,7 +55,7 @@
           (isDraft ? 'common.edit' : 'campaigns.admin.update') | translate
         }}</a>
         @if (isDraft) {
-          <button type="button" class="hd-button danger" (click)="declining.set(true)">
+          <button #focusable type="button" class="hd-button danger" (click)="declining.set(true)">
             {{ 'campaigns.admin.decline' | translate }}
           </button>
         } @else if (shown.state === 'active') {

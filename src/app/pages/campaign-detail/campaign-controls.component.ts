@@ -1,4 +1,14 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  type ElementRef,
+  inject,
+  input,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { ReactiveFormsModule } from '@angular/forms';
 import { RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
@@ -30,8 +40,16 @@ export class CampaignControlsComponent {
 
   protected readonly isAdmin = computed(() => this.me()?.role === 'admin');
   protected readonly action = submission();
-  protected readonly declining = signal(false);
+  protected readonly declining = signal<boolean | undefined>(undefined);
+  private readonly focusable = viewChild<ElementRef<HTMLElement>>('focusable');
   protected readonly reason = textControl({ min: 1, max: CAMPAIGN_REASON_MAX_LENGTH });
+
+  constructor() {
+    // Decline and its form replace each other, and hand the focus over.
+    afterRenderEffect(() => {
+      if (this.declining() !== undefined) this.focusable()?.nativeElement.focus();
+    });
+  }
 
   protected publish(): void {
     void this.action.run(async () => {
@@ -58,7 +76,9 @@ export class CampaignControlsComponent {
     return this.action.run(async () => {
       await this.campaigns.removeDraft(this.campaign().id, reason);
       this.toasts.show('campaigns.removed');
-      await this.navigation.navigateBack(this.isAdmin() ? '/admin/campaigns' : '/campaigns');
+      await this.navigation.navigateBack(this.isAdmin() ? '/admin/campaigns' : '/campaigns', {
+        replaceUrl: true,
+      });
     });
   }
 

@@ -3,13 +3,10 @@
   @if (shown && shown.state !== 'draft') {
     <button
       hdActions
-      type="button"
-      class="hd-icon-button"
-      [attr.aria-label]="'share.action' | translate"
+      [hdIcon]="icons.shareOutline"
+      [label]="'share.action' | translate"
       (click)="sharing.share(shown.title, '/campaigns/' + shown.id)"
-    >
-      <ion-icon [icon]="icons.shareOutline" aria-hidden="true" />
-    </button>
+    ></button>
   }
 
   @if (shown) {

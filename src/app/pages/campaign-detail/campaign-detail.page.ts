@@ -14,6 +14,7 @@ import { heart, shareOutline } from 'ionicons/icons';
 import type { CampaignWithPlace } from '../../../models/campaign.model';
 import { takesDonations } from '../../../utils/campaign';
 import { CampaignProgressComponent } from '../../components/campaign-card/campaign-progress.component';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { PageComponent } from '../../components/page/page.component';
 import { PlaceThumbComponent } from '../../components/place-thumb/place-thumb.component';
 import { StaleNoteComponent } from '../../components/stale-note/stale-note.component';
@@ -32,6 +33,7 @@ import { CampaignControlsComponent } from './campaign-controls.component';
   imports: [
     CampaignControlsComponent,
     CampaignProgressComponent,
+    IconButtonComponent,
     IonIcon,
     PageComponent,
     PlaceNamePipe,

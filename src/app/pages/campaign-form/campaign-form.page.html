@@ -32,6 +32,7 @@
         }
         <hd-field
           [label]="'campaigns.form.deadline' | translate"
+          [hint]="deadlineInWords()"
           [error]="
             saving.failure()?.code === 'deadline_passed'
               ? ('problems.deadline_passed' | translate)

@@ -7,6 +7,7 @@ import {
   inject,
   input,
 } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
 import { ReactiveFormsModule } from '@angular/forms';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
@@ -17,6 +18,7 @@ import { PlaceRowComponent } from '../../components/place-row/place-row.componen
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
 import type { HoldsUnsavedChanges } from '../../guards/unsaved.guard';
 import { CampaignsService } from '../../services/campaigns.service';
+import { LanguageService } from '../../services/language.service';
 import { PlaceReadService } from '../../services/place-read.service';
 import { read } from '../../services/read';
 import { SessionService } from '../../services/session.service';
@@ -24,6 +26,7 @@ import { submission } from '../../services/submission';
 import { ToastService } from '../../services/toast.service';
 import { campaignForm } from '../../utils/campaign-form';
 import { focusFirstError } from '../../utils/form-controls';
+import { formatDate } from '../../utils/format';
 import { newId } from '../../utils/new-id';
 
 /** Proposes a campaign for the place `placeId`, or edits the campaign `id`. */
@@ -60,6 +63,14 @@ export class CampaignFormPage implements HoldsUnsavedChanges {
   private idempotencyKey = newId();
   protected readonly today = campaignDay(new Date());
   protected readonly form = campaignForm();
+  private readonly locale = inject(LanguageService).locale;
+  private readonly deadline = toSignal(this.form.controls.deadline.valueChanges, {
+    initialValue: '',
+  });
+  /** The field orders day and month as the device does, which may not be the reader's way. */
+  protected readonly deadlineInWords = computed(() =>
+    /^2\d{3}-/.test(this.deadline()) ? formatDate(this.deadline(), this.locale()) : undefined,
+  );
   protected readonly saving = submission();
   protected readonly isAdmin = computed(() => this.me()?.role === 'admin');
   protected readonly chosenPlace = inject(PlaceReadService).place(this.placeId);

@@ -6,13 +6,10 @@
     @if (total > 0) {
       <button
         hdActions
-        type="button"
-        class="hd-icon-button"
-        [attr.aria-label]="'collection.export.title' | translate"
+        [hdIcon]="icons.downloadOutline"
+        [label]="'collection.export.title' | translate"
         (click)="openExport()"
-      >
-        <ion-icon [icon]="icons.downloadOutline" aria-hidden="true" />
-      </button>
+      ></button>
     }
     @if (total > 0) {
       <div hdToolbar class="hd-stack tight">

@@ -15,6 +15,7 @@ import type { MapPlace } from '../../../models/map.model';
 import { boundsOf } from '../../../utils/map-tiles';
 import { SearchIndex } from '../../../utils/search-index';
 import { placeSearchText } from '../../../utils/search-text';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { MapComponent } from '../../components/map/map.component';
 import { MoreComponent } from '../../components/more/more.component';
 import { PageComponent } from '../../components/page/page.component';
@@ -39,6 +40,7 @@ const ROWS_AT_ONCE = 16;
   selector: 'hd-collection',
   imports: [
     CollectedPlaceComponent,
+    IconButtonComponent,
     IonIcon,
     MapComponent,
     MoreComponent,

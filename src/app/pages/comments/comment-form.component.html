@@ -3,13 +3,10 @@
     <p class="line replying hd-caption">
       <b>{{ 'comments.replyingTo' | translate: { name: target.name } }}</b>
       <button
-        type="button"
-        class="hd-icon-button"
-        [attr.aria-label]="'comments.cancelReply' | translate"
+        [hdIcon]="icons.close"
+        [label]="'comments.cancelReply' | translate"
         (click)="answer(undefined)"
-      >
-        <ion-icon [icon]="icons.close" aria-hidden="true" />
-      </button>
+      ></button>
     </p>
   }
   <div class="line">

@@ -18,6 +18,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { arrowUp, close } from 'ionicons/icons';
 import { COMMENT_LENGTH } from '../../../models/comment.model';
 import { textLength } from '../../../utils/text-length';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { CountPipe } from '../../pipes/count.pipe';
 import { DraftService } from '../../services/draft.service';
 import { LanguageService } from '../../services/language.service';
@@ -41,7 +42,7 @@ const COUNTED_UP_TO = 99_998;
 /** Writes a comment. What is typed is kept through a sign-in, a restart or a closed page. */
 @Component({
   selector: 'hd-comment-form',
-  imports: [CountPipe, IonIcon, ReactiveFormsModule, TranslatePipe],
+  imports: [CountPipe, IconButtonComponent, IonIcon, ReactiveFormsModule, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './comment-form.component.html',
   styles: `

@@ -17,18 +17,15 @@
         </button>
       } @else {
         <button
-          type="button"
-          class="hd-icon-button"
           aria-haspopup="dialog"
-          [attr.aria-label]="
+          [hdIcon]="menuIcon"
+          [label]="
             'comments.options'
               | translate
                 : { name: comment.author?.displayName ?? ('comments.deletedUser' | translate) }
           "
           (click)="menu.emit(comment)"
-        >
-          <ion-icon [icon]="menuIcon" aria-hidden="true" />
-        </button>
+        ></button>
       }
     </div>
   </hd-comment>

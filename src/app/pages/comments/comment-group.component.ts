@@ -1,17 +1,17 @@
 import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { ellipsisHorizontal } from 'ionicons/icons';
 import type { PlaceComment } from '../../../models/comment.model';
 import { CommentComponent } from '../../components/comment/comment.component';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { SessionService } from '../../services/session.service';
 import type { ThreadGroup } from '../../utils/thread-groups';
 
 /** A few comments that are checked, laid out and painted together, or skipped together when off screen. */
 @Component({
   selector: 'hd-comment-group',
-  imports: [CommentComponent, IonIcon, RouterLink, TranslatePipe],
+  imports: [CommentComponent, IconButtonComponent, RouterLink, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[style.--lines]': 'lines().length' },
   templateUrl: './comment-group.component.html',

@@ -2,7 +2,12 @@
 @let held = counts.value();
 <hd-page [heading]="'deletion.title' | translate" back="/profile">
   @if (!me) {
-    <p class="hd-prose">{{ 'deletion.signInFirst' | translate }}</p>
+    <hd-state
+      state="empty"
+      [icon]="accountIcon"
+      [heading]="'deletion.which' | translate"
+      [message]="'deletion.signInFirst' | translate"
+    />
   } @else if (held) {
     <p class="hd-prose">{{ 'deletion.intro' | translate: { name: me.displayName } }}</p>
     <section class="hd-section">

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
+import { personOutline } from 'ionicons/icons';
 import { PageComponent } from '../../components/page/page.component';
 import { StateComponent } from '../../components/state/state.component';
 import { ProfileService } from '../../services/profile.service';
@@ -46,6 +47,7 @@ export class DeleteAccountPage {
   private readonly unsent = inject(QueueService).actions;
 
   protected readonly counts = this.profile.counts();
+  protected readonly accountIcon = personOutline;
   protected readonly erase = signal(false);
   protected readonly deleting = submission();
   protected readonly lines = computed(() => {

@@ -13,9 +13,14 @@ hd-sighting-photo {
 }
 [data-step='where'] hd-sighting-photo {
   --photo-height: 42vh;
+  margin-bottom: 12px;
 }
 [data-step='pin'] hd-sighting-photo {
   --photo-height: 96px;
+  margin-bottom: 8px;
+}
+.steps {
+  outline: none;
 }
 
 hd-sample-photos:has(section) {

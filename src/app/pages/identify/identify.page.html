@@ -3,13 +3,10 @@
   @if (shown) {
     <button
       hdActions
-      type="button"
-      class="hd-icon-button"
-      [attr.aria-label]="'identify.close' | translate"
+      [hdIcon]="icons.close"
+      [label]="'identify.close' | translate"
       (click)="sightings.close()"
-    >
-      <ion-icon [icon]="icons.close" aria-hidden="true" />
-    </button>
+    ></button>
   }
 
   @if (captureError(); as message) {
@@ -30,7 +27,7 @@
         [movable]="step() !== 'pin'"
         (move)="placePin()"
       />
-      <div class="hd-stack">
+      <div #steps class="hd-stack steps" tabindex="-1">
         @switch (step()) {
           @case ('locating')
           @case ('loading') {

@@ -1,11 +1,14 @@
 import {
+  afterRenderEffect,
   ChangeDetectionStrategy,
   Component,
   computed,
   effect,
+  type ElementRef,
   inject,
   signal,
   untracked,
+  viewChild,
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { ActivatedRoute, Router } from '@angular/router';
@@ -13,6 +16,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { add, camera, close, cloudOfflineOutline, imagesOutline } from 'ionicons/icons';
 import type { Position } from '../../../models/position.model';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { PageComponent } from '../../components/page/page.component';
 import { PinPickerComponent } from '../../components/pin-picker/pin-picker.component';
 import { SamplePhotosComponent } from '../../components/sample-photos/sample-photos.component';
@@ -31,6 +35,7 @@ import { SessionService } from '../../services/session.service';
 import { SightingService } from '../../services/sighting.service';
 import { SurroundingsService } from '../../services/surroundings.service';
 import { isTemporary } from '../../utils/failure';
+import { catchLostFocus } from '../../utils/lost-focus';
 import { preparePhoto } from '../../utils/prepare-photo';
 import { settled } from '../../utils/settled';
 import { CandidatesComponent } from './candidates.component';
@@ -45,6 +50,7 @@ type Step = 'start' | 'locating' | 'where' | 'pin' | 'loading' | 'offline' | 'fa
   selector: 'hd-identify-page',
   imports: [
     CandidatesComponent,
+    IconButtonComponent,
     IonIcon,
     PageComponent,
     PinPickerComponent,
@@ -68,6 +74,7 @@ export class IdentifyPage {
   protected readonly device = inject(PositionService);
   protected readonly sightings = inject(SightingService);
 
+  private readonly steps = viewChild<ElementRef<HTMLElement>>('steps');
   protected readonly icons = { add, camera, close, cloudOfflineOutline, imagesOutline };
   protected readonly sighting = this.sightings.sighting;
   private readonly photo = computed(() => this.sighting()?.photo);
@@ -114,6 +121,11 @@ export class IdentifyPage {
     });
     effect(() => {
       if (this.step() === 'offline') untracked(() => void this.attempt(this.sightings.postpone()));
+    });
+    // Each step has its own buttons, and the one that was pressed goes with its step.
+    afterRenderEffect(() => {
+      this.step();
+      catchLostFocus(this.steps()?.nativeElement);
     });
     inject(ActivatedRoute)
       .queryParamMap.pipe(takeUntilDestroyed())

@@ -7,13 +7,22 @@ import { PageComponent } from '../../components/page/page.component';
 import { PagedListComponent } from '../../components/paged-list/paged-list.component';
 import { AgoPipe } from '../../pipes/ago.pipe';
 import { PlaceNamePipe } from '../../pipes/place-name.pipe';
+import { TypedTextPipe } from '../../pipes/typed-text.pipe';
 import { LanguageService } from '../../services/language.service';
 import { ProfileService } from '../../services/profile.service';
 
 /** Replies, and what staff decided about the member's contributions. */
 @Component({
   selector: 'hd-inbox',
-  imports: [AgoPipe, PageComponent, PagedListComponent, PlaceNamePipe, RouterLink, TranslatePipe],
+  imports: [
+    AgoPipe,
+    PageComponent,
+    PagedListComponent,
+    PlaceNamePipe,
+    RouterLink,
+    TranslatePipe,
+    TypedTextPipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <hd-page [heading]="'inbox.title' | translate" back="/profile">
@@ -36,7 +45,7 @@ import { ProfileService } from '../../services/profile.service';
               }
               @if (notice.kind === 'reply') {
                 <span class="quote hd-soft" dir="auto">{{
-                  notice.reply?.text ?? ('inbox.replyGone' | translate)
+                  notice.reply?.text ?? ('inbox.replyGone' | translate) | typedText
                 }}</span>
               }
               @if (notice.reason) {

@@ -17,15 +17,11 @@
       </h3>
     </div>
     <button
-      type="button"
-      class="hd-icon-button"
-      [title]="'notSent.discard.action' | translate"
-      [attr.aria-label]="'notSent.discard.action' | translate"
+      [hdIcon]="discardIcon"
+      [label]="'notSent.discard.action' | translate"
       [attr.aria-describedby]="'name-' + item.id"
       (click)="discard()"
-    >
-      <ion-icon [icon]="discardIcon" aria-hidden="true" />
-    </button>
+    ></button>
   </div>
   @if (summary().text; as text) {
     <blockquote>{{ text }}</blockquote>

@@ -9,6 +9,7 @@ import {
   imageOutline,
   trashOutline,
 } from 'ionicons/icons';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { PictureDirective } from '../../components/picture.directive';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { MAX_ATTEMPTS, type ActionKind, type QueuedAction } from '../../models/queued-action.model';
@@ -28,7 +29,15 @@ const ICONS: Partial<Record<ActionKind, string>> = {
 
 @Component({
   selector: 'hd-unsent-action',
-  imports: [AgoPipe, IonIcon, PictureDirective, PlaceRowComponent, RouterLink, TranslatePipe],
+  imports: [
+    AgoPipe,
+    IconButtonComponent,
+    IonIcon,
+    PictureDirective,
+    PlaceRowComponent,
+    RouterLink,
+    TranslatePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './unsent-action.component.html',
   styleUrl: './unsent-action.component.css',

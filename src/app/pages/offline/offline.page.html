@@ -29,22 +29,16 @@
             </span>
             <span class="tools">
               <button
-                type="button"
-                class="hd-icon-button"
-                [attr.aria-label]="'areas.refresh' | translate: area"
+                [hdIcon]="icons.refreshOutline"
+                [label]="'areas.refresh' | translate: area"
                 [disabled]="!connected() || downloads.current() !== null"
                 (click)="refresh(area)"
-              >
-                <ion-icon [icon]="icons.refreshOutline" aria-hidden="true" />
-              </button>
+              ></button>
               <button
-                type="button"
-                class="hd-icon-button"
-                [attr.aria-label]="'areas.remove.label' | translate: area"
+                [hdIcon]="icons.trashOutline"
+                [label]="'areas.remove.label' | translate: area"
                 (click)="remove(area)"
-              >
-                <ion-icon [icon]="icons.trashOutline" aria-hidden="true" />
-              </button>
+              ></button>
             </span>
           </div>
         </li>

@@ -11,6 +11,7 @@ import {
   trashOutline,
 } from 'ionicons/icons';
 import { AreaProgressComponent } from '../../components/area-sheet/area-progress.component';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { PageComponent } from '../../components/page/page.component';
 import type { Area } from '../../models/area.model';
 import { AgoPipe } from '../../pipes/ago.pipe';
@@ -36,6 +37,7 @@ import { TownSearchComponent } from './town-search.component';
     AgoPipe,
     AreaProgressComponent,
     BytesPipe,
+    IconButtonComponent,
     IonIcon,
     PageComponent,
     RouterLink,

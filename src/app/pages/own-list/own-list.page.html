@@ -2,7 +2,12 @@
 <hd-page [heading]="key + '.title' | translate" back="/profile">
   @if (name() === 'points') {
     <details>
-      <summary>{{ 'own.points.how' | translate }}</summary>
+      <summary class="hd-row">
+        <span class="grow">{{ 'own.points.how' | translate }}</span><ion-icon
+          [icon]="unfoldIcon"
+          aria-hidden="true"
+        />
+      </summary>
       <ul class="hd-list">
         @for (rule of rules; track rule.reason) {
           <li class="hd-row">
@@ -52,7 +57,7 @@
                 item.place ? (item.place | placeName: locale()) : ('own.placeGone' | translate)
               }}</span>
               @if (isComment) {
-                <span class="text" dir="auto">{{ item.text }}</span>
+                <span class="text" dir="auto">{{ item.text | typedText }}</span>
               }
             </span>
             @if (!isComment) {

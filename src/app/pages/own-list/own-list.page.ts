@@ -1,12 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
+import { chevronDown } from 'ionicons/icons';
 import { PAID_COMMENTS_PER_DAY, POINT_REASONS, POINTS } from '../../../models/points.model';
 import { PageComponent } from '../../components/page/page.component';
 import { PagedListComponent } from '../../components/paged-list/paged-list.component';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { LocalDatePipe } from '../../pipes/local-date.pipe';
 import { PlaceNamePipe } from '../../pipes/place-name.pipe';
+import { TypedTextPipe } from '../../pipes/typed-text.pipe';
 import { LanguageService } from '../../services/language.service';
 import { type OwnLists, ProfileService } from '../../services/profile.service';
 
@@ -24,6 +27,7 @@ const FIRST_STEPS: Readonly<Record<OwnListName, string>> = {
 @Component({
   selector: 'hd-own-list',
   imports: [
+    IonIcon,
     LocalDatePipe,
     PageComponent,
     PagedListComponent,
@@ -31,6 +35,7 @@ const FIRST_STEPS: Readonly<Record<OwnListName, string>> = {
     PlaceRowComponent,
     RouterLink,
     TranslatePipe,
+    TypedTextPipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './own-list.page.html',
@@ -59,8 +64,16 @@ const FIRST_STEPS: Readonly<Record<OwnListName, string>> = {
       border-bottom: 1px solid var(--hd-line);
     }
     summary {
-      padding-block: 0 14px;
+      margin-top: -8px;
+      color: var(--hd-accent);
       font-weight: 600;
+      cursor: pointer;
+    }
+    summary::-webkit-details-marker {
+      display: none;
+    }
+    [open] > summary ion-icon {
+      rotate: 180deg;
     }
   `,
 })
@@ -69,6 +82,7 @@ export class OwnListPage {
 
   readonly name = input.required<OwnListName>();
 
+  protected readonly unfoldIcon = chevronDown;
   protected readonly list = inject(ProfileService).list(this.name);
   protected readonly firstStep = computed(() => FIRST_STEPS[this.name()]);
   protected readonly rules = POINT_REASONS.map((reason) => ({ reason, points: POINTS[reason] }));

@@ -1,4 +1,5 @@
 import {
+  afterNextRender,
   ChangeDetectionStrategy,
   Component,
   computed,
@@ -11,6 +12,7 @@ import { TranslatePipe, TranslateService } from '@ngx-translate/core';
 import { pause, play, stop } from 'ionicons/icons';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { placeName } from '../../../utils/place-name';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { LanguageService } from '../../services/language.service';
 import { SpeechService } from '../../services/speech.service';
 import { type Phrase, toPhrases } from '../../utils/speech';
@@ -22,18 +24,18 @@ const CHARACTERS_A_MINUTE = 900;
 /** Reads the place aloud, each section in the language that it is written in. */
 @Component({
   selector: 'hd-listen',
-  imports: [IonIcon, TranslatePipe],
+  imports: [IconButtonComponent, IonIcon, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { '[hidden]': '!hasText()' },
+  host: { '[hidden]': '!hasText()', '[class.reading]': "step() !== 'start'" },
   template: `
-    <button type="button" class="hd-row" (click)="toggle()">
-      <span class="key"
-        ><ion-icon [icon]="step() === 'pause' ? icons.pause : icons.play" aria-hidden="true"
-      /></span>
-      <b>{{ 'listen.' + step() | translate }}</b>
-      @if (step() === 'start') {
-        <span class="hd-caption">{{ 'listen.minutes' | translate: { count: minutes() } }}</span>
-      }
+    <button #main type="button" class="hd-row" (click)="toggle()">
+      <span class="key"><ion-icon [icon]="icon()" aria-hidden="true" /></span>
+      <span class="grow">
+        <b>{{ 'listen.' + step() | translate }}</b>
+        @if (step() === 'start') {
+          <span class="hd-caption">{{ 'listen.minutes' | translate: { count: minutes() } }}</span>
+        }
+      </span>
     </button>
     @if (step() !== 'start') {
       <progress
@@ -41,25 +43,18 @@ const CHARACTERS_A_MINUTE = 900;
         [attr.aria-label]="'listen.progress' | translate"
       ></progress>
       <button
-        type="button"
-        class="hd-icon-button"
-        [attr.aria-label]="'listen.stop' | translate"
-        (click)="speech.stop()"
-      >
-        <ion-icon [icon]="icons.stop" aria-hidden="true" />
-      </button>
+        [hdIcon]="icons.stop"
+        [label]="'listen.stop' | translate"
+        (click)="speech.stop(); main.focus()"
+      ></button>
     }
   `,
+  styleUrl: './shortcut.css',
   styles: `
     :host {
       display: flex;
       align-items: center;
       gap: 12px;
-      border-bottom: 1px solid var(--hd-line);
-    }
-    .hd-row {
-      flex-wrap: wrap;
-      gap: 4px 12px;
     }
     .hd-row:not(:only-child) {
       flex: none;
@@ -67,22 +62,8 @@ const CHARACTERS_A_MINUTE = 900;
       max-width: 70%;
     }
     .key {
-      display: grid;
-      flex: none;
-      place-items: center;
-      width: 36px;
-      height: 40px;
-      padding-top: 6px;
-      border-radius: var(--hd-arch);
       background: var(--hd-ink);
       color: var(--hd-ground);
-      font-size: 16px;
-    }
-    b {
-      font-weight: 600;
-    }
-    .hd-caption {
-      margin-left: auto;
     }
     .hd-icon-button {
       font-size: 16px;
@@ -101,7 +82,7 @@ export class ListenComponent {
 
   readonly place = input.required<PlaceDetail>();
 
-  protected readonly icons = { pause, play, stop };
+  protected readonly icons = { stop };
   private readonly story = computed(() =>
     tellStory(this.place().content, this.locale()).filter((part) => part.paragraphs.length > 0),
   );
@@ -113,19 +94,24 @@ export class ListenComponent {
     return Math.max(1, Math.round(text.join('').length / CHARACTERS_A_MINUTE));
   });
   /** What the main button does next. */
-  protected readonly step = computed(() => {
+  readonly step = computed(() => {
     const reading = this.speech.reading();
     if (reading?.subject !== this.place().id) return 'start';
     return reading.paused ? 'resume' : 'pause';
   });
+  readonly icon = computed(() => (this.step() === 'pause' ? pause : play));
 
   constructor() {
+    // The voice of the place before would go on here, with no button to stop it.
+    afterNextRender(() => {
+      if (this.step() === 'start') this.speech.stop();
+    });
     inject(DestroyRef).onDestroy(() => {
       if (this.step() !== 'start') this.speech.stop();
     });
   }
 
-  protected toggle(): void {
+  toggle(): void {
     const step = this.step();
     if (step === 'start') this.speech.read(this.place().id, this.script());
     else this.speech[step]();

@@ -41,7 +41,7 @@
 }
 
 ion-content::part(scroll) {
-  scroll-padding-block: calc(var(--hd-safe-top) + 72px) 96px;
+  scroll-padding-block: calc(var(--hd-safe-top) + 72px) calc(var(--hd-safe-bottom) + 6rem);
 }
 
 .text {
@@ -71,6 +71,18 @@ h1.long {
   margin-top: 6px;
 }
 .standing:empty {
+  display: none;
+}
+.shortcuts {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 16px;
+  border-bottom: 1px solid var(--hd-line);
+}
+.shortcuts > * {
+  flex: 1 1 8.5rem;
+}
+.reading + hd-place-way {
   display: none;
 }
 .description {

@@ -1,23 +1,21 @@
 @let place = detail.value();
 <div class="bar" [class.solid]="nameOutOfSight()">
-  <button
-    type="button"
-    class="hd-icon-button"
-    hdBack="/explore"
-    [attr.aria-label]="'common.back' | translate"
-  >
-    <ion-icon [icon]="icons.arrowBack" aria-hidden="true" />
-  </button>
+  <button hdBack="/explore" [hdIcon]="icons.arrowBack" [label]="'common.back' | translate"></button>
   <p class="hd-name" aria-hidden="true">{{ name() }}</p>
+  @let player = listen();
+  @if (player && player.step() !== 'start' && nameOutOfSight()) {
+    <button
+      [hdIcon]="player.icon()"
+      [label]="'listen.' + player.step() | translate"
+      (click)="player.toggle()"
+    ></button>
+  }
   @if (place && place.status !== 'hidden' && !place.unsent) {
     <button
-      type="button"
-      class="hd-icon-button"
-      [attr.aria-label]="'share.action' | translate"
+      [hdIcon]="icons.shareOutline"
+      [label]="'share.action' | translate"
       (click)="share(place.id)"
-    >
-      <ion-icon [icon]="icons.shareOutline" aria-hidden="true" />
-    </button>
+    ></button>
   }
 </div>
 
@@ -32,7 +30,9 @@
             {{ 'category.' + place.category | translate
             }}{{ place.commune ? ' · ' + place.commune : '' }}
           </p>
-          <h1 #heading class="hd-title" [class.long]="name().length > 48">{{ name() }}</h1>
+          <h1 #heading tabindex="-1" class="hd-title" [class.long]="name().length > 48">
+            {{ name() }}
+          </h1>
           <p class="standing hd-caption">
             @if (place.status !== 'identified' || place.discoverer) {
               <hd-place-status [status]="place.status" />
@@ -54,7 +54,7 @@
         <hd-stale-note [storedAt]="detail.storedAt()" (retry)="reload()" />
 
         @if (place.status !== 'hidden') {
-          <div class="hd-actions main-actions">
+          <div class="hd-actions main-actions hd-dock">
             <hd-check-button [place]="place" />
             <button type="button" class="hd-button" (click)="comment()">
               <ion-icon [icon]="icons.chatbubbleOutline" aria-hidden="true" />
@@ -63,7 +63,10 @@
           </div>
         }
 
-        <hd-listen [place]="place" />
+        <div class="shortcuts">
+          <hd-listen [place]="place" />
+          <hd-place-way [place]="place" />
+        </div>
 
         <hd-place-notes #notes [place]="place" />
 
@@ -74,7 +77,7 @@
         <hd-place-facts [facts]="place.facts" />
 
         @if (place.description) {
-          <p class="description hd-prose" dir="auto">{{ place.description }}</p>
+          <p class="description hd-prose" dir="auto">{{ place.description | typedText }}</p>
         }
 
         @if (place.parent; as building) {
@@ -108,9 +111,6 @@
         @if (place.status !== 'hidden' && !place.unsent) {
           <hd-next-nearby [place]="place" />
           <hd-place-help [place]="place" (changed)="reload()" />
-          @if (!place.campaign) {
-            <hd-propose-campaign [placeId]="place.id" />
-          }
         }
 
         @if (otherNames() || place.references.length > 0) {

@@ -16,15 +16,16 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { arrowBack, chatbubbleOutline, shareOutline } from 'ionicons/icons';
+import { PLACE_DETAIL_LIMITS } from '../../../models/place-detail.model';
 import { SHARED_PAGE_ID } from '../../../models/shared-page.model';
 import { placeName } from '../../../utils/place-name';
 import { referenceUrl } from '../../../utils/reference-url';
 import { CampaignCardComponent } from '../../components/campaign-card/campaign-card.component';
-import { ProposeCampaignComponent } from '../../components/campaign-card/propose-campaign.component';
 import { CheckButtonComponent } from '../../components/check-button/check-button.component';
 import { EventActionsComponent } from '../../components/event-actions/event-actions.component';
 import { EventRowComponent } from '../../components/event-row/event-row.component';
 import { GetThereComponent } from '../../components/get-there/get-there.component';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { NextNearbyComponent } from '../../components/next-nearby/next-nearby.component';
 import { BackDirective } from '../../components/page/back.directive';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
@@ -32,11 +33,16 @@ import { PlaceStatusComponent } from '../../components/place-status/place-status
 import { StaleNoteComponent } from '../../components/stale-note/stale-note.component';
 import { StaffToolsComponent } from '../../components/staff-tools/staff-tools.component';
 import { StateComponent } from '../../components/state/state.component';
+import { TypedTextPipe } from '../../pipes/typed-text.pipe';
 import { LanguageService } from '../../services/language.service';
+import { OutsideAppsService } from '../../services/outside-apps.service';
 import { PageTitleService } from '../../services/page-title.service';
 import { PlaceReadService } from '../../services/place-read.service';
+import { ReminderService } from '../../services/reminder.service';
 import { SessionService } from '../../services/session.service';
 import { ShareService } from '../../services/share.service';
+import { catchLostFocus } from '../../utils/lost-focus';
+import { curlApostrophes } from '../../utils/typography';
 import { CommentsPreviewComponent } from './comments-preview.component';
 import { ListenComponent } from './listen.component';
 import { PhotoInvitationComponent } from './photo-invitation.component';
@@ -47,6 +53,7 @@ import { PlaceHeroComponent } from './place-hero.component';
 import { PlaceNotesComponent } from './place-notes.component';
 import { PlaceStoryComponent } from './place-story.component';
 import { PlaceVisitComponent } from './place-visit.component';
+import { PlaceWayComponent } from './place-way.component';
 import { ShortListComponent } from './short-list.component';
 
 /** The height of the bar that the name scrolls under. */
@@ -62,6 +69,7 @@ const BAR_PX = 60;
     EventActionsComponent,
     EventRowComponent,
     GetThereComponent,
+    IconButtonComponent,
     IonContent,
     IonIcon,
     ListenComponent,
@@ -76,13 +84,14 @@ const BAR_PX = 60;
     PlaceStatusComponent,
     PlaceStoryComponent,
     PlaceVisitComponent,
-    ProposeCampaignComponent,
+    PlaceWayComponent,
     RouterLink,
     ShortListComponent,
-    StaleNoteComponent,
     StaffToolsComponent,
+    StaleNoteComponent,
     StateComponent,
     TranslatePipe,
+    TypedTextPipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { role: 'main' },
@@ -100,6 +109,7 @@ export class PlaceDetailPage {
   readonly id = input.required<string>();
 
   private readonly heading = viewChild<ElementRef<HTMLElement>>('heading');
+  protected readonly listen = viewChild(ListenComponent);
   private readonly onShow = signal(false);
   private visited = false;
   protected readonly icons = { arrowBack, chatbubbleOutline, shareOutline };
@@ -109,11 +119,11 @@ export class PlaceDetailPage {
   protected readonly nameOutOfSight = signal(false);
   protected readonly name = computed(() => {
     const place = this.detail.value();
-    return place ? placeName(place, this.locale()) : '';
+    return place ? curlApostrophes(placeName(place, this.locale())) : '';
   });
   protected readonly otherNames = computed(() => {
     const place = this.detail.value();
-    const names = new Set(place ? [place.name, ...place.otherNames] : []);
+    const names = new Set(place ? [place.name, ...place.otherNames].map(curlApostrophes) : []);
     names.delete(this.name());
     return [...names].join(' · ');
   });
@@ -122,6 +132,9 @@ export class PlaceDetailPage {
     const sharedPage = inject(DOCUMENT).getElementById(SHARED_PAGE_ID);
     afterRenderEffect(() => {
       if (!this.detail.loading()) sharedPage?.remove();
+    });
+    afterRenderEffect(() => {
+      if (this.onShow()) catchLostFocus(this.heading()?.nativeElement);
     });
     effect(() => {
       if (this.onShow() && this.name()) this.titles.set(this.name());
@@ -140,6 +153,8 @@ export class PlaceDetailPage {
         observer.disconnect();
       });
     });
+    if (inject(OutsideAppsService).onPhone)
+      inject(ReminderService).follow(this.detail, (place) => [place], PLACE_DETAIL_LIMITS.events);
     this.session.onResume('comment', () => this.comment());
   }
 

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, output } f
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
-import { cameraOutline, createOutline, flagOutline } from 'ionicons/icons';
+import { cameraOutline, createOutline, flagOutline, heartOutline } from 'ionicons/icons';
 import { CONTENT_SECTIONS } from '../../../models/content.model';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { proposalRefusal } from '../../../utils/proposal-rights';
@@ -39,6 +39,17 @@ import { SubjectMenuService } from '../../services/subject-menu.service';
           </a>
         </div>
       }
+      @if (!place().campaign) {
+        <div>
+          <a class="hd-row" [routerLink]="['/campaigns/new', place().id]">
+            <ion-icon [icon]="icons.heartOutline" aria-hidden="true" />
+            <span class="grow">
+              <span>{{ 'campaigns.propose' | translate }}</span>
+              <span class="hd-caption">{{ 'campaigns.proposeHint' | translate }}</span>
+            </span>
+          </a>
+        </div>
+      }
       <div>
         <button type="button" class="hd-row" (click)="report()">
           <ion-icon [icon]="icons.flagOutline" aria-hidden="true" />
@@ -57,7 +68,7 @@ export class PlaceHelpComponent {
   readonly place = input.required<PlaceDetail>();
   readonly changed = output();
 
-  protected readonly icons = { cameraOutline, createOutline, flagOutline };
+  protected readonly icons = { cameraOutline, createOutline, flagOutline, heartOutline };
   /** The first written section that this member may propose an edit to. */
   protected readonly reworkable = computed(() => {
     const me = this.session.me();

@@ -33,6 +33,11 @@
                 | translate: { authority: part.certifiedBy }
             }}
           </p>
+          @if (part.quoted; as credit) {
+            <p class="quoted hd-caption">
+              {{ 'story.quoting' | translate }} <hd-credit [credit]="credit" />
+            </p>
+          }
         } @else if (part.credit; as credit) {
           <p class="source hd-caption">
             {{ 'story.origin.' + credit.origin | translate }}

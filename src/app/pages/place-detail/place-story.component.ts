@@ -7,7 +7,7 @@ import type { ContentSection } from '../../../models/content.model';
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { CreditComponent } from '../../components/credit/credit.component';
 import { LanguageService } from '../../services/language.service';
-import { haveSameSource, tellStory } from '../../../utils/story';
+import { haveSameSource, quotedSource, tellStory } from '../../../utils/story';
 import { typeset } from '../../utils/typography';
 
 /** Past this, a section is folded, so that events and comments stay within reach. */
@@ -38,6 +38,9 @@ const FOLDED_FROM_CHARACTERS = 1400;
     }
     .source {
       margin-top: 12px;
+    }
+    .quoted {
+      margin-top: 4px;
     }
     .certified {
       display: flex;
@@ -71,6 +74,7 @@ export class PlaceStoryComponent {
     tellStory(this.place().content, this.locale()).map((part, index, parts) => ({
       ...part,
       long: part.paragraphs.join('').length > FOLDED_FROM_CHARACTERS,
+      quoted: quotedSource(part),
       // Sections from one source are credited once, after the last of them.
       credited: !haveSameSource(part, parts[index + 1]),
     })),
