@@ -88,5 +88,13 @@ export const PROJECTION_NAMES: Readonly<Record<string, string>> = {
     [42, 43, 44, 45, 46, 47, 48, 49, 50].map((zone) => [`EPSG:39${zone}`, `CC${zone}`]),
   ),
   'EPSG:27572': 'Lambert II étendu',
+  'EPSG:5490': 'RGAF09 / UTM 20N',
+  'EPSG:2972': 'RGFG95 / UTM 22N',
+  'EPSG:2975': 'RGR92 / UTM 40S',
+  'EPSG:4471': 'RGM04 / UTM 38S',
+  'EPSG:4467': 'RGSPM06 / UTM 21N',
+  'EPSG:31370': 'Belgian Lambert 72',
+  'EPSG:27700': 'British National Grid',
+  'EPSG:2056': 'CH1903+ / LV95',
   'EPSG:3857': 'Web Mercator',
 };

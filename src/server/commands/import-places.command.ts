@@ -7,7 +7,7 @@ import {
   type ReadingSettings,
 } from '../../models/import-columns.model';
 import type { ImportReport } from '../../models/place-import.model';
-import type { SourceBytes } from '../models/source-table.model';
+import { CHUNK_BYTES, type SourceBytes } from '../models/source-table.model';
 import { importSource } from '../services/imports/import-source.service';
 import { NATIONAL_BASES, openNationalBase } from '../services/imports/national-bases.service';
 import { readSource } from '../services/imports/read-source.service';
@@ -68,7 +68,8 @@ async function openFile(path: string): Promise<SourceBytes> {
     const file = await open(path);
     const stats = await file.stat();
     if (stats.isDirectory()) throw new Error('it is a folder');
-    return { name: basename(path), size: stats.size, chunks: file.createReadStream() };
+    const chunks = file.createReadStream({ highWaterMark: CHUNK_BYTES });
+    return { name: basename(path), size: stats.size, chunks };
   } catch (cause) {
     throw new UsageError(
       `Cannot read ${path} (${(cause as Error).message}). Give a file, or merimee, palissy or wikidata.`,

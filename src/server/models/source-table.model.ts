@@ -29,3 +29,6 @@ export interface SourceTable {
 
 export const MAX_COLUMNS = 1000;
 export const MAX_RECORD_BYTES = 8_000_000;
+
+/** A file is read this much at a time. With more, the database waits for rows, then the reader for it. */
+export const CHUNK_BYTES = 16_384;

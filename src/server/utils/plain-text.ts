@@ -18,7 +18,7 @@ const htmlToText = compile({
 const TAG =
   /<\/?(?:a|b|i|u|p|em|strong|br|hr|div|span|font|ul|ol|li|h[1-6]|sup|sub|small|bdi|abbr|img|table|blockquote|script|style)(?:\s[^<>]{0,2000})?\/?>/i;
 const ENTITY = /&(?:[a-z]{2,8}\d?|#\d{2,6}|#x[\da-f]{2,5});/i;
-const CONTROL = /(?![\n\t])[\p{Cc}\u200b\ufeff]/gu;
+const CONTROL = /[[\p{Cc}\u200b\ufeff]--[\n\t]]/gv;
 const ALREADY_CLEAN = /^[!-%'-;=-~¡-ɏ’]+(?: [!-%'-;=-~¡-ɏ’]+)*$/;
 const HTML_MAX_LENGTH = 100_000;
 
@@ -26,7 +26,7 @@ const HTML_MAX_LENGTH = 100_000;
 export function plainText(source: string): string {
   return withoutMarkup(source.toWellFormed().replace(/\r\n?/g, '\n'))
     .replace(CONTROL, '')
-    .replace(/[ \t]+/g, ' ')
+    .replace(/[ \t]{2,}|\t/g, ' ')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
     .normalize('NFC')

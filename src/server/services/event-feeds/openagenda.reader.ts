@@ -131,7 +131,9 @@ function datesOf(record: unknown): DatedEvent[] {
 const timeSchema = z.iso.datetime({ offset: true }).regex(/^[12]/);
 
 function instantOf(text: string): string {
-  const { data } = timeSchema.safeParse(text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'));
+  const { data } = timeSchema.safeParse(
+    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  );
   if (!data) throw new UnusableEvent('invalid_date');
   return new Date(data).toISOString();
 }

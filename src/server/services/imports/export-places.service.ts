@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { CONTENT_SECTIONS } from '../../../models/content.model';
 import { LOCALES, type Locale } from '../../../models/locale.model';
@@ -90,12 +91,17 @@ export async function exportPlaces(
   return Readable.from(text, { objectMode: false });
 }
 
+/** The database reads one batch while the one before is being written out. */
 async function* readBatches(db: Db, territoryId: string | undefined): Batches {
-  for (let after: string | undefined; ;) {
-    const entries = await listExportedEntries(db, { territoryId, after, limit: BATCH_ROWS });
-    if (entries.length === 0) return;
-    yield entries;
-    after = entries.at(-1)?.id;
+  const read = (after?: string): Promise<ExportedEntry[]> =>
+    listExportedEntries(db, { territoryId, after, limit: BATCH_ROWS });
+  for (let entries = await read(); entries.length > 0;) {
+    const next = read(entries.at(-1)?.id);
+    // Nobody waits for it once the download is abandoned.
+    next.catch(() => undefined);
+    // Without a turn of the event loop, the query would not leave until the batch is written.
+    yield await setImmediate(entries);
+    entries = await next;
   }
 }
 

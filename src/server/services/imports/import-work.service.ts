@@ -19,6 +19,7 @@ import {
   type ImportWork,
 } from '../../database/imports/history.queries';
 import { inTransaction } from '../../database/transaction';
+import { CHUNK_BYTES } from '../../models/source-table.model';
 import { cleanText } from '../../utils/clean-text';
 import { isOutage } from '../../utils/failure-kind';
 import { listedSkips, summarise } from '../../utils/imports/import-summary';
@@ -31,8 +32,6 @@ import { revertImport } from './undo-import.service';
 type WorkNeeds = Needs<'db' | 'clock' | 'log'>;
 type Rights = Pick<ImportOptions, 'territoryIds' | 'certifier'>;
 type Findings = Pick<PlaceImportDetail, 'reading' | 'summary' | 'rows'>;
-
-const CHUNK_BYTES = 32_768;
 
 /** Says what importing would do. Settings that changed meanwhile have a preview of their own coming. */
 export async function previewImport(ctx: WorkNeeds, id: string): Promise<void> {

@@ -12,6 +12,7 @@ import { isProjected } from '../../utils/imports/coordinates';
 import { dialectOf } from '../../utils/imports/dialects';
 import { readCell, readCountry, readLocale } from '../../utils/imports/field-values';
 import { locatePoint, looksSwapped, type Locating } from '../../utils/imports/locate-point';
+import { withWholeOsmIds } from '../../utils/imports/osm-ids';
 import { peek } from '../../utils/imports/peek';
 import { projectionNamed } from '../../utils/imports/projections';
 import { recogniseColumns, recogniseLateColumn } from '../../utils/imports/recognise-columns';
@@ -38,7 +39,7 @@ export async function readSource(
   bytes: SourceBytes,
   settings: ReadingSettings = {},
 ): Promise<OpenSource> {
-  const table = await readTable(bytes, settings);
+  const table = withWholeOsmIds(await readTable(bytes, settings));
   const { head, all } = await peek(table.batches, SAMPLE_ROWS);
   const sample = head.flat().filter(({ overflows }) => !overflows);
   const columns = table.columns.map((name, index) => ({

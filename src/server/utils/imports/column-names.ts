@@ -17,7 +17,7 @@ const NAMES: Readonly<Record<ImportField, string>> = {
     'appellation usage|alt name|official name|old name|loc name|alias|item alt label',
   id: 'id|identifiant|identifier|code|numero|no|n|num|gid|fid|objectid|uuid|osm id|ref|reference',
   reference:
-    'heritage id|reference|references|ref|item|wikidata|qid|ref mhs|merimee|palissy|notice|osm id|id',
+    'heritage id|reference|references|ref|item|wikidata|qid|ref mhs|merimee|palissy|notice|osm id|full id|id',
   parent: 'reference notice merimee mh|refa|parent|parent id|inside',
   type:
     'denomination edifice|denomination|deno|type|kind|nature|typologie|type label|instance label|' +
@@ -26,15 +26,16 @@ const NAMES: Readonly<Record<ImportField, string>> = {
   point:
     'geometry|coordonnees format wgs84|geo point 2d|geo point|geopoint|coordonnees|coordinates|' +
     'coord|coords|coordonnees gps|gps|position|geolocalisation|lat lon|lat lng|lat long|latlng|' +
-    'latitude longitude|wkt|geom|point|geo shape|location|localisation',
-  lat: 'lat|latitude|y',
-  lng: 'lng|lon|long|longitude|x',
+    'latitude longitude|lon lat|lng lat|long lat|longitude latitude|xy|wkt|geom|point|geo shape|location|localisation',
+  lat: 'lat|latitude|y|nord|north',
+  lng: 'lng|lon|long|longitude|x|est|east',
   address:
     'adresse forme editoriale|wadrs|address|adresse|addr full|adresse forme index|adrs|' +
     'addr street|street|rue|voie|lieudit|lieu dit',
   commune:
     'commune forme editoriale|wcom|commune|nom commune|commune forme index|com|ville|city|town|' +
-    'municipality|localite|locality|addr city|commune label|city label',
+    'municipality|localite|locality|addr city|commune label|city label|nom com|com nom|lib com|' +
+    'comm|village|parish|borough',
   insee:
     'code insee commune actuelle|insee|code insee|cog insee lors protection|cog insee|code commune',
   department:
@@ -43,7 +44,7 @@ const NAMES: Readonly<Record<ImportField, string>> = {
   region: 'region|reg|region label|province|county',
   country: 'country code|code pays|country|pays|addr country|country label',
   description:
-    'description fr|description edifice|description|descriptif|desc|presentation|resume|summary|' +
+    'description fr|description edifice|description|descriptif|desc|descr|presentation|resume|summary|' +
     'item description|commentaire|commentaires|texte|text',
   history: 'history fr|histoire fr|historique|histoire|hist|history|commentaire historique',
   use: 'use fr|usage fr|usage|usages|use|uses|utilisation|fonction|function|purpose',
@@ -56,14 +57,14 @@ const NAMES: Readonly<Record<ImportField, string>> = {
     'format abrege siecle construction|format abrege siecle creation|epoque|periode|period',
   date:
     'datation edifice|annee creation|datation|date construction|annee construction|construction|' +
-    'year built|built|construction date|start date|inception|date',
+    'year built|date built|built|construction date|start date|inception|date|annee|year',
   author:
     'auteur edifice|auteur oeuvre ou createur objet|autr|auteur|auteurs|architecte|author|' +
     'architect|artiste|artist|artist name|sculpteur|creator|architect label|creator label',
   style: 'style|style architectural|architectural style|building architecture|style label',
   protection:
     'date typologie protection|dpro|protection|typologie protection|prot|statut protection|' +
-    'classement|heritage status|listing',
+    'classement|heritage status|listing|listed grade',
   currentUse: 'destination actuelle edifice|actu|destination actuelle|destination|current use',
   dedication: 'vocable pour edifices cultuels|voca|vocable|dedicace|dedication|dedicated to',
   iconography:
@@ -79,6 +80,10 @@ const NAMES: Readonly<Record<ImportField, string>> = {
 
 /** Failing that, a word within the name. The first that fits wins: "Nom de la ville" is no name. */
 const KEYWORDS: readonly (readonly [ImportField, RegExp])[] = [
+  [
+    'name',
+    /^(?:nom|name|titre|libelle|intitule|designation) (?:monument|mh|edifice|batiment|site|lieu|oeuvre)\b(?! (?:dit|web|internet))/,
+  ],
   ['lat', /^(?!.*\b(?:lon|lng|long|longitude|x)\b).*\b(?:lat|latitude|y|nord|northing)\b/],
   ['lng', /^(?!.*\b(?:lat|latitude|y)\b).*\b(?:lon|lng|long|longitude|x|easting)\b/],
   ['point', /coord|\b(?:gps|geo\w*|wgs84|position|lat|latitude)\b/],
@@ -94,8 +99,8 @@ const KEYWORDS: readonly (readonly [ImportField, RegExp])[] = [
   ],
   ['century', /\b(?:siecle|century)\b/],
   ['author', /\b(?:auteur|architecte|artiste|author|architect|artist)\b/],
-  ['history', /\b(?:historique|histoire|history)$/],
-  ['description', /^(?:description|descriptif|presentation)\b/],
+  ['history', /(?<!\bmonuments? )\b(?:historique|histoire|history)$/],
+  ['description', /^(?:short |long |full )?(?:description|descriptif|presentation)\b/],
   ['type', /^(?:type|categorie|category|nature)\b|\btype$/],
   ['id', /^(?:id|identifiant|numero|n|no|ref|reference)\b|\b(?:id|ref)$/],
   ['name', /^(?:nom|name|titre|title|libelle|intitule|appellation)\b|\b(?:name|nom|label|title)$/],
@@ -143,6 +148,11 @@ export function fieldsNamed(words: string): readonly NameMatch[] {
         { field: 'reference', rank },
       ]
     : [{ field, rank }];
+}
+
+/** Whether a column of whole positions says that it gives the longitude first. */
+export function namesLongitudeFirst(words: string): boolean {
+  return /\b(?:lon|lng|long|longitude|x) ?(?:lat|latitude|y)\b/.test(words);
 }
 
 export function isWholeName({ rank }: NameMatch): boolean {

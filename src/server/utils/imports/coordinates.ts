@@ -12,9 +12,12 @@ const PLAIN_NUMBER = /^-?\d+(?:\.\d+)?$/;
 const DECIMAL = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const PART = String.raw`(\d+(?:[.,]\d+)?)`;
 const ANGLE = new RegExp(
-  String.raw`^([NSEWO])? ?(-)?${PART} ?(?:[°º] ?(?:${PART} ?['′’] ?(?:${PART} ?(?:["″”]|''|’’|′′)?)?)?)? ?([NSEWO])?$`,
+  String.raw`^([NSEWO])? ?(-)?${PART} ?(?:[°º] ?(?:${PART} ?(?:['′’] ?(?:${PART} ?(?:["″”]|''|’’|′′)?)?)?)?)? ?([NSEWO])?$`,
   'i',
 );
+/** For keyboards without the signs: "43d55m52s", "43:55:52" and "43 55 52". */
+const UNSIGNED_ANGLE =
+  /(\d{1,3})(?:d ?(\d\d?)m ?([\d.,]+)s|[ :](\d\d?)[ :](\d\d?(?:[.,]\d+)?)(?!\d))/;
 const EAST_WEST = /^[EWO]|[EWO]$/i;
 const COORDINATE_MAX_LENGTH = 40;
 
@@ -28,8 +31,11 @@ export function readCoordinate(cell: string): number | undefined {
   return Number.isFinite(value) ? value : undefined;
 }
 
-/** A whole position in one cell: "latitude, longitude", Well-Known Text or a GeoJSON geometry. */
-export function readPoint(cell: string): WrittenPoint | undefined {
+/**
+ * A whole position in one cell: Well-Known Text, a GeoJSON geometry, or two coordinates, of which
+ * the latitude comes first unless the cell or `isLongitudeFirst` says otherwise.
+ */
+export function readPoint(cell: string, isLongitudeFirst = false): WrittenPoint | undefined {
   if (/^\s*(?:\{|SRID=|[a-z]{5,18} ?Z?M? ?\()/i.test(cell)) return readShape(cell);
   if (cell.length > COORDINATE_MAX_LENGTH * 2) return undefined;
   // QGIS writes a list as "(2:48.6,-2.1)".
@@ -38,7 +44,10 @@ export function readPoint(cell: string): WrittenPoint | undefined {
   const [a, b] = [readCoordinate(first), readCoordinate(second)];
   if (a === undefined || b === undefined) return undefined;
   // Projected coordinates are written easting first, by everyone.
-  const isEastFirst = EAST_WEST.test(first) || isProjected({ x: a, y: b });
+  const isEastFirst =
+    EAST_WEST.test(first) ||
+    (isLongitudeFirst && !EAST_WEST.test(second)) ||
+    isProjected({ x: a, y: b });
   return isEastFirst ? { x: a, y: b } : { x: b, y: a };
 }
 
@@ -65,7 +74,8 @@ function withDecimalPoint(text: string): string {
 }
 
 function readAngle(text: string): number | undefined {
-  const [, before, minus, degrees, minutes, seconds, after] = ANGLE.exec(text) ?? [];
+  const signed = text.replace(UNSIGNED_ANGLE, `$1°$2$4'$3$5"`);
+  const [, before, minus, degrees, minutes, seconds, after] = ANGLE.exec(signed) ?? [];
   const [d = 0, m = 0, s = 0] = [degrees, minutes, seconds].map((part) =>
     Number(part?.replace(',', '.') ?? 0),
   );

@@ -12,9 +12,10 @@ interface Division {
 let regionsByDepartment: ReadonlyMap<string, string | undefined> | undefined;
 let communesByCode: ReadonlyMap<string, string> | undefined;
 
-/** A five-character INSEE code, with the leading zero that spreadsheets drop. */
+/** A five-character INSEE code, whose leading zero spreadsheets drop, or thousands set apart. */
 export function readInseeCode(cell: string): string | undefined {
-  return /^(?:2[AB]\d{3}|\d{4,5})\b/.exec(cell.toUpperCase())?.[0].padStart(5, '0');
+  const code = cell.toUpperCase().replace(/^(\w\w?)[\s.,](\d{3})$/, '$1$2');
+  return /^(?:2[AB]\d{3}|\d{4,5})\b/.exec(code)?.[0].padStart(5, '0');
 }
 
 /** Today's region of a department, given by number or by name: older files name the former ones. */

@@ -69,12 +69,30 @@ function findStart(
   const scores = candidates.map(({ cells }) => headerScore(cells));
   const best = Math.max(0, ...scores);
   const named = best > 0 ? candidates[scores.indexOf(best)] : undefined;
-  if (named) return { ...named, isHeader: true };
+  if (named) return { ...withBothTiers(named, candidates), isHeader: true };
 
   const breadth = ({ cells }: SourceRecord): number => cells.filter(isFilled).length;
   const widest = Math.max(1, ...top.map(breadth));
   const first = top.find((record) => breadth(record) * 2 > widest);
   return first && { ...first, isHeader: !first.cells.some(holdsPosition) };
+}
+
+/** Under a merged "Coordonnées", a second row says "Latitude" and "Longitude", and nothing else. */
+function withBothTiers(header: SourceRecord, rows: readonly SourceRecord[]): SourceRecord {
+  const at = rows.indexOf(header);
+  const splitsPosition = (record: SourceRecord | undefined): boolean => {
+    const fields = record?.cells.map((cell) => fieldsNamed(columnWords(cell ?? ''))[0]?.field);
+    return Boolean(fields?.includes('lat') && fields.includes('lng'));
+  };
+  const lowerAt = splitsPosition(header) ? at : at + 1;
+  const [upper, lower] = [rows[lowerAt - 1], rows[lowerAt]];
+  if (!upper || !lower || !splitsPosition(lower) || headerScore(lower.cells) === 0) return header;
+  if (upper.cells.filter(isFilled).length < 2) return header;
+  const cells = Array.from(
+    { length: Math.max(upper.cells.length, lower.cells.length) },
+    (_, index) => (isFilled(lower.cells[index]) ? lower : upper).cells[index],
+  );
+  return { row: lower.row, cells };
 }
 
 function unguarded(record: SourceRecord): SourceRecord {

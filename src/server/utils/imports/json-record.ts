@@ -24,7 +24,7 @@ export function formatOf(record: JsonObject): FileFormat {
 
 /** A record's cells by column; none for the bare nodes that only draw OpenStreetMap's ways. */
 export function cellsOf(record: JsonObject): NamedCell[] | undefined {
-  const { id, type, geometry, properties, fields, tags } = record;
+  const { id, type, geometry, properties, fields, attributes, tags } = record;
   switch (formatOf(record)) {
     case 'geojson': {
       // Older OpenStreetMap converters keep the tags one level down.
@@ -44,9 +44,25 @@ export function cellsOf(record: JsonObject): NamedCell[] | undefined {
         flatten({ [variable]: (binding as JsonObject)['value'] }),
       );
     default:
-      // Opendatasoft wraps each record's own fields.
-      return flatten(isObject(fields) ? { geometry, ...fields } : record);
+      // Opendatasoft and ArcGIS wrap each record's own fields.
+      if (isObject(fields)) return flatten({ geometry, ...fields });
+      if (isObject(attributes) && 'geometry' in record)
+        return flatten({ geometry: esriShape(geometry), ...attributes });
+      return flatten({ ...record, coordinates: asGeoJsonPair(record['coordinates']) });
   }
+}
+
+function esriShape(geometry: unknown): unknown {
+  const { x, y, rings, paths } = isObject(geometry) ? geometry : ({} as JsonObject);
+  if (rings) return { type: 'Polygon', coordinates: rings };
+  if (paths) return { type: 'MultiLineString', coordinates: paths };
+  return x === undefined ? geometry : { type: 'Point', coordinates: [x, y] };
+}
+
+/** Two numbers under GeoJSON's own key are in its order, longitude first. */
+function asGeoJsonPair(coordinates: unknown): unknown {
+  const isPair = Array.isArray(coordinates) && typeof coordinates[0] === 'number';
+  return isPair ? { type: 'Point', coordinates } : coordinates;
 }
 
 function osmShape({ lat, lon, center, geometry, bounds }: JsonObject): unknown {

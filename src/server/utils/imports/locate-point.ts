@@ -49,8 +49,8 @@ export function locatePoint(
 }
 
 /**
- * Whether a point reads better the other way round: France, exchanged, lands in Somalia or off its
- * coast, and most other countries land at sea.
+ * Whether a point may read better the other way round. Exchanged, western Europe lands in East
+ * Africa or off its coast, India and the Americas near a pole, and most other countries at sea.
  */
 export function looksSwapped(point: WrittenPoint, country?: string): boolean {
   const position = { lat: point.y, lng: point.x };
@@ -58,7 +58,10 @@ export function looksSwapped(point: WrittenPoint, country?: string): boolean {
   const [asWritten, otherWay] = [countryCodeAt(position), exchangedCountry(position)];
   if (asWritten === otherWay) return false;
   if (country) return otherWay === country;
-  return asWritten === null || (otherWay === 'FR' && position.lng > 41 && position.lat < 10);
+  const { lat, lng } = position;
+  const isEastAfrica = lng > 36 && lat > -10 && lat < 17;
+  const isPolar = lat > 72 || lat < -56;
+  return asWritten === null || (otherWay !== null && ((isEastAfrica && lng < 60) || isPolar));
 }
 
 /** With no projection named, only Lambert-93 is told by its figures; their order is then certain. */

@@ -38,7 +38,7 @@ const CONTENT: Partial<Record<ImportField, (value: string, column: Column) => un
   reference: (value, { words }) => readReferences(value, words).length > 0,
   parent: (value, { words }) => readReferences(value, words).length > 0,
   id: (value) => value.length <= 100,
-  point: readPoint,
+  point: (value) => readPoint(value),
   lat: (value) => readCoordinate(value) !== undefined,
   lng: (value) => readCoordinate(value) !== undefined,
   insee: readInseeCode,
@@ -46,7 +46,8 @@ const CONTENT: Partial<Record<ImportField, (value: string, column: Column) => un
   category: readCategory,
   country: readCountry,
   century: () => true,
-  date: (value, { words }) => words !== 'date' || /^\d{3,4}(?:\s*;.*)?$/.test(value),
+  date: (value, { words }) =>
+    !/^(?:date|annee|year)$/.test(words) || /^\d{3,4}(?:\s*;.*)?$/.test(value),
   updatedOn: () => true,
   openingHours: () => true,
   wheelchair: readWheelchair,
@@ -105,7 +106,7 @@ export function recogniseColumns(
   }
   if (!holder('point') && !holder('lat') && !holder('lng')) {
     const [first, second] = free().filter(holdsCoordinates);
-    const inMeters = Math.abs(readCoordinate(first?.values[0] ?? '') ?? 0) > 1000;
+    const inMeters = holdsMeters(first?.values[0]);
     give(second && first, inMeters ? 'lng' : 'lat');
     give(second, inMeters ? 'lat' : 'lng');
   }
@@ -142,10 +143,19 @@ export function recogniseLateColumn(
   return match?.field ?? null;
 }
 
-/** Columns that hold something come first, and references before a file's own ids. */
+/**
+ * Columns that hold something come first, references before a file's own ids, and degrees before
+ * metres, whose projection may be unknown. Beside a "Prénom", a bare "Nom" is a person's.
+ */
 function namedCandidates(columns: readonly Column[]): { column: Column; match: NameMatch }[] {
-  const order = ({ values }: Column, { field, rank }: NameMatch): number =>
-    (values.length === 0 ? 1000 : 0) + (field === 'reference' ? -500 : 0) + rank;
+  const namesPeople = columns.some(({ words }) => words === 'prenom');
+  const isLastResort = ({ words, values }: Column, field: ImportField): boolean =>
+    field === 'lat' || field === 'lng' ? holdsMeters(values[0]) : namesPeople && words === 'nom';
+  const order = (column: Column, { field, rank }: NameMatch): number =>
+    (column.values.length === 0 ? 1000 : 0) +
+    (field === 'reference' ? -500 : 0) +
+    (isLastResort(column, field) ? 500 : 0) +
+    rank;
   return columns
     .flatMap((column) => {
       const matches = fieldsNamed(column.words);
@@ -192,6 +202,10 @@ function holdsOwnReferences(column: Column, rows: number): boolean {
 function holdsCoordinates(column: Column): boolean {
   const isPrecise = (value: string): boolean => /[.,]\d{3}|^\d{6,7}(?:[.,]\d+)?$/.test(value);
   return fits(column, 'lat') && shareOf(column, isPrecise) >= 0.5;
+}
+
+function holdsMeters(value = ''): boolean {
+  return Math.abs(readCoordinate(value) ?? 0) > 1000;
 }
 
 function isInMeters(value = ''): boolean {

@@ -1,7 +1,7 @@
 import type { ImportField } from '../../../models/import-columns.model';
 import type { PlaceReference } from '../../../models/imported-place.model';
 import type { SourceRecord } from '../../models/source-table.model';
-import { columnWords } from './column-names';
+import { columnWords, namesLongitudeFirst } from './column-names';
 import { readCoordinate, readPoint, type WrittenPoint } from './coordinates';
 import { readCell } from './field-values';
 import { readReferences } from './references';
@@ -14,10 +14,13 @@ export class RecordReader {
   readonly fields: (ImportField | null)[] = [];
   readonly words: string[] = [];
   private readonly indexes = new Map<ImportField, number[]>();
+  private isLongitudeFirst = false;
 
   addColumn(name: string, field: ImportField | null): void {
     const index = this.fields.push(field) - 1;
-    this.words.push(columnWords(name));
+    const words = columnWords(name);
+    this.words.push(words);
+    if (field === 'point' && !this.has('point')) this.isLongitudeFirst = namesLongitudeFirst(words);
     if (field) this.indexes.set(field, [...(this.indexes.get(field) ?? []), index]);
   }
 
@@ -43,7 +46,7 @@ export class RecordReader {
     for (const column of columns) {
       const index = this.words.indexOf(column);
       const value = index < 0 ? '' : readCell(cells[index]);
-      if (value) return value;
+      if (value) return value.normalize();
     }
     return '';
   }
@@ -64,7 +67,7 @@ export class RecordReader {
 
   point(record: SourceRecord): WrittenPoint | 'no_point' | 'invalid_point' {
     const whole = this.first(record, 'point');
-    const point = whole && readPoint(whole);
+    const point = whole && readPoint(whole, this.isLongitudeFirst);
     if (point) return point;
     const [lat, lng] = [this.first(record, 'lat'), this.first(record, 'lng')];
     if (!whole && !lat && !lng) return 'no_point';

@@ -5,12 +5,14 @@ const FRENCH_BASES = /(?<![A-Z0-9])([PIE])([AM])(?:\d\d|2[AB])\d{6}(?![A-Z0-9])/
 const WIKIDATA_ADDRESS = /wikidata\.org\/(?:entity|wiki)\/(Q\d{1,12})\b/g;
 const WIKIDATA_ID = /\b(Q\d{1,12})\b/g;
 const OSM = /\b(?:node|way|relation)\/\d{1,15}\b/g;
+const SHORT_OSM = /^([nwr])(\d{1,15})$/;
+const OSM_TYPES: Readonly<Record<string, string>> = { n: 'node', w: 'way', r: 'relation' };
 const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 const MERIMEE_ALONE = /^PA\d{8}$/;
 const REFERENCES_MAX = 20;
 
 /**
- * The public references in a cell. "Q12" may be anybody's id, and so may a UUID, so they count
+ * The public references in a cell. "Q12", "w12" or a UUID may be anybody's id, so they count
  * only under a `column` name that says whose they are.
  */
 export function readReferences(cell: string, column = ''): PlaceReference[] {
@@ -18,6 +20,8 @@ export function readReferences(cell: string, column = ''): PlaceReference[] {
   if (UUID.test(cell)) {
     return /^(?:heritage|parent) id$/.test(column) ? [{ scheme: 'heritage', reference: cell }] : [];
   }
+  const [, initial = '', number] = (/osm|full id/.test(column) && SHORT_OSM.exec(cell)) || [];
+  if (number) return [{ scheme: 'osm', reference: `${OSM_TYPES[initial]}/${number}` }];
   const wikidata = /wikidata|qid|item|references/.test(column) ? WIKIDATA_ID : WIKIDATA_ADDRESS;
   const found: PlaceReference[] = [
     ...Array.from(cell.matchAll(FRENCH_BASES), ([reference, , base]): PlaceReference => ({

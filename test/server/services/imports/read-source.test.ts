@@ -33,6 +33,20 @@ describe('a text table', () => {
     ],
     ['one column for both', 'Intitulé,Coordonnées GPS\nLavoir de l’Œuvre,"47.4701, 3.7442"'],
     ['names that say nothing', 'a|b|c|d\nfiche 12|Lavoir de l’Œuvre|47.4701|3.7442'],
+    ['the longitude named first', 'nom;Longitude/Latitude\nLavoir de l’Œuvre;3.7442, 47.4701'],
+    [
+      'a header on two rows',
+      'Nom;Coordonnées GPS;\n;Longitude;Latitude\nLavoir de l’Œuvre;3,7442;47,4701',
+    ],
+    [
+      'metres beside degrees',
+      'nom,x_cc,y_cc,x_wgs84,y_wgs84\nLavoir de l’Œuvre,1756100,6252500,3.7442,47.4701',
+    ],
+    [
+      'a historic monument’s name',
+      'Nom du monument historique;Monument historique;lat;lon\nLavoir de l’Œuvre;oui;47,4701;3,7442',
+    ],
+    ['its artist’s name', 'Nom;Prénom;Œuvre;lat;lon\nDurand;Luc;Lavoir de l’Œuvre;47,4701;3,7442'],
     ['no header', 'Lavoir de l’Œuvre,47.4701,3.7442'],
     [
       'HTML and padding',
@@ -95,11 +109,55 @@ describe('a text table', () => {
     ['nom,coordonnees\nLavoir,"1.44,43.6"', 'axes_in_doubt'],
     ['name,lat,lon\nShrine,139.7,35.6', 'axes_in_doubt'],
     ['name,lat,lon,country\nLighthouse,2.03,45.34,Somalia', undefined],
-    ['name,lat,lon\nFort,-2.27,40.9', undefined],
+    ['name,lat,lon\nColosseum,12.4922,41.8902', 'axes_in_doubt'],
+    ['name,lat,lon\nTaj Mahal,78.0421,27.1751', 'axes_in_doubt'],
+    ['name,lat,lon\nFort Saint-Louis,-61.067,14.599', 'axes_in_doubt'],
+    ['name,lat,lon\nColosseum,41.8902,12.4922', undefined],
+    ['name,lat,lon\nGiza,29.979,31.134', undefined],
+    ['name,lat,lon\nAngkor,13.412,103.867', undefined],
+    ['name,lat,lon,country\nFort,-2.27,40.9,Kenya', undefined],
     ['nom,adresse\nLavoir,rue Haute', 'no_point_column'],
     ['lat,lon\n47.47,3.74', 'no_name_column'],
   ])('%j leaves a person to settle %s', async (content, obstacle) => {
     expect((await readFile(content)).obstacle).toBe(obstacle);
+  });
+
+  it.each([
+    [
+      'Overpass',
+      '@id\t@type\t@lat\t@lon\tname\n12\tnode\t47.47\t3.74\tCroix\n12\tway\t47.48\t3.75\tTour',
+    ],
+    [
+      'QGIS',
+      'X,Y,full_id,osm_id,osm_type,name\n3.74,47.47,n12,12,node,Croix\n3.75,47.48,w12,12,way,Tour',
+    ],
+    ['short ids', 'X,Y,osm_id,name\n3.74,47.47,n12,Croix\n3.75,47.48,w12,Tour'],
+  ])(
+    'of OpenStreetMap’s, from %s, keeps a node and a way of one number apart',
+    async (_, content) => {
+      const { rows } = await readFile(content);
+      expect(rows.map(({ references }) => references?.[0])).toEqual([
+        { scheme: 'osm', reference: 'node/12' },
+        { scheme: 'osm', reference: 'way/12' },
+      ]);
+    },
+  );
+
+  it('names the row whose open quotation mark would swallow the next ones', async () => {
+    const content =
+      'nom;lat;lon\n"Logis;43.91;2.14\nMaison;43.92;2.15\nHôtel "Reynès";43.93;2.16\n';
+    await expect(readFile(content)).rejects.toThrow(/Row 2 never ends/);
+    const quoting =
+      'nom,lat,lon,histoire\nLogis,43.91,2.14,"""Bâti, dit-on"",\nen 1620, puis vendu"\n';
+    expect((await readFile(quoting)).rows).toMatchObject([{ name: 'Logis' }]);
+  });
+
+  it('reads an INSEE code that was formatted as a number, and decomposed accents', async () => {
+    const { rows } = await readFile(
+      'reference;nom;insee;lat;lon;observations\nPA00000001;Tour;13 004;43.67;4.62;\n' +
+        'PA00000002;Maison;13 004;43.68;4.63;Édifice déclassé'.normalize('NFD'),
+    );
+    expect(rows).toMatchObject([{ commune: 'Arles' }, { reason: 'delisted' }]);
   });
 
   it('swaps the axes only when told to', async () => {
@@ -141,6 +199,14 @@ describe('JSON', () => {
     ['a feature collection', { type: 'FeatureCollection', features: [feature({ nom })] }],
     ['one feature', feature({ nom })],
     ['a plain list', [{ nom, lat: '47,4701', lon: 3.7442 }]],
+    ['a pair under GeoJSON’s key', [{ nom, coordinates: [3.7442, 47.4701] }]],
+    [
+      'ArcGIS features',
+      {
+        spatialReference: { wkid: 102100, latestWkid: 3857 },
+        features: [{ attributes: { nom }, geometry: { x: 416802.4374, y: 6019146.7882 } }],
+      },
+    ],
     ['a list under any key', { lavoirs: [{ nom, position: [47.4701, 3.7442] }] }],
     [
       'Opendatasoft’s records',

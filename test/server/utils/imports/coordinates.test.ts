@@ -20,6 +20,10 @@ describe('a coordinate', () => {
     ['48°30\'36" N', 48.51],
     ['2° 15′ O', -2.25],
     ['S 33,5°', -33.5],
+    ['48 30 36 N', 48.51],
+    ['-48:30:36.0', -48.51],
+    ['48d30m36s', 48.51],
+    ['N 48° 30.600', 48.51],
   ])('reads %s', (text, value) => {
     expect(readCoordinate(text)).toBeCloseTo(value, 6);
   });

@@ -11,6 +11,8 @@ import { Problem } from '../../../utils/problem';
 
 const DELIMITERS = [';', '\t', '|', ','];
 
+const COORDINATE = /^-?(?:\d+[.,]\d{2,}|\d{6,7})(?:$|[\r\n]|, ?-?\d)/;
+
 const LENIENT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
@@ -46,6 +48,13 @@ async function* readRows(
   let row = 0;
   const parser = parse({ ...LENIENT, delimiter });
   parser.on('data', (cells: string[]) => records.push({ row: ++row, cells }));
+  const take = (): SourceRecord[] => {
+    const batch = records;
+    records = [];
+    const spoilt = batch.find(({ cells }) => cells.some((cell) => swallowsRows(cell, delimiter)));
+    if (spoilt) throw openQuote(spoilt.row);
+    return batch;
+  };
   const ended = once(parser, 'end');
   ended.catch(() => undefined);
   try {
@@ -53,19 +62,26 @@ async function* readRows(
       await new Promise((resolve, reject) => {
         parser.write(chunk, (error) => (error ? reject(error) : resolve(undefined)));
       });
-      const batch = records;
-      records = [];
-      yield batch;
+      yield take();
     }
     parser.end();
     await ended;
-    yield records;
+    yield take();
   } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new Problem(
-      'import_file_damaged',
-      `Row ${row + 1} never ends: a quotation mark is left open, or the file is cut short.`,
-      { row: row + 1 },
-    );
+    throw error instanceof CsvError ? openQuote(row + 1) : error;
   }
+}
+
+/** A quotation mark left open takes the next rows, coordinates and all, into one cell. */
+function swallowsRows(cell: string | undefined, delimiter: string): boolean {
+  if (!cell?.startsWith('"') || !/[\r\n]/.test(cell)) return false;
+  return cell.split(delimiter).some((part) => COORDINATE.test(part));
+}
+
+function openQuote(row: number): Problem {
+  return new Problem(
+    'import_file_damaged',
+    `Row ${row} never ends: a quotation mark is left open, or the file is cut short.`,
+    { row },
+  );
 }

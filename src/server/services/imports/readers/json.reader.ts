@@ -122,7 +122,11 @@ function isEmptyList(document: JsonObject, key: string): boolean {
   return RECORD_LISTS.has(key) && Array.isArray(value) && value.length === 0;
 }
 
-function declaredCrs({ crs }: JsonObject = {}): string | undefined {
+function declaredCrs({ crs, spatialReference }: JsonObject = {}): string | undefined {
+  // ArcGIS gives its own code first, and the standard one when they differ.
+  const code =
+    isObject(spatialReference) && (spatialReference['latestWkid'] ?? spatialReference['wkid']);
+  if (typeof code === 'number') return `EPSG:${code}`;
   const name = isObject(crs) && isObject(crs['properties']) && crs['properties']['name'];
   return typeof name === 'string' ? name : undefined;
 }
