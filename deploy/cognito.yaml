@@ -54,6 +54,12 @@ Resources:
       AccountRecoverySetting:
         RecoveryMechanisms:
           - { Name: admin_only, Priority: 1 }
+      # Apple's token, which the server revokes when the account is deleted.
+      Schema:
+        - Name: apple_refresh_token
+          AttributeDataType: String
+          Mutable: true
+          StringAttributeConstraints: { MaxLength: '2048' }
 
   Domain:
     Type: AWS::Cognito::UserPoolDomain
@@ -95,6 +101,7 @@ Resources:
         email: email
         given_name: firstName
         family_name: lastName
+        custom:apple_refresh_token: refresh_token
 
   AppClient:
     Type: AWS::Cognito::UserPoolClient
@@ -113,7 +120,27 @@ Resources:
       CallbackURLs: [!Sub '${PublicUrl}/auth', 'heritage://localhost/auth']
       LogoutURLs: [!Sub '${PublicUrl}/auth', 'heritage://localhost/auth']
       # Cognito drops a mapped attribute that the client may not write.
-      WriteAttributes: [email, name, given_name, family_name, picture]
+      WriteAttributes: [email, name, given_name, family_name, picture, 'custom:apple_refresh_token']
+      # All that the scopes cover, as Cognito requires. Apple's token stays out of the ID token.
+      ReadAttributes:
+        [
+          email,
+          email_verified,
+          name,
+          given_name,
+          middle_name,
+          family_name,
+          nickname,
+          preferred_username,
+          profile,
+          picture,
+          website,
+          gender,
+          birthdate,
+          zoneinfo,
+          locale,
+          updated_at,
+        ]
       EnableTokenRevocation: true
       PreventUserExistenceErrors: ENABLED
       IdTokenValidity: 1
@@ -131,6 +158,12 @@ Resources:
           - Effect: Allow
             Action: cognito-idp:AdminDeleteUser
             Resource: !GetAtt UserPool.Arn
+          - !If
+            - HasApple
+            - Effect: Allow
+              Action: cognito-idp:AdminGetUser
+              Resource: !GetAtt UserPool.Arn
+            - !Ref AWS::NoValue
           - !If
             - HasBucket
             - Effect: Allow

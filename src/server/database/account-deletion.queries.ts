@@ -61,3 +61,20 @@ export async function findIdentitiesToDelete(db: Db): Promise<string[]> {
 export async function forgetIdentity(db: Db, username: string): Promise<void> {
   await db.deleteFrom('identityDeletions').where('username', '=', username).execute();
 }
+
+export async function keepAppleToken(db: Db, refreshToken: string): Promise<void> {
+  await db
+    .insertInto('appleRevocations')
+    .values({ refreshToken })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function findAppleTokensToRevoke(db: Db): Promise<string[]> {
+  const rows = await db.selectFrom('appleRevocations').select('refreshToken').execute();
+  return rows.map(({ refreshToken }) => refreshToken);
+}
+
+export async function forgetAppleToken(db: Db, refreshToken: string): Promise<void> {
+  await db.deleteFrom('appleRevocations').where('refreshToken', '=', refreshToken).execute();
+}

@@ -1,16 +1,20 @@
 import type { User } from '../../models/user.model';
 import {
   deleteAccountRow,
+  findAppleTokensToRevoke,
   findIdentitiesToDelete,
   findPhotoIdsOf,
+  forgetAppleToken,
   forgetIdentity,
+  keepAppleToken,
   lockAccount,
   lockPlacesOf,
 } from '../database/account-deletion.queries';
 import { eraseComments } from '../database/comments.queries';
 import { deleteAnswersNaming } from '../database/idempotency.queries';
 import { inTransaction } from '../database/transaction';
-import { deleteCognitoUser } from './cognito-admin';
+import { revokeAppleToken } from './apple-tokens';
+import { deleteCognitoUser, findAppleToken } from './cognito-admin';
 import type { Needs } from './context';
 import { defineJob } from './jobs/job';
 import { erasePhotos } from './photo.service';
@@ -38,21 +42,36 @@ export function deleteAccount(
   });
 }
 
-/** Runs at once, then every hour, so that no outage at Cognito outlasts the retries. */
+/** Runs at once, then every hour, so that no outage at Cognito or Apple outlasts the retries. */
 export const deleteIdentitiesJob = defineJob({
   name: 'delete-identities',
   cron: '17 * * * *',
   async run(ctx) {
-    const failures: unknown[] = [];
-    for (const username of await findIdentitiesToDelete(ctx.db)) {
-      try {
-        await deleteCognitoUser(ctx, username);
-        await forgetIdentity(ctx.db, username);
-      } catch (error) {
-        failures.push(error);
-      }
-    }
-    if (failures.length > 0)
-      throw new AggregateError(failures, `Cognito kept ${failures.length} deleted accounts.`);
+    const atCognito = await tryEach(await findIdentitiesToDelete(ctx.db), async (username) => {
+      // The token goes with the Cognito user, whose deletion must not wait for Apple.
+      const appleToken = ctx.settings.apple && (await findAppleToken(ctx, username));
+      if (appleToken) await keepAppleToken(ctx.db, appleToken);
+      await deleteCognitoUser(ctx, username);
+      await forgetIdentity(ctx.db, username);
+    });
+    const atApple = await tryEach(await findAppleTokensToRevoke(ctx.db), async (token) => {
+      await revokeAppleToken(ctx, token);
+      await forgetAppleToken(ctx.db, token);
+    });
+    if (atCognito.length + atApple.length === 0) return;
+    throw new AggregateError(
+      [...atCognito, ...atApple],
+      `Cognito kept ${atCognito.length} deleted accounts, and Apple ${atApple.length} of their tokens.`,
+    );
   },
 });
+
+/** Returns the failures: one must not hold up the rest. */
+async function tryEach(
+  items: readonly string[],
+  work: (item: string) => Promise<void>,
+): Promise<unknown[]> {
+  const failures: unknown[] = [];
+  for (const item of items) await work(item).catch((error: unknown) => failures.push(error));
+  return failures;
+}

@@ -1,4 +1,6 @@
-import { json } from 'node:stream/consumers';
+import { generateKeyPairSync } from 'node:crypto';
+import { json, text } from 'node:stream/consumers';
+import { jwtVerify } from 'jose';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { deleteIdentitiesJob } from '../../../src/server/services/account-deletion.service';
 import { storePhoto } from '../../../src/server/services/photo.service';
@@ -116,38 +118,44 @@ describe('DELETE /api/me', () => {
   });
 });
 
+/** The job, as it runs against a user pool on loopback. `answer` gives a status and a body. */
+async function jobAgainstCognito(answer: (action: string) => [number, object], env = {}) {
+  await server.runJobs();
+  const calls: unknown[] = [];
+  const cognito = await startLoopbackServer(async (_, response, request) => {
+    const action = request.headers['x-amz-target'].split('.')[1];
+    calls.push([action, await json(request)]);
+    const [status, body] = answer(action);
+    response.writeHead(status, { 'content-type': 'application/x-amz-json-1.1' });
+    return body;
+  });
+  onTestFinished(() => {
+    vi.unstubAllEnvs();
+    cognito.close();
+  });
+  vi.stubEnv('AWS_ACCESS_KEY_ID', 'stand-in');
+  vi.stubEnv('AWS_SECRET_ACCESS_KEY', 'stand-in');
+  vi.stubEnv('AWS_PROFILE', undefined);
+  vi.stubEnv('AWS_EC2_METADATA_DISABLED', 'true');
+  const pool = {
+    COGNITO_USER_POOL_ID: 'eu-west-3_Test',
+    COGNITO_CLIENT_ID: 'app',
+    COGNITO_DOMAIN: 'auth.example.org',
+    COGNITO_ENDPOINT: cognito.url,
+  };
+  const settings = readSettings({ ...pool, ...env }, 'command');
+  const attempt = () => deleteIdentitiesJob.run({ ...server.ctx, settings, standIn: undefined });
+  return { calls, attempt };
+}
+
 describe('the Cognito user', () => {
   it('is deleted by its username, and asked for again until Cognito says it is gone', async () => {
-    await server.runJobs();
     const failures = [
       'TooManyRequestsException',
       'InternalErrorException',
       'UserNotFoundException',
     ];
-    const calls: unknown[] = [];
-    const cognito = await startLoopbackServer(async (_, response, request) => {
-      calls.push([request.headers['x-amz-target'], await json(request)]);
-      response.writeHead(400, { 'content-type': 'application/x-amz-json-1.1' });
-      return { __type: failures.shift() };
-    });
-    onTestFinished(() => {
-      vi.unstubAllEnvs();
-      cognito.close();
-    });
-    vi.stubEnv('AWS_ACCESS_KEY_ID', 'stand-in');
-    vi.stubEnv('AWS_SECRET_ACCESS_KEY', 'stand-in');
-    vi.stubEnv('AWS_PROFILE', undefined);
-    vi.stubEnv('AWS_EC2_METADATA_DISABLED', 'true');
-    const settings = readSettings(
-      {
-        COGNITO_USER_POOL_ID: 'eu-west-3_Test',
-        COGNITO_CLIENT_ID: 'app',
-        COGNITO_DOMAIN: 'auth.example.org',
-        COGNITO_ENDPOINT: cognito.url,
-      },
-      'command',
-    );
-    const attempt = () => deleteIdentitiesJob.run({ ...server.ctx, settings, standIn: undefined });
+    const { calls, attempt } = await jobAgainstCognito(() => [400, { __type: failures.shift() }]);
     await server.as(await aMember(server.db, { cognitoUsername: 'Google_1234' })).delete('/api/me');
 
     await expect(attempt()).rejects.toThrow('Cognito kept 1');
@@ -155,10 +163,72 @@ describe('the Cognito user', () => {
     await attempt();
     await attempt();
 
-    const call = [
-      'AWSCognitoIdentityProviderService.AdminDeleteUser',
-      { UserPoolId: 'eu-west-3_Test', Username: 'Google_1234' },
-    ];
+    const call = ['AdminDeleteUser', { UserPoolId: 'eu-west-3_Test', Username: 'Google_1234' }];
     expect(calls).toEqual([call, call, call]);
+  });
+});
+
+describe('a Sign in with Apple token', () => {
+  const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const pem = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+  const APPLE = {
+    COGNITO_APPLE_SIGN_IN: '1',
+    HERITAGE_APPLE_TEAM_ID: 'A1B2C3D4E5',
+    APPLE_SERVICES_ID: 'org.example.heritage.web',
+    APPLE_KEY_ID: 'K1K2K3K4K5',
+    APPLE_PRIVATE_KEY: pem.replaceAll('\n', '\\n'),
+  };
+
+  it('outlives its Cognito user until Apple has revoked it, and no longer', async () => {
+    const statuses = [503, 400, 200];
+    const forms: Record<string, string>[] = [];
+    const apple = await startLoopbackServer(async (_, response, request) => {
+      forms.push(Object.fromEntries(new URLSearchParams(await text(request))));
+      response.writeHead(statuses.shift());
+      return '';
+    });
+    onTestFinished(() => apple.close());
+    const UserAttributes = [{ Name: 'custom:apple_refresh_token', Value: 'r1.0.abc' }];
+    const { calls, attempt } = await jobAgainstCognito(
+      (action) => [200, action === 'AdminGetUser' ? { UserAttributes } : {}],
+      { ...APPLE, APPLE_URL: apple.url },
+    );
+    const Username = 'signinwithapple_001234.abc';
+    await server.as(await aMember(server.db, { cognitoUsername: Username })).delete('/api/me');
+
+    await expect(attempt()).rejects.toThrow('Cognito kept 0 deleted accounts, and Apple 1');
+    await expect(attempt()).rejects.toThrow('Apple 1');
+    await attempt();
+    await attempt();
+
+    const user = { UserPoolId: 'eu-west-3_Test', Username };
+    expect(calls).toEqual([
+      ['AdminGetUser', user],
+      ['AdminDeleteUser', user],
+    ]);
+    expect(apple.requests.map(({ url }) => url.pathname)).toEqual(Array(3).fill('/auth/revoke'));
+    const { client_secret: secret = '', ...form } = forms[2]!;
+    expect(form).toEqual({
+      client_id: 'org.example.heritage.web',
+      token: 'r1.0.abc',
+      token_type_hint: 'refresh_token',
+    });
+    const { protectedHeader } = await jwtVerify(secret, publicKey, {
+      issuer: 'A1B2C3D4E5',
+      subject: 'org.example.heritage.web',
+      audience: 'https://appleid.apple.com',
+      currentDate: server.clock.now(),
+      requiredClaims: ['iat', 'exp'],
+    });
+    expect(protectedHeader).toEqual({ alg: 'ES256', kid: 'K1K2K3K4K5' });
+    expect(await server.db.selectFrom('appleRevocations').selectAll().execute()).toEqual([]);
+  });
+
+  it('cannot be asked for without the key that revokes it', () => {
+    const read = (env: object) => () => readSettings({ ...APPLE, ...env }, 'command');
+    expect(read({ APPLE_KEY_ID: '', APPLE_PRIVATE_KEY: '' })).toThrow(
+      /APPLE_KEY_ID: is missing.*APPLE_PRIVATE_KEY: is missing/s,
+    );
+    expect(read({ APPLE_PRIVATE_KEY: 'AuthKey.p8' })).toThrow('the text of the .p8 file');
   });
 });

@@ -1,3 +1,4 @@
 export interface IdentityTables {
+  appleRevocations: { refreshToken: string };
   identityDeletions: { username: string };
 }

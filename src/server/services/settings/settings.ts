@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { UsageError } from '../../utils/usage-error';
+import { appleSettings } from './apple.settings';
 import { cognitoSettings } from './cognito.settings';
 import { geonamesSettings } from './geonames.settings';
 import { eventFeedSettings } from './event-feed.settings';
@@ -17,6 +18,7 @@ import { wikimediaSettings } from './wikimedia.settings';
 
 /** Each piece reads the variables of one subject; their results are merged. */
 const PIECES = [
+  appleSettings,
   cognitoSettings,
   geonamesSettings,
   eventFeedSettings,
@@ -46,7 +48,7 @@ const REQUIRED_TO_SERVE = [
 ];
 
 /** The demo must never touch an operator's real data or user pool. */
-const IGNORED_BY_DEMO = /^(?:DATABASE_URL$|HERITAGE_ROLE$|COGNITO_|S3_)/;
+const IGNORED_BY_DEMO = /^(?:DATABASE_URL$|HERITAGE_ROLE$|APPLE_|COGNITO_|S3_)/;
 
 type Merged<Union> = (Union extends unknown ? (piece: Union) => void : never) extends (
   all: infer All,
