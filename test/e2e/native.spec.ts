@@ -1,28 +1,10 @@
-import type { Page } from '@playwright/test';
 import type { Db } from '../../src/server/database/connection';
-import { test as base, expect } from '../support/browser';
+import { expect } from '../support/browser';
 import { aCampaign, anEvent, aPlace, metersFrom, VEZELAY } from '../support/builders';
-import { FakePhone } from '../support/fake-phone';
-import { aJpeg } from '../support/images';
+import { button, openIdentify, test, title } from '../support/phone-browser';
 
-const test = base.extend<{ phone: FakePhone }>({
-  phone: async ({ context, demo }, use) => {
-    const phone = new FakePhone(context, demo.url);
-    phone.plugins.photo = await aJpeg({ width: 640, height: 480 });
-    await phone.install();
-    await use(phone);
-  },
-});
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const title = (page: Page, name: RegExp) => page.getByRole('heading', { level: 1, name });
 const rows = (db: Db, table: 'checks' | 'discoveries') =>
   db.selectFrom(table).select('placeId').execute();
-
-async function openIdentify(page: Page): Promise<void> {
-  await page.getByRole('link', { name: 'Identify' }).click();
-  await expect(button(page, 'Take a photo')).toBeVisible();
-}
 
 test('place links open on a cold and a warm start, and Back leads home and then out', async ({
   phone,

@@ -1,12 +1,29 @@
 import { existsSync, readFileSync } from 'node:fs';
 import type { BrowserContext, Page } from '@playwright/test';
 import { packagePath } from '../../src/server/utils/package-paths';
-import { FakePlugins, PluginError, type PluginOptions } from './fake-plugins';
+import { FakePlugins, PluginError, type PhonePlatform, type PluginOptions } from './fake-plugins';
 import { until } from './processes';
 
-/** Android's WebView origin. The API is elsewhere, so CORS is put to the test. */
+/**
+ * Android's WebView origin. The API is elsewhere, so CORS is put to the test. It stands in for
+ * iOS's `capacitor://localhost` too, which Chromium cannot load.
+ */
 export const PHONE_ORIGIN = 'https://localhost';
-const BRIDGE = 'node_modules/@capacitor/android/capacitor/src/main/assets/native-bridge.js';
+
+/** Each system's bridge script, and what that script finds in its web view. */
+const BRIDGES = {
+  android: {
+    script: 'node_modules/@capacitor/android/capacitor/src/main/assets/native-bridge.js',
+    port: 'window.androidBridge = { postMessage: (json) => void window.toNative(json) };',
+  },
+  ios: {
+    script: 'node_modules/@capacitor/ios/Capacitor/Capacitor/assets/native-bridge.js',
+    // It asks through prompt() whether cookies and HTTP go through the native side.
+    port: `window.prompt = () => 'false';
+      const postMessage = (call) => void window.toNative(JSON.stringify(call));
+      window.webkit = { messageHandlers: { bridge: { postMessage } } };`,
+  },
+};
 
 interface BridgeCall {
   callbackId: string;
@@ -17,10 +34,10 @@ interface BridgeCall {
 
 /**
  * The built app as a phone runs it: Capacitor's own bridge script and the plugins' own JavaScript,
- * with only the Java behind them replaced. What the plugins store outlives a `launch`.
+ * with only the Java or Swift behind them replaced. What the plugins store outlives a `launch`.
  */
 export class FakePhone {
-  readonly plugins = new FakePlugins();
+  readonly plugins: FakePlugins;
   /** Every call that reached the native side, as `Plugin.method`. */
   readonly calls: { name: string; options: PluginOptions }[] = [];
   page!: Page;
@@ -30,7 +47,10 @@ export class FakePhone {
   constructor(
     private readonly context: BrowserContext,
     private readonly server: string,
-  ) {}
+    private readonly platform: PhonePlatform = 'android',
+  ) {
+    this.plugins = new FakePlugins(platform);
+  }
 
   async install(): Promise<void> {
     const headers = Object.entries(this.plugins.methods).map(([name, methods]) => ({
@@ -45,10 +65,10 @@ export class FakePhone {
       void this.answer(page, JSON.parse(json) as BridgeCall);
     });
     await this.context.addInitScript(`
-      window.androidBridge = { postMessage: (json) => void window.toNative(json) };
+      ${BRIDGES[this.platform].port}
       window.Capacitor = { Plugins: {}, PluginHeaders: ${JSON.stringify(headers)} };
       window.WEBVIEW_SERVER_URL = '${PHONE_ORIGIN}';
-      ${readFileSync(packagePath(BRIDGE), 'utf8')}
+      ${readFileSync(packagePath(BRIDGES[this.platform].script), 'utf8')}
       for (const { name } of Capacitor.PluginHeaders) {
         Capacitor.Plugins[name] = { addListener: (...args) => Capacitor.addListener(name, ...args) };
       }`);
@@ -87,7 +107,17 @@ export class FakePhone {
     return this.page;
   }
 
+  /** iOS kills a web view that takes too much memory, and reloads it in the running app. */
+  async reloadWebView(): Promise<void> {
+    await this.lastCall('App.getLaunchUrl');
+    this.listeners = [];
+    await this.page.reload();
+    await this.lastCall('App.getLaunchUrl');
+  }
+
   openLink(url: string): Promise<void> {
+    if (this.platform === 'ios') this.plugins.launchUrl = url;
+    else this.plugins.browserIsOpen = false;
     return this.emit('App.appUrlOpen', { url });
   }
 
@@ -100,6 +130,7 @@ export class FakePhone {
 
   async closeBrowser(): Promise<void> {
     await this.lastCall('Browser.open');
+    this.plugins.browserIsOpen = false;
     await this.emit('Browser.browserFinished', {});
   }
 

@@ -1,5 +1,6 @@
 import type { Position } from '../../src/models/position.model';
 
+export type PhonePlatform = 'android' | 'ios';
 export type PluginOptions = Record<string, unknown>;
 type Methods = Record<string, (options: PluginOptions) => unknown>;
 
@@ -22,10 +23,14 @@ const done = () => undefined;
 export class FakePlugins {
   readonly preferences = new Map<unknown, unknown>();
   readonly files = new Map<string, unknown>();
+  /** Android keeps the link that started the app; iOS, the last one opened. */
   launchUrl: string | undefined;
+  browserIsOpen = false;
   connected = true;
   /** `open` never answers: the camera is still up. */
   camera: 'works' | 'denied' | 'cancelled' | 'open' = 'works';
+  /** A position is where the chosen photo was taken. */
+  gallery: 'untagged' | 'denied' | Position = 'untagged';
   photo: Buffer = Buffer.alloc(0);
   location: 'denied' | 'off' | (Position & { approximate?: boolean }) = 'denied';
   readonly capturedFile = {
@@ -34,12 +39,20 @@ export class FakePlugins {
     format: 'jpeg',
   };
 
+  constructor(readonly platform: PhonePlatform = 'android') {}
+
   readonly methods: Record<string, Methods> = {
     App: {
       getLaunchUrl: () => (this.launchUrl ? { url: this.launchUrl } : undefined),
-      minimizeApp: done,
+      minimizeApp: () => this.platform === 'ios' && refuse('UNIMPLEMENTED', 'not implemented'),
     },
-    Browser: { open: done, close: done },
+    Browser: {
+      open: () => void (this.browserIsOpen = true),
+      close: () => {
+        if (!this.browserIsOpen) refuse(undefined, 'No active window to close!');
+        this.browserIsOpen = false;
+      },
+    },
     StatusBar: { setStyle: done },
     Network: { getStatus: () => ({ connected: this.connected, connectionType: 'cellular' }) },
     Share: { canShare: () => ({ value: true }), share: () => ({}) },
@@ -77,14 +90,20 @@ export class FakePlugins {
         if (this.camera === 'cancelled') refuse(undefined, 'User cancelled photos app');
         return this.camera === 'open' ? new Promise(done) : this.capturedFile;
       },
-      chooseFromGallery: () => ({ results: [{ type: 0, saved: false, ...this.capturedFile }] }),
+      chooseFromGallery: () => {
+        if (this.gallery === 'denied') refuse('OS-PLUG-CAMR-0005', "Couldn't access your gallery.");
+        const metadata = this.gallery !== 'untagged' && { exif: appleTags(this.gallery) };
+        return {
+          results: [{ type: 0, saved: false, ...this.capturedFile, ...(metadata && { metadata }) }],
+        };
+      },
     },
     Geolocation: {
       checkPermissions: () => {
         if (this.location === 'off') servicesOff();
         if (this.location === 'denied') return { location: 'denied', coarseLocation: 'denied' };
         return {
-          location: this.location.approximate ? 'denied' : 'granted',
+          location: this.location.approximate && this.platform === 'android' ? 'denied' : 'granted',
           coarseLocation: 'granted',
         };
       },
@@ -102,6 +121,11 @@ export class FakePlugins {
     const files = [...this.files.keys()].filter((file) => file.startsWith(`${String(folder)}/`));
     return files.length > 0 ? files : missing();
   }
+}
+
+function appleTags({ lat, lng }: Position) {
+  const [LatitudeRef, LongitudeRef] = [lat < 0 ? 'S' : 'N', lng < 0 ? 'W' : 'E'];
+  return { GPS: { Latitude: Math.abs(lat), LatitudeRef, Longitude: Math.abs(lng), LongitudeRef } };
 }
 
 function missing(): never {

@@ -8,6 +8,8 @@ import { SERVER_ADDRESS } from './server-address';
 import { SheetService } from './sheet.service';
 import { SignInService } from './sign-in.service';
 
+const LAUNCHED_KEY = 'heritage.launched';
+
 /** Place links and the sign-in callback, on a phone, whether or not the app was running. */
 @Injectable({ providedIn: 'root' })
 export class DeepLinkService {
@@ -21,7 +23,10 @@ export class DeepLinkService {
   async listen(): Promise<void> {
     await App.addListener('appUrlOpen', ({ url }) => void this.open(url));
     const launch = await App.getLaunchUrl();
-    if (launch?.url && !this.heard.has(launch.url)) await this.open(launch.url);
+    // iOS reloads a web view that it has killed, and then gives the last link ever opened.
+    const isReload = sessionStorage.getItem(LAUNCHED_KEY) !== null;
+    sessionStorage.setItem(LAUNCHED_KEY, 'yes');
+    if (launch?.url && !isReload && !this.heard.has(launch.url)) await this.open(launch.url);
   }
 
   private async open(link: string): Promise<void> {

@@ -5,6 +5,7 @@
     <!-- No backup: the WebView holds sign-in tokens, and a restored queue would be sent again. -->
     <application
         android:allowBackup="false"
+        android:dataExtractionRules="@xml/data_extraction_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:roundIcon="@mipmap/ic_launcher_round"
