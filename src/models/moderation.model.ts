@@ -54,8 +54,10 @@ export interface LogEntry {
   readonly action: LogAction;
   readonly subjectType: LogSubjectType;
   readonly subjectId: string;
-  /** The comment's text or the account's name. */
+  /** The comment's text, the account's name, or the name that a place had before. */
   readonly subjectText: string | null;
+  /** The fields that an edit changed. */
+  readonly fields: readonly string[];
   readonly placeId: string | null;
   readonly placeName: string | null;
   readonly actorName: string | null;

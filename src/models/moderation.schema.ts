@@ -22,7 +22,7 @@ export const userParamsSchema = z.object({ id: userIdSchema });
 export const placeReviewSchema = z.object({
   decision: z.enum(PLACE_DECISIONS),
   reason: reasonSchema.optional(),
-  abuse: z.boolean().default(false).describe("When hiding: takes the discoverer's points back."),
+  abuse: z.boolean().default(false).describe('When hiding: takes back all the points it earned.'),
 });
 export type PlaceReview = z.input<typeof placeReviewSchema>;
 
@@ -74,6 +74,7 @@ export const logEntrySchema = z.object({
   subjectType: z.enum(LOG_SUBJECT_TYPES),
   subjectId: z.string(),
   subjectText: z.string().nullable(),
+  fields: z.array(z.string()),
   placeId: z.string().nullable(),
   placeName: z.string().nullable(),
   actorName: z.string().nullable(),

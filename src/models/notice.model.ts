@@ -7,6 +7,8 @@ export const NOTICE_KINDS = [
   'place_merged',
   'place_hidden',
   'place_restored',
+  'points_withheld',
+  'points_restored',
   'photo_approved',
   'photo_hidden',
   'photo_restored',

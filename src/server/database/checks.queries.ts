@@ -30,15 +30,6 @@ export async function deleteCheck(db: Db, key: CheckKey): Promise<boolean> {
   return numDeletedRows > 0;
 }
 
-export async function hasCheck(db: Db, key: CheckKey): Promise<boolean> {
-  const check = await db
-    .selectFrom('checks')
-    .select('at')
-    .where((eb) => eb.and(key))
-    .executeTakeFirst();
-  return check !== undefined;
-}
-
 const EVENTS = upcomingEvents('places.id', '$3', COLLECTION_EVENTS_PER_PLACE);
 
 const collectionPage = jsonRead(/* sql */ `

@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { MovedKind } from '../../models/merge.model';
 import type { Db } from './connection';
 import type { PointKey } from './points.queries';
 
@@ -19,6 +20,29 @@ export function findDoubledEntries(db: Db, { sourceId, targetId }: Merge): Promi
     .where('twin.placeId', '=', targetId)
     .orderBy('entry.userId')
     .execute();
+}
+
+/** Counts what visitors can see, or will: hidden and deleted things move too, unseen. */
+export function countMoved(
+  db: Db,
+  { sourceId, targetId }: Merge,
+): Promise<Record<MovedKind | 'reportsClosed', number>> {
+  const count = (table: string, where = sql`true`, column = 'place_id'): RawBuilder<number> =>
+    sql`(select count(*)::int from ${sql.table(table)} where ${sql.ref(column)} = ${sourceId} and ${where})`;
+  const newIn = (table: string): RawBuilder<unknown> =>
+    sql`user_id not in (select user_id from ${sql.table(table)} where place_id = ${targetId})`;
+  return db
+    .selectNoFrom([
+      count('photos', sql`state in ('public', 'pending')`).as('photos'),
+      count('comments', sql`state = 'visible'`).as('comments'),
+      count('events').as('events'),
+      count('campaigns').as('campaigns'),
+      count('places', sql`id <> ${targetId}`, 'parent_id').as('objects'),
+      count('checks', newIn('checks')).as('checks'),
+      count('discoveries', newIn('discoveries')).as('discoveries'),
+      count('reports', sql`subject_type = 'place' and closed_at is null`).as('reportsClosed'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export async function findPhotoIdsOfPlace(db: Db, placeId: string): Promise<string[]> {

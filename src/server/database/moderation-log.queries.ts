@@ -72,6 +72,8 @@ export function findLogEntries(
         when 'user' then (select display_name from users where id = log.subject_id)
         when 'place' then log.details #>> '{previous,name}'
       end`.as('subjectText'),
+      sql<string[]>`array(select jsonb_object_keys(log.details -> 'previous')
+        where log.action = 'edit')`.as('fields'),
       sql<boolean>`${stillStands} and (log.action in ('hide', 'suspend')
         or log.action = 'identify' and places.status = 'identified')`.as('undoable'),
     ])

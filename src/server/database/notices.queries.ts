@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Db } from './connection';
 import type { Tables } from './tables';
 
@@ -12,4 +12,16 @@ export async function insertNotice(db: Db, notice: NewNotice, createdAt: Date): 
     .insertInto('notices')
     .values({ ...notice, createdAt })
     .execute();
+}
+
+export async function insertNoticeForAll(
+  db: Db,
+  userIds: readonly string[],
+  kind: NewNotice['kind'],
+  createdAt: Date,
+): Promise<void> {
+  await sql`
+    insert into notices (user_id, kind, created_at)
+    select unnest(${userIds}::text[]), ${kind}, ${createdAt}
+  `.execute(db);
 }

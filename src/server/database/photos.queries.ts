@@ -1,7 +1,8 @@
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import type { PlaceStatus } from '../../models/place.model';
 import type { Db } from './connection';
 import type { Tables } from './tables';
+import { takeTurn } from './transaction';
 
 export type PhotoRow = Selectable<Tables['photos']>;
 
@@ -36,6 +37,26 @@ export function lockPhoto(db: Db, id: string): Promise<PhotoRow | undefined> {
 /** The rows that show one stored image: a photo added to two places has two. */
 export function findPhotosStoredAt(db: Db, storagePath: string): Promise<PhotoRow[]> {
   return db.selectFrom('photos').selectAll().where('storagePath', '=', storagePath).execute();
+}
+
+export type Picture = Pick<PhotoRow, 'storagePath' | 'digest' | 'ownerId'>;
+
+/** The rows that show a picture: one stored image, or the same one sent again by its owner. */
+export function findPhotosShowing(db: Db, picture: Picture): Promise<PhotoRow[]> {
+  return db.selectFrom('photos').selectAll().where(showsPicture(picture)).orderBy('id').execute();
+}
+
+/** Hiding a picture and adding it to a place take turns, so that neither misses the other. */
+export async function lockPicture(
+  tx: Db,
+  { storagePath, digest, ownerId }: Picture,
+): Promise<void> {
+  await takeTurn(tx, `picture ${ownerId ?? ''} ${digest ?? storagePath}`);
+}
+
+function showsPicture({ storagePath, digest, ownerId }: Picture): RawBuilder<boolean> {
+  return sql<boolean>`(storage_path = ${storagePath}
+    or digest = ${digest} and owner_id is not distinct from ${ownerId})`;
 }
 
 export async function updatePhotos(

@@ -1,5 +1,6 @@
 import { idParamsSchema, pageSchema } from '../../models/common.schema';
 import { mergeSchema } from '../../models/contribution.schema';
+import { mergePreviewSchema } from '../../models/merge.schema';
 import {
   logEntrySchema,
   photoReviewSchema,
@@ -18,6 +19,7 @@ import {
 } from '../../models/work-queue.schema';
 import { placeStaff, staff } from '../guards/role.guards';
 import { chooseDigest, readDigestSetting } from '../services/moderation/digest.service';
+import { previewMerge } from '../services/moderation/merge-preview.service';
 import { mergePlaces } from '../services/moderation/merge.service';
 import { reviewPhoto } from '../services/moderation/photo-review.service';
 import { reviewPlace } from '../services/moderation/place-review.service';
@@ -71,6 +73,16 @@ export const reviewRoutes = [
     body: placeReviewSchema,
     response: placeSchema,
     handle: ({ ctx, user, params, body }) => reviewPlace(ctx, user, params.id, body),
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/api/places/:id/merge',
+    summary: 'What folding this place into another would move, replace and lose',
+    guard: placeStaff,
+    params: idParamsSchema,
+    query: mergeSchema,
+    response: mergePreviewSchema,
+    handle: ({ ctx, user, params, query }) => previewMerge(ctx, user, params.id, query.intoId),
   }),
   defineRoute({
     method: 'POST',

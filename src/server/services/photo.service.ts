@@ -1,14 +1,17 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { Credit } from '../../models/credit.model';
 import { PHOTO_SIZES, type PhotoState } from '../../models/photo.model';
+import type { Db } from '../database/connection';
 import {
   deletePhotos,
+  findPhotosShowing,
   findPhotosStoredAt,
   findPlacesOfPhotos,
   insertPhoto,
   refreshCover,
   updatePhotos,
   type PhotoRow,
+  type Picture,
 } from '../database/photos.queries';
 import { inTransaction } from '../database/transaction';
 import { photoKey, photoKeys, storagePathFor } from '../utils/photo-keys';
@@ -46,11 +49,14 @@ export async function storePhoto(
       PHOTO_SIZES.map((size) => ctx.media.put(photoKey(storagePath, size), files[size])),
     );
     return await inTransaction(ctx.db, async (db) => {
+      const digest = hash('sha256', files.full, 'base64url');
+      const picture = { storagePath, digest, ownerId: details.ownerId ?? null };
+      const state = placeId && (await isHidden(db, picture)) ? 'hidden' : 'public';
       const photo = await insertPhoto(db, {
         ...details,
-        ...(placeId && { placeId, state: 'public', offeredAt: now }),
+        ...(placeId && { placeId, state, offeredAt: now }),
+        ...picture,
         id,
-        storagePath,
         width,
         height,
         bytes: files.full.length,
@@ -64,6 +70,11 @@ export async function storePhoto(
     await ctx.media.remove(photoKeys(storagePath)).catch(() => undefined);
     throw error;
   }
+}
+
+/** Whether staff have hidden this picture, on any place. */
+export async function isHidden(db: Db, picture: Picture): Promise<boolean> {
+  return (await findPhotosShowing(db, picture)).some(({ state }) => state === 'hidden');
 }
 
 /** The one way to change who sees photos, or which place they belong to. */

@@ -6,13 +6,14 @@ import {
   findPhoto,
   findPhotosStoredAt,
   insertPhoto,
+  lockPicture,
   type PhotoRow,
 } from '../database/photos.queries';
 import type { PlaceRow } from '../database/places.queries';
 import { inTransaction } from '../database/transaction';
 import { Problem } from '../utils/problem';
 import { requireOwnPhoto } from './photo-access.service';
-import { changePhotoVisibility, erasePhotos, type PhotoNeeds } from './photo.service';
+import { changePhotoVisibility, erasePhotos, isHidden, type PhotoNeeds } from './photo.service';
 import { requirePlace } from './places.service';
 
 export function skipsReview(user: User): boolean {
@@ -45,10 +46,11 @@ export async function attachPhotos(
   const attached: PhotoRow[] = [];
   for (const id of new Set(photoIds)) {
     const photo = await requireOwnPhoto(ctx.db, user, id);
-    const uses = await findPhotosStoredAt(ctx.db, photo.storagePath);
-    if (uses.some((use) => use.state === 'hidden')) {
+    await lockPicture(ctx.db, photo);
+    if (await isHidden(ctx.db, photo)) {
       throw new Problem('photo_hidden', `Photo ${id} was hidden by a moderator.`);
     }
+    const uses = await findPhotosStoredAt(ctx.db, photo.storagePath);
     const already = uses.find((use) => use.placeId === placeId);
     if (already) {
       attached.push(already);

@@ -10,6 +10,7 @@ import {
   updateStanding,
   type PointKey,
 } from '../database/points.queries';
+import { releaseEntries, withholdEntries } from '../database/withheld-points.queries';
 
 /** Pays for an action, in that action's transaction. Returns what was paid: 0 for a repeat. */
 export async function awardPoints(
@@ -38,6 +39,22 @@ export async function revokePoints(tx: Db, { userId, reason, placeId }: PointKey
   if (standing && lost)
     await updateStanding(tx, userId, { ...standing, points: standing.points - lost });
   return lost;
+}
+
+/** Takes back, until further notice, what a locked place earned. Returns who lost points. */
+export async function withholdPoints(tx: Db, placeId: string, onlyOf?: string): Promise<string[]> {
+  return (await withholdEntries(tx, placeId, onlyOf)).map(({ userId }) => userId);
+}
+
+/** Gives back what was withheld, under its own dates. Returns who gained points. */
+export async function releasePoints(tx: Db, placeId: string): Promise<string[]> {
+  const standings = await releaseEntries(tx, placeId);
+  const thresholds = await findThresholds(tx);
+  for (const { userId, points, status: before } of standings) {
+    const status = statusAfter(before, points, thresholds);
+    if (status !== before) await updateStanding(tx, userId, { points, status });
+  }
+  return standings.map(({ userId }) => userId);
 }
 
 function startOfUtcDay(instant: Date): Date {

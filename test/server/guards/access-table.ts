@@ -191,6 +191,7 @@ export function accessTable(scene: Scene): Row[] {
     ['GET /api/workspace/digest', STAFF],
     ['PUT /api/workspace/digest', STAFF, { body: { enabled: false } }],
     ['POST /api/places/:id/review', LOCAL_STAFF, on(scene.unverified, { body: { decision: 'identify' } })],
+    ['GET /api/places/:id/merge', LOCAL_STAFF, on(scene.unverified, { query: `intoId=${scene.place.id}` })],
     ['POST /api/places/:id/merge', LOCAL_STAFF, on(scene.unverified, { body: { intoId: scene.place.id } })],
     ['POST /api/photos/:id/review', LOCAL_STAFF, on(scene.offeredPhoto, { body: { decision: 'approve' } })],
     ['POST /api/proposals/:id/review', LOCAL_STAFF, { params: [scene.proposalId], body: { decision: 'accept' } }],

@@ -250,7 +250,9 @@ describe('review', () => {
 
     server.clock.advance({ hours: 49 });
     await releaseJob.run(server.ctx);
-    expect((await stateOf(member, cross)).photos).toMatchObject([{ state: 'pending' }]);
+    expect((await stateOf(member, cross)).photos).toMatchObject([
+      { state: 'hidden', reason: 'A face.' },
+    ]);
   });
 });
 

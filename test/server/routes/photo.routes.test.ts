@@ -150,8 +150,9 @@ it('keeps the first public photo as the cover, and passes it on when that one go
         .where('id', '=', placeId)
         .executeTakeFirstOrThrow()
     ).coverPhotoId;
-  const first = await storePhoto(server.ctx, { bytes: await aJpeg(), placeId });
-  const second = await storePhoto(server.ctx, { bytes: await aJpeg(), placeId });
+  const store = async (width: number) =>
+    storePhoto(server.ctx, { bytes: await aJpeg({ width, height: 300 }), placeId });
+  const [first, second] = [await store(401), await store(402)];
   expect(await cover()).toBe(first.id);
 
   await changePhotoVisibility(server.ctx, [first.id], { state: 'hidden' });
@@ -161,4 +162,12 @@ it('keeps the first public photo as the cover, and passes it on when that one go
   expect(await server.runJobs()).toEqual([]);
   expect(await cover()).toBeNull();
   expect(await server.ctx.media.get(second.storagePath)).toBeNull();
+});
+
+it('does not publish a catalogue picture that staff have hidden on another place', async () => {
+  const bytes = await aJpeg({ width: 403, height: 300 });
+  const store = async () =>
+    storePhoto(server.ctx, { bytes, placeId: (await aPlace(server.db)).id });
+  await changePhotoVisibility(server.ctx, [(await store()).id], { state: 'hidden' });
+  expect((await server.visitor.get(`/api/photos/${(await store()).id}`)).statusCode).toBe(404);
 });

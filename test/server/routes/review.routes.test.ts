@@ -123,6 +123,40 @@ describe('deciding on a new place', () => {
     ]);
   });
 
+  it('takes back what an abuse earned anybody, tells them, and returns what they still deserve', async () => {
+    const { center, member, review } = await aTown();
+    const place = await anAddedPlace(server, member, center);
+    const [accomplice, fickle] = [await aMember(server.db), await aMember(server.db)];
+    const check = `/api/places/${place.id}/check`;
+    await discover(server, accomplice, place);
+    await server.as(accomplice).post(`/api/places/${place.id}/comments`, { text: 'Splendid.' });
+    await server.as(accomplice).put(`/api/places/${(await aPlace(server.db, center)).id}/check`);
+    await server.as(fickle).put(check);
+    const totals = () =>
+      Promise.all([member, accomplice, fickle].map((each) => pointsOf(server.db, each)));
+    expect(await totals()).toEqual([30, 16, 5]);
+
+    await review(place, { decision: 'hide', reason: 'Made up.', abuse: true });
+    expect(await totals()).toEqual([0, 5, 0]);
+    await server.as(fickle).delete(check);
+    await Promise.all([1, 2].map(() => review(place, { decision: 'restore' })));
+
+    expect(await totals()).toEqual([30, 16, 0]);
+    expect(await inboxOf(server.db, accomplice)).toEqual(['points_withheld', 'points_restored']);
+    expect(await inboxOf(server.db, fickle)).toEqual(['points_withheld']);
+  });
+
+  it("leaves its visitors' points alone when its discoverer is suspended", async () => {
+    const { center, member } = await aTown();
+    const visitor = await aMember(server.db);
+    await discover(server, visitor, await anAddedPlace(server, member, center));
+    const admin = await anAdmin(server.db);
+    await server.as(admin).put(`/api/admin/users/${member.id}/suspension`, { reason: 'Insults.' });
+    expect([await pointsOf(server.db, member), await pointsOf(server.db, visitor)]).toEqual([
+      0, 10,
+    ]);
+  });
+
   it('leaves the points of an honest mistake', async () => {
     const { center, member, review } = await aTown();
     await review(await anAddedPlace(server, member, center), {
@@ -131,6 +165,15 @@ describe('deciding on a new place', () => {
     });
     expect(await pointsOf(server.db, member)).toBe(30);
   });
+});
+
+it('logs which fields an edit changed, and the former name', async () => {
+  const { center, staff } = await aTown();
+  const { id, commune } = await aPlace(server.db, { ...center, name: 'Lavoir' });
+  await staff.patch(`/api/places/${id}`, { name: 'Grand lavoir', address: 'Rue Basse', commune });
+  expect(await logOf(staff)).toMatchObject([
+    { action: 'edit', fields: ['name', 'address'], subjectText: 'Lavoir' },
+  ]);
 });
 
 describe('deciding on a photo', () => {
@@ -153,6 +196,47 @@ describe('deciding on a photo', () => {
       'photo_restored',
       'photo_approved',
     ]);
+  });
+
+  it('hides the picture on every place that shows it, and each territory can take its own back', async () => {
+    const [here, there] = [await aTown(), await aTown()];
+    const member = await aMember(server.db, { status: 'connoisseur' });
+    const places = [here, there, there].map(({ center }) => aPlace(server.db, center));
+    const [church, cross, well] = await Promise.all(places);
+    const original = await anOfferedPhoto(server, member, church);
+    const added = await server
+      .as(member)
+      .post(`/api/places/${cross.id}/photos`, { photoIds: [original.id] });
+    const copy = added.json<Page<{ id: string }>>().items[0]!;
+    const sentAgain = await anOfferedPhoto(server, member, well);
+    const decide = (staff: TestClient, { id }: { id: string }, decision: string) =>
+      staff.post(`/api/photos/${id}/review`, { decision, reason: 'Faces.' });
+    const served = () =>
+      Promise.all(
+        [original, copy, sentAgain].map(
+          async ({ id }) => (await server.visitor.get(`/api/photos/${id}`)).statusCode,
+        ),
+      );
+    expect(await served()).toEqual([200, 200, 200]);
+
+    await decide(here.staff, original, 'hide');
+    expect(await served()).toEqual([404, 404, 404]);
+    expect((await server.visitor.get(`/api/places/${cross.id}`)).json()).toMatchObject({
+      coverPhotoUrl: null,
+      photos: [],
+    });
+    const photoIds = [(await anUploadedPhoto(server, member)).id];
+    expect(
+      (await server.as(member).post(`/api/places/${well.id}/photos`, { photoIds })).json(),
+    ).toMatchObject({ code: 'photo_hidden' });
+
+    expect(await logOf(there.staff)).toMatchObject(
+      Array(2).fill({ action: 'hide', reason: 'Faces.', undoable: true }),
+    );
+    await decide(there.staff, copy, 'restore');
+    expect(await served()).toEqual([404, 200, 404]);
+    await decide(here.staff, original, 'restore');
+    expect(await served()).toEqual([200, 200, 200]);
   });
 });
 

@@ -16,7 +16,8 @@ import type { Instant, JsonObject } from './columns';
 export interface LogDetails {
   readonly placeStatus?: PlaceStatus;
   readonly photoState?: PhotoState;
-  readonly revokedPoints?: readonly PointReason[];
+  /** The photo whose hiding hid this one, for showing the same picture. */
+  readonly hiddenWith?: string;
   /** The fields of a place that an edit changed, with the values they had. */
   readonly previous?: Readonly<Record<string, unknown>>;
 }
@@ -57,6 +58,13 @@ export interface ModerationTables {
     reason: string | null;
     details: JsonObject<LogDetails>;
     suspensionOf: string | null;
+    at: Instant;
+  };
+  withheldPoints: {
+    userId: string;
+    reason: PointReason;
+    placeId: string;
+    points: number;
     at: Instant;
   };
   digestSubscriptions: { userId: string; lastSentOn: string | null };

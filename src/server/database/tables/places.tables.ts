@@ -65,6 +65,7 @@ export interface PlaceTables {
     ownerId: string | null;
     state: Generated<PhotoState>;
     storagePath: string;
+    digest: string | null;
     width: number;
     height: number;
     bytes: Generated<number>;

@@ -1,5 +1,6 @@
 import { CONTENT_SECTIONS } from '../../../models/content.model';
 import { LOCALES } from '../../../models/locale.model';
+import { MERGED_DETAILS } from '../../../models/merge.model';
 import type { User } from '../../../models/user.model';
 import type { Db } from '../../database/connection';
 import { findContentRow, upsertContentRow, type ContentRow } from '../../database/contents.queries';
@@ -26,17 +27,7 @@ import { assertManages, requirePlace } from '../places.service';
 import { revokePoints } from '../points.service';
 import { answerReports, logDecision, tellAuthor } from './decision';
 
-const FILLED_FIELDS = [
-  'nameEn',
-  'description',
-  'address',
-  'commune',
-  'region',
-  'openingHours',
-  'wheelchair',
-  'website',
-  'listedAt',
-] as const;
+const FILLED_FIELDS = [...MERGED_DETAILS, 'listedAt'] as const;
 
 /** Folds a duplicate into the place that stays. Its id keeps leading there. */
 export function mergePlaces(
@@ -48,11 +39,7 @@ export function mergePlaces(
   return inTransaction(ctx.db, async (db) => {
     // In the order of their ids, or two opposite merges would wait for each other.
     for (const id of [duplicateId, keptId].toSorted()) await requirePlace(db, id, { lock: true });
-    const source = await requirePlace(db, duplicateId);
-    const target = await requirePlace(db, keptId);
-    if (source.id === target.id) throw new Problem('same_place', 'These are one place already.');
-    assertManages(actor, source);
-    assertManages(actor, target);
+    const { source, target } = await requirePair(db, actor, duplicateId, keptId);
 
     const decision = { actorId: actor.id, at: ctx.clock.now() };
     const merge = { sourceId: source.id, targetId: target.id };
@@ -83,6 +70,20 @@ export function mergePlaces(
   });
 }
 
+export async function requirePair(
+  db: Db,
+  actor: User,
+  duplicateId: string,
+  keptId: string,
+): Promise<{ source: PlaceRow; target: PlaceRow }> {
+  const source = await requirePlace(db, duplicateId);
+  const target = await requirePlace(db, keptId);
+  if (source.id === target.id) throw new Problem('same_place', 'These are one place already.');
+  assertManages(actor, source);
+  assertManages(actor, target);
+  return { source, target };
+}
+
 /** The place that stays keeps what it has, fills its gaps, and answers to both names. */
 function inheritance(source: PlaceRow, target: PlaceRow, catalogued: boolean): PlaceChanges {
   const filled = FILLED_FIELDS.filter((field) => !target[field] && source[field]);
@@ -103,15 +104,15 @@ async function mergeContents(db: Db, source: PlaceRow, target: PlaceRow): Promis
   for (const locale of LOCALES) {
     const offered = await findContentRow(db, { placeId: source.id, locale });
     const kept = await findContentRow(db, { placeId: target.id, locale });
-    if (!offered || !kept || kept.certified) continue;
-    await upsertContentRow(
-      db,
-      offered.certified ? { ...offered, placeId: target.id } : withGapsFilled(kept, offered),
-    );
+    if (offered && kept && !kept.certified)
+      await upsertContentRow(db, mergedContent(kept, offered));
   }
 }
 
-function withGapsFilled(kept: ContentRow, offered: ContentRow): ContentRow {
+/** Certified text stays, or else wins. Between two uncertified texts, the duplicate's fills gaps. */
+export function mergedContent(kept: ContentRow, offered: ContentRow): ContentRow {
+  if (kept.certified) return kept;
+  if (offered.certified) return { ...offered, placeId: kept.placeId };
   return CONTENT_SECTIONS.filter((section) => !kept[section]).reduce(
     (content, section) => ({
       ...content,

@@ -5,7 +5,15 @@ import type { PhotoState } from '../../../models/photo.model';
 import type { User } from '../../../models/user.model';
 import type { Db } from '../../database/connection';
 import { findLastLogRow } from '../../database/moderation-log.queries';
-import { findPhoto, lockPhoto, type PhotoRow } from '../../database/photos.queries';
+import {
+  findPhoto,
+  findPhotosShowing,
+  lockPhoto,
+  lockPicture,
+  type PhotoRow,
+} from '../../database/photos.queries';
+import { findPlace } from '../../database/places.queries';
+import type { LogDetails } from '../../database/tables/moderation.tables';
 import { inTransaction } from '../../database/transaction';
 import { Problem } from '../../utils/problem';
 import { changePhotoVisibility, type PhotoNeeds } from '../photo.service';
@@ -31,13 +39,48 @@ export function reviewPhoto(
   { decision, reason }: PhotoReview,
 ): Promise<{ id: string; state: PhotoState }> {
   return inTransaction(ctx.db, async (db) => {
-    const placeId = (await findPhoto(db, id))?.placeId;
-    if (placeId) await lockManagedPlace(db, actor, placeId);
-    const photo = placeId && (await lockPhoto(db, id));
-    if (!photo) throw new Problem('photo_not_found', `No place has a photo ${id}.`);
+    const found = await findPhoto(db, id);
+    if (!found?.placeId) throw notOnAPlace(id);
+    await lockPlacesShowing(db, found);
+    await lockManagedPlace(db, actor, found.placeId);
+    for (const use of await findPhotosShowing(db, found)) await lockPhoto(db, use.id);
+    await lockPicture(db, found);
+    const photo = await lockPhoto(db, id);
+    if (!photo) throw notOnAPlace(id);
+
     const by = { actorId: actor.id, at: ctx.clock.now(), reason };
-    return { id, state: await decidePhoto({ ...ctx, db }, photo, decision, by) };
+    const state = await decidePhoto({ ...ctx, db }, photo, decision, by);
+    if (state !== photo.state && decision !== 'approve') {
+      await decideCopies({ ...ctx, db }, photo, decision, by);
+    }
+    return { id, state };
   });
+}
+
+/** In the order of their ids, like every writer that takes several. */
+async function lockPlacesShowing(tx: Db, photo: PhotoRow): Promise<void> {
+  const placeIds = (await findPhotosShowing(tx, photo)).flatMap(({ placeId }) => placeId ?? []);
+  for (const id of new Set(placeIds.toSorted())) await findPlace(tx, id, { lock: true });
+}
+
+/**
+ * A picture that must not be seen is hidden on every place that shows it, in any territory.
+ * Restoring undoes just that much, so staff who restore a copy decide for their own place alone.
+ */
+async function decideCopies(
+  ctx: PhotoNeeds,
+  photo: PhotoRow,
+  action: 'hide' | 'restore',
+  decision: Decision,
+): Promise<void> {
+  for (const copy of await findPhotosShowing(ctx.db, photo)) {
+    if (copy.id === photo.id || !copy.placeId) continue;
+    if (action === 'hide') {
+      await decidePhoto(ctx, copy, action, decision, { hiddenWith: photo.id });
+    } else if ((await lastHiding(ctx.db, copy))?.hiddenWith === photo.id) {
+      await decidePhoto(ctx, copy, action, decision);
+    }
+  }
 }
 
 /** Applies a decision to a locked photo, and returns its state. A repeat changes nothing. */
@@ -46,6 +89,7 @@ export async function decidePhoto(
   photo: PhotoRow,
   action: PhotoDecision,
   decision: Decision,
+  cause: Pick<LogDetails, 'hiddenWith'> = {},
 ): Promise<PhotoState> {
   const { id: subjectId, placeId, ownerId: userId } = photo;
   if (action === 'hide') requireReason(decision);
@@ -53,7 +97,7 @@ export async function decidePhoto(
   if (state === photo.state) return state;
 
   await changePhotoVisibility(ctx, [subjectId], { state });
-  const details = { photoState: photo.state };
+  const details = { ...cause, photoState: photo.state };
   await logDecision(ctx.db, decision, action, [
     { subjectType: 'photo', subjectId, placeId, details },
   ]);
@@ -68,6 +112,14 @@ async function stateAfter(db: Db, photo: PhotoRow, action: PhotoDecision): Promi
   if (action === 'approve') {
     throw new Problem('invalid_transition', 'This photo was hidden: restore it first.');
   }
-  const key = { subjectType: 'photo', subjectId: photo.id, action: 'hide' } as const;
-  return (await findLastLogRow(db, key))?.details.photoState ?? 'public';
+  return (await lastHiding(db, photo))?.photoState ?? 'public';
+}
+
+async function lastHiding(db: Db, { id }: PhotoRow): Promise<LogDetails | undefined> {
+  return (await findLastLogRow(db, { subjectType: 'photo', subjectId: id, action: 'hide' }))
+    ?.details;
+}
+
+function notOnAPlace(id: string): Problem {
+  return new Problem('photo_not_found', `No place has a photo ${id}.`);
 }

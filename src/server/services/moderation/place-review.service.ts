@@ -1,18 +1,17 @@
 import type { PlaceDecision } from '../../../models/moderation.model';
 import type { PlaceReview } from '../../../models/moderation.schema';
-import type { PointReason } from '../../../models/points.model';
 import type { User } from '../../../models/user.model';
-import { hasCheck } from '../../database/checks.queries';
 import type { Db } from '../../database/connection';
 import { findContents } from '../../database/contents.queries';
 import { findLastLogRow } from '../../database/moderation-log.queries';
+import { insertNoticeForAll } from '../../database/notices.queries';
 import { updatePlace, type PlaceRow } from '../../database/places.queries';
 import type { LogDetails } from '../../database/tables/moderation.tables';
 import { inTransaction } from '../../database/transaction';
 import { Problem } from '../../utils/problem';
 import type { Needs } from '../context';
 import { promotePlace } from '../place-status.service';
-import { awardPoints, revokePoints } from '../points.service';
+import { releasePoints, revokePoints, withholdPoints } from '../points.service';
 import { lockManagedPlace } from '../places.service';
 import {
   answerReportsAbout,
@@ -21,14 +20,6 @@ import {
   tellAuthor,
   type Decision,
 } from './decision';
-
-/** All that inventing a place can earn, bar a comment's single point. */
-const DISCOVERER_REASONS: readonly PointReason[] = [
-  'new_place',
-  'place_identified',
-  'discovery',
-  'check',
-];
 
 /** Taking the same decision twice changes nothing the second time. */
 export function reviewPlace(
@@ -69,10 +60,15 @@ async function unidentify(tx: Db, place: PlaceRow, decision: Decision): Promise<
   }
   await log(tx, place, 'unidentify', decision);
   await tell(tx, place, 'place_unidentified', decision);
-  await revoke(tx, place, ['place_identified']);
+  const { id: placeId, discovererId: userId } = place;
+  if (userId) await revokePoints(tx, { userId, reason: 'place_identified', placeId });
   return updatePlace(tx, place, { status: 'unverified' });
 }
 
+/**
+ * An abuse costs everybody what the place earned them, since accomplices can confirm an invention.
+ * A suspension judges an account and not its places, so it costs that account alone.
+ */
 export async function hidePlace(
   tx: Db,
   place: PlaceRow,
@@ -81,8 +77,11 @@ export async function hidePlace(
 ): Promise<PlaceRow> {
   const hiddenReason = requireReason(decision);
   if (place.status === 'hidden') return place;
-  const revokedPoints = abuse ? await revoke(tx, place, DISCOVERER_REASONS) : [];
-  await log(tx, place, 'hide', decision, { placeStatus: place.status, revokedPoints });
+  if (abuse) {
+    const losers = await withholdPoints(tx, place.id, decision.suspensionOf);
+    await tellOthers(tx, place, losers, 'points_withheld', decision);
+  }
+  await log(tx, place, 'hide', decision, { placeStatus: place.status });
   await tell(tx, place, 'place_hidden', decision);
   await answerReportsAbout(tx, 'place', [place.id], decision);
   return updatePlace(tx, place, { status: 'hidden', hiddenReason });
@@ -91,14 +90,10 @@ export async function hidePlace(
 /** Brings back the status that the place had, and the points that hiding it took. */
 export async function restorePlace(tx: Db, place: PlaceRow, decision: Decision): Promise<PlaceRow> {
   if (place.status !== 'hidden') return place;
-  const { id: placeId, discovererId: userId } = place;
+  const placeId = place.id;
   const key = { subjectType: 'place', subjectId: placeId, action: 'hide' } as const;
-  const { placeStatus = 'unverified', revokedPoints = [] } =
-    (await findLastLogRow(tx, key))?.details ?? {};
-  for (const reason of revokedPoints) {
-    if (!userId || (reason === 'check' && !(await hasCheck(tx, { userId, placeId })))) continue;
-    await awardPoints(tx, { userId, reason, placeId }, decision.at);
-  }
+  const { placeStatus = 'unverified' } = (await findLastLogRow(tx, key))?.details ?? {};
+  await tellOthers(tx, place, await releasePoints(tx, placeId), 'points_restored', decision);
   await log(tx, place, 'restore', decision);
   await tell(tx, place, 'place_restored', decision);
   // The import that certified it may have been undone meanwhile.
@@ -111,17 +106,16 @@ export async function restorePlace(tx: Db, place: PlaceRow, decision: Decision):
   });
 }
 
-/** Returns the reasons for which the discoverer did hold points. */
-async function revoke(
+/** Nobody's total changes without a word. The place goes unnamed, since it may be hidden. */
+function tellOthers(
   tx: Db,
-  { id: placeId, discovererId: userId }: PlaceRow,
-  reasons: readonly PointReason[],
-): Promise<PointReason[]> {
-  const revoked: PointReason[] = [];
-  for (const reason of reasons) {
-    if (userId && (await revokePoints(tx, { userId, reason, placeId }))) revoked.push(reason);
-  }
-  return revoked;
+  { discovererId }: PlaceRow,
+  userIds: readonly string[],
+  kind: `points_${'withheld' | 'restored'}`,
+  { at }: Decision,
+): Promise<void> {
+  const others = userIds.filter((userId) => userId !== discovererId);
+  return insertNoticeForAll(tx, others, kind, at);
 }
 
 function log(

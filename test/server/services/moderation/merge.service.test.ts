@@ -148,3 +148,55 @@ it('is not undone, nor the kept record changed, by importing both rows again', a
   expect(await detailOf(duplicate)).toMatchObject({ id: kept.id, name, lat, kind, content });
   expect(await runImport()).toMatchObject({ created: 0, updated: 0 });
 });
+
+it('says beforehand what moves, what is replaced and what is lost, and changes nothing', async () => {
+  const kept = await aPlace(server.db, { address: '1 place de la Basilique' });
+  const duplicate = await aPlace(server.db, { address: 'Rue Saint-Pierre', description: 'Roman.' });
+  await aContent(server.db, kept, { history: 'Kept.', use: '', meaning: 'Same.' });
+  await aContent(server.db, duplicate, { history: 'Lost.', use: 'Gained.', meaning: 'Same.' });
+  await aContent(server.db, kept, { locale: 'fr', history: 'Ancien.', use: 'Ôté.', meaning: '' });
+  const certified = { locale: 'fr', history: 'Certifié.', use: '', meaning: '', certified: true };
+  await aContent(server.db, duplicate, certified);
+  const [both, one] = [await aMember(server.db), await aMember(server.db)];
+  await server.as(both).put(`/api/places/${kept.id}/check`);
+  for (const member of [both, one])
+    await server.as(member).put(`/api/places/${duplicate.id}/check`);
+  await aComment(server.db, duplicate, one);
+  await anEvent(server.db, duplicate);
+  const report = { subjectType: 'place', subjectId: duplicate.id, reason: 'duplicate' };
+  await server.as(one).post('/api/reports', report);
+
+  expect((await staff.get(`/api/places/${duplicate.id}/merge?intoId=${kept.id}`)).json()).toEqual({
+    moved: {
+      photos: 0,
+      comments: 1,
+      events: 1,
+      campaigns: 0,
+      objects: 0,
+      checks: 1,
+      discoveries: 0,
+    },
+    details: [
+      { field: 'description', fate: 'fills', text: 'Roman.' },
+      { field: 'address', fate: 'lost', text: 'Rue Saint-Pierre' },
+    ],
+    texts: [
+      { locale: 'fr', section: 'history', fate: 'replaces', text: 'Certifié.' },
+      { locale: 'fr', section: 'use', fate: 'replaces', text: '' },
+      { locale: 'en', section: 'history', fate: 'lost', text: 'Lost.' },
+      { locale: 'en', section: 'use', fate: 'fills', text: 'Gained.' },
+    ],
+    draftLost: false,
+    reportsClosed: 1,
+    membersPaidTwice: 1,
+  });
+  expect((await detailOf(duplicate)).id).toBe(duplicate.id);
+
+  await merge(duplicate, kept);
+  const merged = await detailOf(kept);
+  expect(merged).toMatchObject({ address: kept.address, description: 'Roman.', checkCount: 2 });
+  expect(merged.content.map(({ history, use }) => history + use).sort()).toEqual([
+    'Certifié.',
+    'Kept.Gained.',
+  ]);
+});
