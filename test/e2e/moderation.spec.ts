@@ -133,6 +133,7 @@ test('an admin renames a place, merges its duplicate, and suspends its author', 
   await page.getByRole('link', { name: 'Merge a duplicate' }).click();
   await button(page, /Vieille maison/).click();
   await expect(page.getByRole('radio', { name: /Maison des Colons/ })).toBeChecked();
+  await expect(page.getByRole('heading', { name: 'Lost for good' })).toBeVisible();
   await button(page, 'Merge').click();
   await page.locator('hd-confirm').getByRole('button', { name: 'Merge' }).click();
   await expect(page.getByText('Cheap watches.')).toBeVisible();

@@ -23,6 +23,8 @@ export interface ReasonRequest {
   /** The translation key that holds its `title`, `message`, `action` and, if any, `option`. */
   readonly wording: string;
   readonly params?: Readonly<Record<string, unknown>>;
+  /** The name of the place concerned, where the screen behind shows several. */
+  readonly about?: string;
   /** Translation keys of ready-made reasons. */
   readonly presets: readonly string[];
   readonly optional?: boolean;

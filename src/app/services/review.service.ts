@@ -1,4 +1,5 @@
 import { Injectable, inject } from '@angular/core';
+import type { MergePreview } from '../../models/merge.model';
 import { REASON_LENGTH, type LogEntry } from '../../models/moderation.model';
 import type { Page } from '../../models/page.model';
 import type { Place } from '../../models/place.model';
@@ -64,8 +65,12 @@ export class ReviewService {
   }
 
   /** `fromMember` offers to take back the points that a place earned. */
-  hide(subject: Contribution, { fromMember = false } = {}): Promise<boolean> {
+  hide(
+    subject: Contribution,
+    { fromMember = false, about }: { fromMember?: boolean; about?: string } = {},
+  ): Promise<boolean> {
     return this.ask('hide', {
+      about,
       wording: `reason.hide.${subject.type}`,
       presets: HIDE_PRESETS[subject.type],
       option: fromMember ? false : undefined,
@@ -78,8 +83,9 @@ export class ReviewService {
     return this.take(this.api.post(path, { decision: 'accept' }), 'accept');
   }
 
-  decline(proposalId: string): Promise<boolean> {
+  decline(proposalId: string, about?: string): Promise<boolean> {
     return this.ask('decline', {
+      about,
       wording: 'reason.decline',
       presets: presets('unsourced', 'copyright', 'superseded', 'offTopic'),
       send: (reason) =>
@@ -87,8 +93,9 @@ export class ReviewService {
     });
   }
 
-  closeReport(id: string): Promise<boolean> {
+  closeReport(id: string, about?: string): Promise<boolean> {
     return this.ask('close', {
+      about,
       wording: 'reason.close',
       presets: presets('corrected', 'passedOn', 'noFault'),
       optional: true,
@@ -115,6 +122,10 @@ export class ReviewService {
     if (type === 'user') return this.reinstate(id);
     if (type === 'proposal' || type === 'report') return Promise.resolve(false);
     return this.decide({ type, id }, action === 'identify' ? 'unidentify' : 'restore');
+  }
+
+  previewMerge(duplicateId: string, intoId: string, signal: AbortSignal): Promise<MergePreview> {
+    return this.api.get(`/api/places/${duplicateId}/merge`, { query: { intoId }, signal });
   }
 
   async merge(duplicate: Place, kept: Place): Promise<boolean> {

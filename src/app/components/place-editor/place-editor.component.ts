@@ -8,6 +8,7 @@ import { LanguageService } from '../../services/language.service';
 import type { Read } from '../../services/read';
 import { SessionService } from '../../services/session.service';
 import { editorsOf } from '../../utils/place-editors';
+import { KeepFocusDirective } from '../keep-focus.directive';
 import { PageComponent } from '../page/page.component';
 import { ReadStateComponent } from '../read-state/read-state.component';
 import { SectionLinksComponent } from '../section-links/section-links.component';
@@ -25,6 +26,7 @@ import { StateComponent } from '../state/state.component';
     StateComponent,
     TranslatePipe,
   ],
+  hostDirectives: [KeepFocusDirective],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let shown = place().value();
@@ -55,7 +57,11 @@ import { StateComponent } from '../state/state.component';
           [message]="'problems.outside_territory' | translate"
         />
       }
-      <ng-container ngProjectAs="[hdFooter]"><ng-content select="[hdFooter]" /></ng-container>
+      <ng-container ngProjectAs="[hdFooter]">
+        @if (editors().length > 0) {
+          <ng-content select="[hdFooter]" />
+        }
+      </ng-container>
     </hd-page>
   `,
 })

@@ -4,6 +4,21 @@
 <hd-sheet [heading]="(event() ? 'programme.edit' : 'programme.new') | translate">
   <form class="hd-stack" novalidate [formGroup]="group" (ngSubmit)="save()">
     <p class="hd-eyebrow">{{ place() | placeName: locale() }}</p>
+    @if (event()?.seriesId) {
+      <fieldset>
+        <legend>{{ 'programme.applyTo' | translate }}</legend>
+        @for (scope of scopes; track scope) {
+          <label class="hd-choice">
+            <input type="radio" name="scope" formControlName="scope" [value]="scope" />{{
+              'programme.scope.' + scope | translate
+            }}
+          </label>
+        }
+      </fieldset>
+    }
+    @if (event()?.fromFeed) {
+      <p class="hd-note">{{ 'programme.leavesFeed' | translate }}</p>
+    }
     <hd-field [label]="'programme.name' | translate">
       <input type="text" autocomplete="off" formControlName="title" />
     </hd-field>
@@ -21,7 +36,10 @@
       <input type="checkbox" formControlName="allDay" />{{ 'programme.allDay' | translate }}
     </label>
     <div class="pair">
-      <hd-field [label]="(allDay ? 'programme.firstDay' : 'programme.startDate') | translate">
+      <hd-field
+        [label]="(allDay ? 'programme.firstDay' : 'programme.startDate') | translate"
+        [hint]="inWords(values()?.startDate)"
+      >
         <input type="date" max="2999-12-31" formControlName="startDate" />
       </hd-field>
       <hd-field [hidden]="allDay" [label]="'programme.startTime' | translate">
@@ -31,6 +49,7 @@
     <div class="pair">
       <hd-field
         [label]="(allDay ? 'programme.lastDay' : 'programme.endDate') | translate"
+        [hint]="inWords(values()?.endDate)"
         [error]="
           allDay && group.hasError('endsFirst') ? ('problems.event_ends_first' | translate) : null
         "
@@ -113,22 +132,6 @@
     <hd-field [label]="'programme.booking' | translate">
       <input type="url" autocomplete="off" placeholder="https://" formControlName="bookingUrl" />
     </hd-field>
-
-    @if (event()?.seriesId) {
-      <fieldset>
-        <legend>{{ 'programme.applyTo' | translate }}</legend>
-        @for (scope of scopes; track scope) {
-          <label class="hd-choice">
-            <input type="radio" name="scope" formControlName="scope" [value]="scope" />{{
-              'programme.scope.' + scope | translate
-            }}
-          </label>
-        }
-      </fieldset>
-    }
-    @if (event()?.fromFeed) {
-      <p class="hd-note">{{ 'programme.leavesFeed' | translate }}</p>
-    }
 
     <div class="foot hd-stack tight">
       @if (write.message(); as message) {

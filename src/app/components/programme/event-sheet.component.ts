@@ -26,7 +26,7 @@ import { ProgrammeService } from '../../services/programme.service';
 import { SheetService } from '../../services/sheet.service';
 import { submission } from '../../services/submission';
 import { repeatOf, toEventInput, type EventForm, type EventValues } from '../../utils/event-form';
-import { languageTag } from '../../utils/format';
+import { formatDate, languageTag } from '../../utils/format';
 import { newId } from '../../utils/new-id';
 import { FieldComponent } from '../field/field.component';
 import { SheetComponent } from '../sheet/sheet.component';
@@ -149,6 +149,11 @@ export class EventSheetComponent {
         changes.unsubscribe();
       });
     });
+  }
+
+  /** A date field follows the device's language, where 01/06 may be January or June. */
+  protected inWords(date = ''): string | undefined {
+    return WHOLE_DATE.test(date) ? formatDate(date, this.locale(), 'weekday') : undefined;
   }
 
   protected toggleWeekday(toggled: number): void {

@@ -35,13 +35,13 @@
                 >{{ event.place | placeName: locale() }}</a
               >
             }
-          </hd-event-row>
-          <div class="controls hd-cluster" role="group" [attr.aria-label]="event.title">
             @if (event.seriesId || event.fromFeed) {
               <span class="about hd-badge">{{
                 (event.fromFeed ? 'programme.fromFeed' : 'programme.repeated') | translate
               }}</span>
             }
+          </hd-event-row>
+          <div class="controls hd-cluster" role="group" [attr.aria-label]="event.title">
             @if (when() === 'past') {
               <button
                 type="button"
@@ -60,7 +60,11 @@
               </button>
             }
             @if (!event.fromFeed) {
-              <button type="button" class="hd-button plain small" (click)="decide(event, 'delete')">
+              <button
+                type="button"
+                class="hd-button plain small danger"
+                (click)="decide(event, 'delete')"
+              >
                 {{ 'common.delete' | translate }}
               </button>
             }

@@ -63,13 +63,13 @@ import { EventSheetComponent } from './event-sheet.component';
       min-width: 0;
     }
     .about {
-      margin-inline: 9px 4px;
+      margin: 6px 9px 12px;
     }
     .controls {
       gap: 0 4px;
       margin: -8px 0 4px 61px;
     }
-    .controls > .hd-button {
+    .controls > .hd-button:not(.danger) {
       color: var(--hd-ink);
     }
     a.venue {

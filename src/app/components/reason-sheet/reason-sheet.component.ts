@@ -1,9 +1,17 @@
-import { ChangeDetectionStrategy, Component, inject, input, linkedSignal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  inject,
+  input,
+  linkedSignal,
+} from '@angular/core';
 import { ReactiveFormsModule, type FormControl } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { ReasonRequest } from '../../models/subject.model';
 import { SheetService } from '../../services/sheet.service';
 import { submission } from '../../services/submission';
+import { focusFirstError } from '../../utils/form-controls';
 import { FieldComponent } from '../field/field.component';
 import { SheetComponent } from '../sheet/sheet.component';
 
@@ -16,11 +24,19 @@ import { SheetComponent } from '../sheet/sheet.component';
     @let asked = request();
     <hd-sheet [heading]="asked.wording + '.title' | translate: asked.params">
       <div class="hd-stack">
+        @if (asked.about) {
+          <p class="hd-eyebrow">{{ asked.about }}</p>
+        }
         <p class="hd-soft">{{ asked.wording + '.message' | translate: asked.params }}</p>
         <div class="hd-chips wrap" role="group" [attr.aria-label]="'reason.presets' | translate">
           @for (preset of asked.presets; track preset) {
             @let sentence = preset + '.text' | translate;
-            <button type="button" class="hd-chip" (click)="reason().setValue(sentence)">
+            <button
+              type="button"
+              class="hd-chip"
+              [attr.aria-pressed]="reason().value === sentence"
+              (click)="reason().setValue(sentence)"
+            >
               {{ preset + '.label' | translate }}
             </button>
           }
@@ -51,6 +67,7 @@ import { SheetComponent } from '../sheet/sheet.component';
   `,
 })
 export class ReasonSheetComponent {
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly sheets = inject(SheetService);
 
   readonly request = input.required<ReasonRequest>();
@@ -63,7 +80,10 @@ export class ReasonSheetComponent {
   protected async send(): Promise<void> {
     const reason = this.reason();
     reason.markAsTouched();
-    if (reason.invalid) return;
+    if (reason.invalid) {
+      focusFirstError(this.host);
+      return;
+    }
     const text = reason.value.trim() || undefined;
     if (await this.write.run(() => this.request().send(text, this.option()))) {
       await this.sheets.close(true);

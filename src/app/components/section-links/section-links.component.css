@@ -32,12 +32,15 @@ ion-icon {
 :host(:not(.column)) {
   margin: 0 calc(-1 * var(--hd-gutter)) -8px;
   padding-inline: calc(var(--hd-gutter) - 12px);
+  scroll-padding-inline: 32px;
+  /* Labels fade at the edges, to say that there are more. */
+  mask: linear-gradient(90deg, transparent, #000 16px calc(100% - 16px), transparent);
 }
 :host(:not(.column)) ion-icon {
   display: none;
 }
 :host(:not(.column)) [aria-current] {
-  box-shadow: inset 0 -2px var(--hd-accent);
+  background: linear-gradient(var(--hd-accent) 0 0) bottom / calc(100% - 24px) 2px no-repeat;
 }
 
 :host(.column) {

@@ -18,14 +18,18 @@ import { SheetComponent } from '../sheet/sheet.component';
         [label]="'workspace.territory.search' | translate"
         (searched)="text.set($event)"
       />
-      <hd-read-state [read]="found" />
+      <hd-read-state skeleton="text" [read]="found" />
       <ul class="hd-list">
         @for (territory of found.items(); track territory.id) {
           <li>
             <button type="button" class="hd-row" (click)="sheets.close(territory)">
               <span class="grow">
                 <span class="hd-name">{{ territory.name }}</span>
-                <span class="hd-caption">{{ territory.parentName }}</span>
+                @if (territory.parentName; as name) {
+                  <span class="hd-caption">{{
+                    'admin.territories.within' | translate: { name }
+                  }}</span>
+                }
               </span>
             </button>
           </li>

@@ -35,6 +35,9 @@ import { diffText } from '../../utils/text-diff';
       background: color-mix(in srgb, var(--tone) 16%, var(--hd-surface));
       text-decoration-color: var(--tone);
     }
+    del + ins {
+      margin-inline-start: 0.25em;
+    }
     ins:only-child {
       background: none;
       text-decoration: none;

@@ -15,17 +15,19 @@
 }
 
 .territory {
-  margin-bottom: 12px;
-}
-.territory > .hd-row {
   gap: 8px;
   width: fit-content;
   max-width: 100%;
-  padding-block: 4px 0;
+  min-height: 44px;
+  margin-block: -4px 12px;
+  padding-block: 4px;
 }
-.territory .hd-title {
+.territory > ion-icon {
+  font-size: 18px;
+}
+.territory > .hd-name {
   min-width: 0;
-  font: 500 min(2rem, 8vw) / 1.1 var(--hd-serif);
+  padding-top: 0.2em;
 }
 
 @media (width >= 992px) {

@@ -5,31 +5,30 @@
   }
 </nav>
 
+@let territory = workspace.territory();
 <div class="sheet">
-  <hd-page layout="wide" back="/profile" [heading]="heading()">
-    <ng-container ngProjectAs="[hdActions]"><ng-content select="[hdActions]" /></ng-container>
+  <hd-page
+    layout="wide"
+    [back]="back()"
+    [heading]="heading()"
+    [subheading]="scoped() && !hasChoice() ? territory?.name : undefined"
+  >
     <nav hdToolbar class="sections" [attr.aria-label]="'workspace.sections' | translate">
       <hd-section-links [entries]="entries()" />
     </nav>
 
-    @let territory = workspace.territory();
-    @if (scoped() && territory) {
-      <div class="territory">
-        @if (hasChoice()) {
-          <button
-            type="button"
-            class="hd-row"
-            aria-haspopup="dialog"
-            [attr.aria-label]="'workspace.territory.change' | translate: { name: territory.name }"
-            (click)="chooseTerritory()"
-          >
-            <span class="hd-title">{{ territory.name }}</span>
-            <ion-icon [icon]="icons.choose" aria-hidden="true" />
-          </button>
-        } @else {
-          <p class="hd-row hd-title">{{ territory.name }}</p>
-        }
-      </div>
+    @if (scoped() && territory && hasChoice()) {
+      <button
+        type="button"
+        class="hd-row territory"
+        aria-haspopup="dialog"
+        [attr.aria-label]="'workspace.territory.change' | translate: { name: territory.name }"
+        (click)="chooseTerritory()"
+      >
+        <ion-icon [icon]="icons.territory" aria-hidden="true" />
+        <span class="hd-name">{{ territory.name }}</span>
+        <ion-icon [icon]="icons.choose" aria-hidden="true" />
+      </button>
     }
     @if (!scoped() || territory) {
       <ng-content />

@@ -8,6 +8,7 @@ import { ADMIN_ENTRIES, WORKSPACE_ENTRIES } from '../../models/workspace.model';
 import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
 import { WorkspaceService } from '../../services/workspace.service';
+import { KeepFocusDirective } from '../keep-focus.directive';
 import { PageComponent } from '../page/page.component';
 import { ReadStateComponent } from '../read-state/read-state.component';
 import { SectionLinksComponent } from '../section-links/section-links.component';
@@ -26,6 +27,7 @@ import { TerritoryPickerComponent } from '../territory-picker/territory-picker.c
     StateComponent,
     TranslatePipe,
   ],
+  hostDirectives: [KeepFocusDirective],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './workspace.component.html',
   styleUrl: './workspace.component.css',
@@ -36,6 +38,7 @@ export class WorkspaceComponent {
   protected readonly workspace = inject(WorkspaceService);
 
   readonly heading = input.required<string>();
+  readonly back = input('/profile');
   /** The page is about one territory: it offers the choice, and waits until there is one. */
   readonly scoped = input(false);
 

@@ -1,22 +1,12 @@
 <hd-workspace [heading]="'admin.users.title' | translate">
-  <div class="filters">
-    <hd-search-box [label]="'admin.users.search' | translate" (searched)="text.set($event)" />
-    <div class="hd-chips" role="group" [attr.aria-label]="'workspace.filter' | translate">
-      @for (option of filters; track option) {
-        <button
-          type="button"
-          class="hd-chip"
-          [attr.aria-pressed]="filter() === option"
-          (click)="filter.set(option)"
-        >
-          {{ 'admin.users.only.' + (option ?? 'all') | translate }}
-        </button>
-      }
-    </div>
-  </div>
-
-  <hd-read-state [read]="accounts" />
-  @if (accounts.items().length > 0) {
+  <hd-staff-list
+    searchLabel="admin.users.search"
+    empty="admin.users.none"
+    [list]="accounts"
+    [icon]="icon"
+    (searched)="text.set($event)"
+  >
+    <hd-filter-chips wording="admin.users.only" [options]="filters" [(chosen)]="filter" />
     <table class="hd-table">
       <thead>
         <tr>
@@ -58,13 +48,5 @@
         }
       </tbody>
     </table>
-  } @else if (accounts.value()) {
-    <hd-state
-      state="empty"
-      [icon]="icon"
-      [heading]="'admin.users.none' | translate"
-      [message]="'admin.users.noneMessage' | translate"
-    />
-  }
-  <hd-more [list]="accounts" />
+  </hd-staff-list>
 </hd-workspace>

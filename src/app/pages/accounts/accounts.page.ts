@@ -3,10 +3,8 @@ import { Router } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
 import { peopleOutline } from 'ionicons/icons';
 import type { ManagedUser } from '../../../models/managed-user.model';
-import { MoreComponent } from '../../components/more/more.component';
-import { ReadStateComponent } from '../../components/read-state/read-state.component';
-import { SearchBoxComponent } from '../../components/search-box/search-box.component';
-import { StateComponent } from '../../components/state/state.component';
+import { FilterChipsComponent } from '../../components/staff-list/filter-chips.component';
+import { StaffListComponent } from '../../components/staff-list/staff-list.component';
 import { WorkspaceComponent } from '../../components/workspace/workspace.component';
 import { CountPipe } from '../../pipes/count.pipe';
 import { LocalDatePipe } from '../../pipes/local-date.pipe';
@@ -22,17 +20,15 @@ const FILTERS = [undefined, 'professional', 'admin', 'suspended'] as const;
   selector: 'hd-accounts',
   imports: [
     CountPipe,
+    FilterChipsComponent,
     LocalDatePipe,
-    MoreComponent,
-    ReadStateComponent,
-    SearchBoxComponent,
-    StateComponent,
+    StaffListComponent,
     TranslatePipe,
     WorkspaceComponent,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './accounts.page.html',
-  styleUrl: '../../components/workspace/staff-list.css',
+  styleUrl: '../../components/staff-list/staff-table.css',
 })
 export class AccountsPage {
   private readonly me = inject(SessionService).me;

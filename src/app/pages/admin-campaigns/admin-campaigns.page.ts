@@ -13,12 +13,15 @@ import { SheetService } from '../../services/sheet.service';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <hd-workspace [heading]="'campaigns.title' | translate">
-      <button hdActions type="button" class="hd-button primary small" (click)="start()">
-        {{ 'campaigns.admin.new' | translate }}
-      </button>
       <hd-campaign-list opensOn="draft" />
+      <div hdFooter class="hd-actions">
+        <button type="button" class="hd-button primary" (click)="start()">
+          {{ 'campaigns.admin.new' | translate }}
+        </button>
+      </div>
     </hd-workspace>
   `,
+  styleUrl: '../../components/workspace/staff-footer.css',
 })
 export class AdminCampaignsPage {
   private readonly router = inject(Router);

@@ -13,8 +13,12 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 4px 8px;
+  gap: 4px 12px;
   min-height: 1.5rem;
+}
+.standing > button {
+  margin: -6px -9px;
+  font-size: inherit;
 }
 .head + .hd-note {
   margin-bottom: 16px;
@@ -23,9 +27,5 @@
 @media (width >= 768px) {
   .hd-segment {
     flex: none;
-  }
-  .hd-actions {
-    align-self: flex-end;
-    min-width: 22rem;
   }
 }

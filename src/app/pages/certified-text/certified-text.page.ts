@@ -46,7 +46,7 @@ const VIEWS = ['write', 'preview', 'revisions'] as const;
     '(keydown.meta.s)': 'saveByKeyboard($event)',
   },
   templateUrl: './certified-text.page.html',
-  styleUrl: './certified-text.page.css',
+  styleUrls: ['../../components/workspace/staff-footer.css', './certified-text.page.css'],
 })
 export class CertifiedTextPage implements HoldsUnsavedChanges {
   private readonly me = inject(SessionService).me;

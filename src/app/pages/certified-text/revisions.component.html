@@ -1,4 +1,4 @@
-<hd-read-state [read]="list" />
+<hd-read-state skeleton="text" [read]="list" />
 @if (list.value()?.items?.length === 0) {
   <hd-state
     state="empty"

@@ -1,19 +1,40 @@
 <hd-workspace [heading]="'decisions.title' | translate" [scoped]="scoped()">
-  <hd-read-state [read]="log" />
+  <hd-read-state skeleton="text" [read]="log" />
   @if (log.items().length > 0) {
     <ol class="hd-list">
       @for (entry of log.items(); track entry.sequence) {
         <li>
           <div class="hd-row">
             <div class="grow" [id]="'decision-' + entry.sequence">
-              <p>
-                <b>{{ 'decisions.' + entry.subjectType + '.' + entry.action | translate }}</b>
-                @if (entry.placeId) {
-                  · <a [routerLink]="['/places', entry.placeId]">{{ entry.placeName }}</a>
-                }
+              <p class="hd-eyebrow">
+                {{ 'decisions.' + entry.subjectType + '.' + entry.action | translate }}
               </p>
-              @if (entry.subjectText) {
-                <p class="excerpt hd-soft" dir="auto">{{ entry.subjectText }}</p>
+              @if (entry.placeId) {
+                <p>
+                  <a class="hd-name" [routerLink]="['/places', entry.placeId]">{{
+                    entry.placeName
+                  }}</a>
+                </p>
+              }
+              @if (entry.fields.length > 0) {
+                <p class="fields">
+                  @for (field of entry.fields; track field) {
+                    @if (field !== 'lng' || !entry.fields.includes('lat')) {
+                      <span class="hd-badge">{{ 'record.' + field | translate }}</span>
+                    }
+                  }
+                </p>
+              }
+              @if (entry.subjectText; as name) {
+                @if (entry.subjectType === 'place') {
+                  <p class="hd-soft">
+                    {{ 'decisions.named.' + entry.action | translate: { name } }}
+                  </p>
+                } @else if (entry.subjectType === 'user') {
+                  <p class="hd-name" dir="auto">{{ name }}</p>
+                } @else {
+                  <p class="excerpt hd-soft" dir="auto">{{ name }}</p>
+                }
               }
               @if (entry.reason; as reason) {
                 <p>{{ 'decisions.reason' | translate: { reason } }}</p>

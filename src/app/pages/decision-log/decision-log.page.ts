@@ -38,10 +38,19 @@ import { WorkspaceService } from '../../services/workspace.service';
       gap: 8px 16px;
     }
     .hd-row > .grow {
-      flex-basis: 11rem;
+      flex-basis: 18rem;
     }
-    b {
-      font-weight: 600;
+    .grow > * + * {
+      margin-top: 4px;
+    }
+    a {
+      color: inherit;
+      text-decoration-color: var(--hd-line);
+    }
+    .grow > .fields {
+      display: flex;
+      flex-wrap: wrap;
+      gap: 4px;
     }
     img {
       width: 72px;

@@ -1,6 +1,12 @@
-form,
-[hdFooter] {
-  max-width: 40rem;
+form {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 16px 48px;
+}
+@media (width >= 992px) {
+  form.desk {
+    grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+  }
 }
 
 .covers {

@@ -25,70 +25,83 @@
 
 <ng-template #fields>
   @if (shown && allowed()) {
-    <form #element id="edit-place" class="hd-stack" [formGroup]="form" (ngSubmit)="save(element)">
-      <hd-place-fields [form]="form">
+    <form
+      #element
+      id="edit-place"
+      [class.desk]="asStaff()"
+      [formGroup]="form"
+      (ngSubmit)="save(element)"
+    >
+      <div class="hd-stack">
+        <hd-place-fields [form]="form">
+          @if (asStaff()) {
+            <hd-field
+              [label]="'editPlace.nameEn' | translate"
+              [hint]="'placeForm.optional' | translate"
+            >
+              <input
+                type="text"
+                autocomplete="off"
+                lang="en"
+                [formControl]="extras.controls.nameEn"
+              />
+            </hd-field>
+          }
+        </hd-place-fields>
+
         @if (asStaff()) {
           <hd-field
-            [label]="'editPlace.nameEn' | translate"
-            [hint]="'placeForm.optional' | translate"
+            [label]="'editPlace.kind' | translate"
+            [hint]="'editPlace.kindHint' | translate"
           >
-            <input
-              type="text"
-              autocomplete="off"
-              lang="en"
-              [formControl]="extras.controls.nameEn"
-            />
+            <select [formControl]="extras.controls.kind">
+              @for (kind of kinds; track kind) {
+                <option [value]="kind">{{ 'kind.' + kind | translate }}</option>
+              }
+            </select>
           </hd-field>
         }
-      </hd-place-fields>
 
-      @if (asStaff()) {
-        <hd-field [label]="'editPlace.kind' | translate" [hint]="'editPlace.kindHint' | translate">
-          <select [formControl]="extras.controls.kind">
-            @for (kind of kinds; track kind) {
-              <option [value]="kind">{{ 'kind.' + kind | translate }}</option>
-            }
-          </select>
-        </hd-field>
-      }
+        @if (shown.photos.length > 1) {
+          <fieldset>
+            <legend>{{ 'editPlace.cover' | translate }}</legend>
+            <div class="covers">
+              @for (photo of shown.photos; track photo.id) {
+                <label>
+                  <img
+                    [hdPicture]="photoUrl(photo.id, 'thumb')"
+                    [hdPrivate]="shown.status === 'hidden'"
+                    [alt]="'photoPicker.photo' | translate: { n: $index + 1 }"
+                  />
+                  <input
+                    type="radio"
+                    name="cover"
+                    [value]="photo.id"
+                    [formControl]="extras.controls.coverPhotoId"
+                  />
+                </label>
+              }
+            </div>
+          </fieldset>
+        }
+      </div>
 
-      @if (shown.photos.length > 1) {
+      <div class="hd-stack">
         <fieldset>
-          <legend>{{ 'editPlace.cover' | translate }}</legend>
-          <div class="covers">
-            @for (photo of shown.photos; track photo.id) {
-              <label>
-                <img
-                  [hdPicture]="photoUrl(photo.id, 'thumb')"
-                  [hdPrivate]="shown.status === 'hidden'"
-                  [alt]="'photoPicker.photo' | translate: { n: $index + 1 }"
-                />
-                <input
-                  type="radio"
-                  name="cover"
-                  [value]="photo.id"
-                  [formControl]="extras.controls.coverPhotoId"
-                />
-              </label>
-            }
-          </div>
+          <legend>{{ 'placeForm.position' | translate }}</legend>
+          <hd-pin-picker [(position)]="position" />
         </fieldset>
-      }
 
-      <fieldset>
-        <legend>{{ 'placeForm.position' | translate }}</legend>
-        <hd-pin-picker [(position)]="position" />
-      </fieldset>
-
-      <hd-field [label]="'editPlace.address' | translate">
-        <input type="text" autocomplete="off" [formControl]="extras.controls.address" />
-      </hd-field>
-      <hd-field [label]="'placeForm.commune' | translate">
-        <input type="text" autocomplete="off" formControlName="commune" />
-      </hd-field>
-      @if (asStaff()) {
-        <p class="hd-caption">{{ 'editPlace.protected' | translate }}</p>
-      }
+        <hd-field [label]="'editPlace.address' | translate">
+          <input type="text" autocomplete="off" [formControl]="extras.controls.address" />
+        </hd-field>
+        <hd-field [label]="'placeForm.commune' | translate">
+          <input type="text" autocomplete="off" formControlName="commune" />
+        </hd-field>
+        @if (asStaff()) {
+          <p class="hd-caption">{{ 'editPlace.protected' | translate }}</p>
+        }
+      </div>
     </form>
   }
 </ng-template>

@@ -53,7 +53,7 @@ import { placeForm } from '../../utils/place-form';
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './edit-place.page.html',
-  styleUrl: './edit-place.page.css',
+  styleUrls: ['../../components/workspace/staff-footer.css', './edit-place.page.css'],
 })
 export class EditPlacePage implements HoldsUnsavedChanges {
   private readonly contributions = inject(ContributionService);

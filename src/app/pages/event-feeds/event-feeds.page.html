@@ -28,12 +28,12 @@
                 </p>
               }
               <hd-feed-report [report]="feed.report" />
-              <div class="hd-cluster">
+              <div class="hd-cluster" role="group" [attr.aria-label]="feed.placeName ?? feed.name">
                 @if (feed.url) {
                   <button
                     type="button"
                     class="hd-button small"
-                    [disabled]="busyId() === feed.id"
+                    [attr.aria-disabled]="busyId() === feed.id"
                     (click)="refresh(feed)"
                   >
                     {{ 'feeds.sources.refresh' | translate }}
@@ -41,8 +41,9 @@
                 }
                 <button
                   type="button"
-                  class="hd-button small danger"
-                  [disabled]="busyId() === feed.id"
+                  class="hd-button plain small danger"
+                  [class.flush]="!feed.url"
+                  [attr.aria-disabled]="busyId() === feed.id"
                   (click)="remove(feed)"
                 >
                   {{ 'feeds.sources.remove' | translate }}
@@ -54,7 +55,7 @@
         @if (feeds.value()?.items?.length === 0) {
           <p class="hd-soft">{{ 'feeds.sources.none' | translate }}</p>
         }
-        <hd-read-state [read]="feeds" />
+        <hd-read-state skeleton="text" [read]="feeds" />
         <hd-more [list]="feeds" [automatic]="false" />
       </section>
     </div>

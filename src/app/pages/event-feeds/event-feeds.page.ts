@@ -60,11 +60,12 @@ export class EventFeedsPage {
     this.venues()?.reload();
   }
 
-  protected refresh(feed: EventFeed): Promise<void> {
-    return this.change(feed, this.service.refresh(feed));
+  protected async refresh(feed: EventFeed): Promise<void> {
+    if (this.busyId() !== feed.id) await this.change(feed, this.service.refresh(feed));
   }
 
   protected async remove(feed: EventFeed): Promise<void> {
+    if (this.busyId() === feed.id) return;
     const confirmed = await this.sheets.confirm({
       title: 'feeds.sources.removeTitle',
       message: 'feeds.sources.removeMessage',

@@ -18,11 +18,10 @@
     </hd-field>
   } @else {
     <hd-field [label]="'feeds.add.fileLabel' | translate" [error]="error">
-      <input
-        #picker
-        type="file"
+      <hd-file-button
         accept=".ics,.ical,.json,text/calendar"
-        (change)="file.set(picker.files?.[0])"
+        [name]="file()?.name"
+        (picked)="file.set($event)"
       />
     </hd-field>
   }
@@ -41,7 +40,7 @@
     }
   </div>
 
-  <button type="submit" class="hd-button primary" [disabled]="write.busy()">
+  <button type="submit" class="hd-button primary" [attr.aria-disabled]="write.busy()">
     {{
       'feeds.add.' + (write.busy() ? 'working' : kind() === 'file' ? 'import' : 'subscribe')
         | translate

@@ -4,6 +4,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { FEED_MAX_BYTES, type EventImportReport } from '../../../models/event-feed.model';
 import type { Place } from '../../../models/place.model';
 import { FieldComponent } from '../../components/field/field.component';
+import { FileButtonComponent } from '../../components/file-button/file-button.component';
 import { PlaceChooserComponent } from '../../components/place-chooser/place-chooser.component';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { EventFeedsService } from '../../services/event-feeds.service';
@@ -18,6 +19,7 @@ type SourceKind = 'address' | 'file';
   imports: [
     FeedReportComponent,
     FieldComponent,
+    FileButtonComponent,
     PlaceRowComponent,
     ReactiveFormsModule,
     TranslatePipe,
@@ -65,6 +67,7 @@ export class FeedFormComponent {
     await this.write.run(async () => {
       this.report.set(await this.service.add(source, this.place()?.id));
       this.form.reset();
+      this.file.set(undefined);
       this.added.emit();
     });
   }

@@ -1,17 +1,6 @@
 <section class="hd-stack">
   <h2 class="hd-heading">{{ 'feeds.venues.heading' | translate }}</h2>
-  <div class="hd-chips wrap">
-    @for (option of states; track option) {
-      <button
-        type="button"
-        class="hd-chip"
-        [attr.aria-pressed]="state() === option"
-        (click)="state.set(option)"
-      >
-        {{ 'feeds.venues.state.' + option | translate }}
-      </button>
-    }
-  </div>
+  <hd-filter-chips wording="feeds.venues.state" [options]="states" [(chosen)]="state" />
   @if (venues.value()?.items?.length === 0) {
     <p class="hd-soft">{{ 'feeds.venues.none.' + state() | translate }}</p>
   }
@@ -32,7 +21,7 @@
         <p class="hd-soft">{{ 'feeds.venues.attachedTo' | translate: { name } }}</p>
       }
       @if (venue.suggestions.length > 0) {
-        <div>
+        <div class="suggestions">
           <p class="hd-eyebrow">{{ 'feeds.venues.question' | translate }}</p>
           @for (place of venue.suggestions; track place.id) {
             <hd-place-row
@@ -57,5 +46,5 @@
     </li>
   }
 </ul>
-<hd-read-state [read]="venues" />
+<hd-read-state skeleton="text" [read]="venues" />
 <hd-more [list]="venues" />

@@ -6,6 +6,7 @@ import { MoreComponent } from '../../components/more/more.component';
 import { PlaceChooserComponent } from '../../components/place-chooser/place-chooser.component';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import { FilterChipsComponent } from '../../components/staff-list/filter-chips.component';
 import { EventFeedsService } from '../../services/event-feeds.service';
 import { ProblemService } from '../../services/problem.service';
 import { readPages } from '../../services/read-pages';
@@ -13,10 +14,19 @@ import { SheetService } from '../../services/sheet.service';
 
 @Component({
   selector: 'hd-feed-venues',
-  imports: [MoreComponent, PlaceRowComponent, ReadStateComponent, TranslatePipe],
+  imports: [
+    FilterChipsComponent,
+    MoreComponent,
+    PlaceRowComponent,
+    ReadStateComponent,
+    TranslatePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './feed-venues.component.html',
   styles: `
+    .suggestions {
+      margin-top: 8px;
+    }
     .venue {
       padding-block: 16px;
       overflow-wrap: anywhere;

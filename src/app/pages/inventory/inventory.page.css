@@ -47,16 +47,29 @@ hd-place-thumb {
 }
 td > .hd-button {
   min-width: 44px;
-  margin-right: -12px;
+  justify-content: flex-end;
+  margin-right: -9px;
+}
+td > .hd-button.none {
+  color: var(--hd-ink-soft);
+  font-weight: 400;
 }
 td > .hd-icon-button {
   color: var(--hd-accent);
   font-size: 20px;
 }
 
+@media (width >= 1200px) {
+  .texts {
+    align-items: center;
+    flex-wrap: nowrap;
+  }
+}
 @media (width < 768px) {
   .texts {
     flex-direction: column;
     align-content: flex-start;
+    align-items: flex-start;
+    justify-content: center;
   }
 }

@@ -1,22 +1,13 @@
 <hd-workspace [heading]="'workspace.places.title' | translate" [scoped]="true">
-  <div class="filters">
-    <hd-search-box [label]="'inventory.search' | translate" (searched)="text.set($event)" />
-    <div class="hd-chips" role="group" [attr.aria-label]="'workspace.filter' | translate">
-      @for (option of filters; track option) {
-        <button
-          type="button"
-          class="hd-chip"
-          [attr.aria-pressed]="filter() === option"
-          (click)="filter.set(option)"
-        >
-          {{ 'inventory.only.' + option | translate }}
-        </button>
-      }
-    </div>
-  </div>
-
-  <hd-read-state [read]="places" />
-  @if (places.items().length > 0) {
+  <hd-staff-list
+    skeleton="rows"
+    searchLabel="inventory.search"
+    [empty]="'inventory.none.' + (text() ? 'search' : filter() === 'all' ? 'all' : 'filter')"
+    [list]="places"
+    [icon]="icons.businessOutline"
+    (searched)="text.set($event)"
+  >
+    <hd-filter-chips wording="inventory.only" [options]="filters" [(chosen)]="filter" />
     <table class="hd-table">
       <thead>
         <tr>
@@ -78,10 +69,13 @@
             <td class="wide" [class.hd-soft]="!place.hasPhoto">
               {{ (place.hasPhoto ? 'inventory.hasPhoto' : 'inventory.noPhoto') | translate }}
             </td>
-            <td class="wide figure">{{ place.checkCount | count: locale() }}</td>
+            <td class="wide figure" [class.hd-soft]="place.checkCount === 0">
+              {{ place.checkCount | count: locale() }}
+            </td>
             <td class="wide figure">
               <a
                 class="hd-button plain small"
+                [class.none]="place.upcomingEvents === 0"
                 [routerLink]="page + '/edit/events'"
                 [attr.aria-label]="
                   'inventory.eventsOf'
@@ -103,14 +97,5 @@
         }
       </tbody>
     </table>
-  } @else if (places.value()) {
-    @let reason = text() ? 'search' : filter() === 'all' ? 'all' : 'filter';
-    <hd-state
-      state="empty"
-      [icon]="icons.businessOutline"
-      [heading]="'inventory.none.' + reason + '.heading' | translate"
-      [message]="'inventory.none.' + reason + '.message' | translate"
-    />
-  }
-  <hd-more [list]="places" />
+  </hd-staff-list>
 </hd-workspace>

@@ -13,12 +13,10 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { arrowDown, businessOutline, qrCodeOutline } from 'ionicons/icons';
 import { LOCALES } from '../../../models/locale.model';
 import { INVENTORY_FILTERS, INVENTORY_ORDERS } from '../../../models/overview.model';
-import { MoreComponent } from '../../components/more/more.component';
 import { PlaceStatusComponent } from '../../components/place-status/place-status.component';
 import { PlaceThumbComponent } from '../../components/place-thumb/place-thumb.component';
-import { ReadStateComponent } from '../../components/read-state/read-state.component';
-import { SearchBoxComponent } from '../../components/search-box/search-box.component';
-import { StateComponent } from '../../components/state/state.component';
+import { FilterChipsComponent } from '../../components/staff-list/filter-chips.component';
+import { StaffListComponent } from '../../components/staff-list/staff-list.component';
 import { WorkspaceComponent } from '../../components/workspace/workspace.component';
 import { CountPipe } from '../../pipes/count.pipe';
 import { LanguageService } from '../../services/language.service';
@@ -30,20 +28,18 @@ import { TerritoriesService } from '../../services/territories.service';
   selector: 'hd-inventory',
   imports: [
     CountPipe,
+    FilterChipsComponent,
     IonIcon,
-    MoreComponent,
     PlaceStatusComponent,
     PlaceThumbComponent,
-    ReadStateComponent,
     RouterLink,
-    SearchBoxComponent,
-    StateComponent,
+    StaffListComponent,
     TranslatePipe,
     WorkspaceComponent,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './inventory.page.html',
-  styleUrls: ['../../components/workspace/staff-list.css', './inventory.page.css'],
+  styleUrls: ['../../components/staff-list/staff-table.css', './inventory.page.css'],
 })
 export class InventoryPage {
   private readonly me = inject(SessionService).me;

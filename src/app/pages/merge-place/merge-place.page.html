@@ -2,41 +2,46 @@
 @let other = twin();
 <hd-place-editor [place]="place">
   @if (shown && other) {
-    <div class="hd-stack">
-      <fieldset>
-        <legend>{{ 'merge.which' | translate }}</legend>
+    <fieldset>
+      <legend class="hd-heading">{{ 'merge.which' | translate }}</legend>
+      <div class="records">
         @for (each of [shown, other]; track each.id) {
-          <label class="hd-choice">
-            <input
-              type="radio"
-              name="kept"
-              [checked]="each.id === keptId()"
-              (change)="keptId.set(each.id)"
-            />
+          @let stays = each.id === keptId();
+          <label class="hd-choice hd-panel">
+            <input type="radio" name="kept" [checked]="stays" (change)="keptId.set(each.id)" />
             <hd-place-thumb [place]="each" />
             <span>
+              <span class="hd-eyebrow">{{
+                (stays ? 'merge.stays' : 'merge.goes') | translate
+              }}</span>
               <span class="hd-name">{{ each.name }}</span>
               <span class="hd-caption">
-                {{ 'category.' + each.category | translate }} ·
-                {{ 'place.checkCount' | translate: { count: each.checkCount } }}
+                {{ 'category.' + each.category | translate }}
+                @if (each.checkCount; as count) {
+                  · {{ 'place.checkCount' | translate: { count } }}
+                }
               </span>
               <hd-place-status [status]="each.status" />
             </span>
           </label>
         }
-      </fieldset>
-      <p class="hd-caption">
-        {{
-          'merge.apart'
-            | translate: { distance: (distanceMeters(shown, other) | distance: locale()) }
-        }}
-      </p>
-      <p class="hd-note">{{ 'merge.effect' | translate }}</p>
-    </div>
+      </div>
+    </fieldset>
+    <hd-read-state skeleton="text" [read]="outcome" />
+    @if (pair(); as pair) {
+      @if (outcome.value(); as preview) {
+        <hd-merge-outcome
+          [preview]="preview"
+          [duplicate]="pair.duplicate"
+          [kept]="pair.kept"
+          [distance]="distanceMeters(shown, other) | distance: locale()"
+        />
+      }
+    }
   } @else if (shown) {
     <h2 class="hd-heading">{{ 'merge.same' | translate }}</h2>
     <hd-read-state [read]="around" />
-    <ul class="hd-list">
+    <ul class="hd-list neighbours">
       @for (neighbour of neighbours(); track neighbour.id) {
         <li>
           <hd-place-row
@@ -49,7 +54,7 @@
       }
     </ul>
     @if (around.value() && neighbours().length === 0) {
-      <p class="hd-soft">{{ 'merge.noNeighbour' | translate }}</p>
+      <p class="hd-row hd-soft">{{ 'merge.noNeighbour' | translate }}</p>
     }
   }
 
@@ -59,7 +64,12 @@
         <button type="button" class="hd-button" (click)="twin.set(null)">
           {{ 'common.cancel' | translate }}
         </button>
-        <button type="button" class="hd-button primary" (click)="merge(shown, other)">
+        <button
+          type="button"
+          class="hd-button primary"
+          [attr.aria-disabled]="!outcome.value()"
+          (click)="merge()"
+        >
           {{ 'merge.action' | translate }}
         </button>
       } @else {

@@ -13,15 +13,18 @@ import { ReadStateComponent } from '../../components/read-state/read-state.compo
 import { DistancePipe } from '../../pipes/distance.pipe';
 import { LanguageService } from '../../services/language.service';
 import { PlaceReadService } from '../../services/place-read.service';
+import { read } from '../../services/read';
 import { ReviewService } from '../../services/review.service';
 import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
 import { SurroundingsService } from '../../services/surroundings.service';
+import { MergeOutcomeComponent, standing } from './merge-outcome.component';
 
 @Component({
   selector: 'hd-merge-place',
   imports: [
     DistancePipe,
+    MergeOutcomeComponent,
     PlaceEditorComponent,
     PlaceRowComponent,
     PlaceStatusComponent,
@@ -31,17 +34,31 @@ import { SurroundingsService } from '../../services/surroundings.service';
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './merge-place.page.html',
+  styleUrl: '../../components/workspace/staff-footer.css',
   styles: `
-    .hd-stack,
-    .hd-list,
-    .hd-actions {
+    .neighbours {
       max-width: 40rem;
     }
+    legend {
+      margin-bottom: 12px;
+    }
+    .records {
+      display: grid;
+      grid-template-columns: repeat(auto-fit, minmax(min(18rem, 100%), 1fr));
+      gap: 8px 24px;
+      margin-bottom: 32px;
+    }
     .hd-choice {
-      padding-block: 8px;
+      flex-wrap: wrap;
+      padding: 12px;
+    }
+    .hd-choice:has(:checked) {
+      border-color: var(--hd-accent);
+      box-shadow: inset 0 0 0 1px var(--hd-accent);
     }
     .hd-choice > span {
       display: grid;
+      flex: 1 1 9rem;
       justify-items: start;
       gap: 2px;
       min-width: 0;
@@ -67,11 +84,24 @@ export class MergePlacePage {
   });
   protected readonly twin = signal<Place | null>(null);
   protected readonly keptId = signal<string | null>(null);
+  protected readonly pair = computed(() => {
+    const [place, twin] = [this.place.value(), this.twin()];
+    if (!place || !twin) return undefined;
+    return this.keptId() === place.id
+      ? { duplicate: twin, kept: place }
+      : { duplicate: place, kept: twin };
+  });
+  protected readonly outcome = read({
+    request: () => {
+      const pair = this.pair();
+      return pair && { from: pair.duplicate.id, into: pair.kept.id };
+    },
+    load: ({ from, into }, abort) => this.reviews.previewMerge(from, into, abort),
+  });
 
   /** The better established record is the one to keep, unless staff say otherwise. */
   protected choose(place: Place, twin: Place | undefined): void {
     if (!twin || twin.id === place.id) return;
-    const standing = ({ status }: Place): number => ['identified', 'certified'].indexOf(status);
     this.twin.set(twin);
     this.keptId.set(standing(place) > standing(twin) ? place.id : twin.id);
   }
@@ -88,9 +118,11 @@ export class MergePlacePage {
     );
   }
 
-  protected async merge(place: Place, twin: Place): Promise<void> {
-    const [duplicate, kept] = this.keptId() === place.id ? [twin, place] : [place, twin];
-    if (!(await this.reviews.merge(duplicate, kept))) return;
-    await this.navigation.navigateBack(['/places', kept.id], { replaceUrl: true });
+  /** Not before its outcome has been shown. */
+  protected async merge(): Promise<void> {
+    const pair = this.pair();
+    if (!pair || !this.outcome.value()) return;
+    if (!(await this.reviews.merge(pair.duplicate, pair.kept))) return;
+    await this.navigation.navigateBack(['/places', pair.kept.id], { replaceUrl: true });
   }
 }

@@ -22,7 +22,7 @@ export interface LabelledStep extends Readonly<Record<ActivityKind, number>> {
       }}</span>
     </p>
     <div aria-hidden="true">
-      <p class="axis hd-caption">
+      <p class="axis scale hd-caption">
         <span class="reading">
           @if (pointed(); as step) {
             {{ step.label }} · {{ step[kind()] | count: locale() }}
@@ -63,13 +63,16 @@ export interface LabelledStep extends Readonly<Record<ActivityKind, number>> {
       gap: 8px;
       margin-block: 4px;
     }
+    .scale {
+      margin-block: -4px 0;
+    }
     .reading {
       color: var(--hd-ink);
       font-weight: 600;
     }
     .bars {
       display: flex;
-      height: 96px;
+      height: clamp(56px, 8vw, 96px);
       border-top: 1px dashed var(--hd-line);
       border-bottom: 1px solid var(--hd-ink-soft);
     }

@@ -1,6 +1,17 @@
 <hd-workspace [heading]="'workspace.overview.title' | translate" [scoped]="true">
-  <hd-read-state [read]="overview" />
-  @if (overview.value(); as data) {
+  <hd-read-state skeleton="text" [read]="overview" />
+  @if (overview.value()?.counts?.all === 0) {
+    <hd-state
+      state="empty"
+      [icon]="emptyIcon"
+      [heading]="'inventory.none.all.heading' | translate"
+      [message]="'inventory.none.all.message' | translate"
+    >
+      <a class="hd-button primary" routerLink="/workspace/imports">{{
+        'imports.send.heading' | translate
+      }}</a>
+    </hd-state>
+  } @else if (overview.value(); as data) {
     <section>
       <div class="head hd-cluster">
         <h2 class="hd-heading">{{ 'overview.activity' | translate }}</h2>
@@ -65,9 +76,11 @@
               [max]="data.counts.all || 1"
               [value]="done"
             ></progress>
-            <span class="left">{{
-              'overview.left.' + gap | translate: { count: data.counts[gap] }
-            }}</span>
+            @if (data.counts[gap]; as count) {
+              <span class="left">{{ 'overview.left.' + gap | translate: { count } }}</span>
+            } @else {
+              <span class="hd-caption">{{ 'overview.complete' | translate }}</span>
+            }
           </a>
         }
       </div>

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe, TranslateService } from '@ngx-translate/core';
+import { businessOutline } from 'ionicons/icons';
 import {
   ACTIVITY_KINDS,
   OVERVIEW_PERIODS,
@@ -8,6 +9,7 @@ import {
 } from '../../../models/overview.model';
 import { PlaceRowComponent } from '../../components/place-row/place-row.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import { StateComponent } from '../../components/state/state.component';
 import { WorkspaceComponent } from '../../components/workspace/workspace.component';
 import { CountPipe } from '../../pipes/count.pipe';
 import { LanguageService } from '../../services/language.service';
@@ -25,6 +27,7 @@ const GAPS = ['no_text', 'no_photo', 'uncertified'] as const;
     PlaceRowComponent,
     ReadStateComponent,
     RouterLink,
+    StateComponent,
     TranslatePipe,
     WorkspaceComponent,
   ],
@@ -36,6 +39,7 @@ export class OverviewPage {
   private readonly translate = inject(TranslateService);
   protected readonly locale = inject(LanguageService).locale;
 
+  protected readonly emptyIcon = businessOutline;
   protected readonly periods = OVERVIEW_PERIODS;
   protected readonly kinds = ACTIVITY_KINDS;
   protected readonly gaps = GAPS;

@@ -1,18 +1,23 @@
+import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { ImportSummary, PreviewedPlace } from '../../../models/place-import.model';
+import { distanceMeters } from '../../../utils/distance';
 import { boundsOf } from '../../../utils/map-tiles';
+import { padBounds } from '../../../utils/pad-bounds';
 import { MapComponent } from '../../components/map/map.component';
 import { TerritoriesService } from '../../services/territories.service';
 import { WorkspaceService } from '../../services/workspace.service';
 import { sameJson } from '../../utils/same-json';
 
 const PICKED_MAX = 8;
+/** The margin, as a share of the places' spread, that keeps the outermost labels on the map. */
+const LABEL_ROOM = 0.15;
 
 /** Where the rows of a file fall, against the outline of the territory. */
 @Component({
   selector: 'hd-import-map',
-  imports: [MapComponent, TranslatePipe],
+  imports: [MapComponent, NgTemplateOutlet, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <h3 class="hd-heading">{{ 'imports.map.heading' | translate }}</h3>
@@ -27,14 +32,7 @@ const PICKED_MAX = 8;
     />
     <div role="status">
       @for (place of picked(); track place.id) {
-        <p>
-          <span class="hd-name">{{ place.name }}</span>
-          <span class="hd-caption">
-            {{ 'imports.row' | translate: { row: place.row } }} ·
-            {{ 'kind.' + place.kind | translate }} ·
-            {{ 'imports.figure.' + place.outcome | translate: { count: 1 } }}
-          </span>
-        </p>
+        <p><ng-container [ngTemplateOutlet]="line" [ngTemplateOutletContext]="{ place }" /></p>
       } @empty {
         <p class="hd-caption">
           {{ 'imports.map.hint' | translate }}
@@ -44,6 +42,27 @@ const PICKED_MAX = 8;
         </p>
       }
     </div>
+    <details #list (toggle)="listed.set(list.open)">
+      <summary>{{ 'imports.map.list' | translate }}</summary>
+      @if (listed()) {
+        <ul class="hd-list" tabindex="0" [attr.aria-label]="'imports.map.list' | translate">
+          @for (place of pins(); track place.id) {
+            <li>
+              <ng-container [ngTemplateOutlet]="line" [ngTemplateOutletContext]="{ place }" />
+            </li>
+          }
+        </ul>
+      }
+    </details>
+
+    <ng-template #line let-place="place">
+      <span class="hd-name">{{ place.name }}</span>
+      <span class="hd-caption">
+        {{ 'imports.row' | translate: { row: place.row } }} ·
+        {{ 'kind.' + place.kind | translate }} ·
+        {{ 'imports.figure.' + place.outcome | translate: { count: 1 } }}
+      </span>
+    </ng-template>
   `,
   styles: `
     hd-map {
@@ -55,6 +74,17 @@ const PICKED_MAX = 8;
     }
     span {
       display: block;
+    }
+    summary {
+      padding-block: 12px;
+      font-weight: 600;
+    }
+    ul {
+      max-height: 20rem;
+      overflow-y: auto;
+    }
+    li {
+      padding-block: 8px;
     }
     p + p {
       margin-top: 8px;
@@ -68,6 +98,7 @@ export class ImportMapComponent {
   readonly summary = input.required<ImportSummary>();
 
   private readonly pickedIds = signal<readonly string[]>([]);
+  protected readonly listed = signal(false);
   protected readonly territory = inject(TerritoriesService).detail(
     () => this.workspace.territory()?.id,
   );
@@ -79,7 +110,10 @@ export class ImportMapComponent {
   protected readonly view = computed(
     () => {
       const bounds = boundsOf(this.pins());
-      return bounds && { bounds };
+      if (!bounds) return undefined;
+      const { south, west, north, east } = bounds;
+      const across = distanceMeters({ lat: south, lng: west }, { lat: north, lng: east });
+      return { bounds: padBounds(bounds, across * LABEL_ROOM) };
     },
     { equal: sameJson },
   );

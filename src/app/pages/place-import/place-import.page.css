@@ -12,7 +12,7 @@ header > a {
 }
 h2 {
   min-width: 0;
-  font-size: min(2rem, 7vw);
+  font-size: min(1.625rem, 6.5vw);
   overflow-wrap: anywhere;
 }
 
@@ -58,16 +58,5 @@ dd.hd-title {
   .panes:has(> .result:not(:empty)) {
     grid-template-columns: minmax(0, 1fr) minmax(0, 1fr);
     column-gap: 48px;
-  }
-  .reading {
-    order: -1;
-  }
-}
-@media (width >= 600px) {
-  .hd-actions {
-    justify-content: flex-end;
-  }
-  .hd-actions > * {
-    flex: none;
   }
 }

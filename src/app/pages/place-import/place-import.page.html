@@ -1,11 +1,11 @@
-<hd-workspace [heading]="'imports.title' | translate">
+<hd-workspace back="/workspace/imports" [heading]="'imports.title' | translate">
   @let entry = detail.value();
-  <hd-read-state [read]="detail" />
+  <hd-read-state skeleton="text" [read]="detail" />
   @if (entry) {
     <header>
       <a class="hd-eyebrow" routerLink="/workspace/imports">{{ 'imports.all' | translate }}</a>
       <div class="hd-cluster">
-        <h2 class="hd-title">{{ entry.name }}</h2>
+        <h2 class="hd-title">{{ entry.name | fileName }}</h2>
         <hd-import-state [state]="entry.state" />
       </div>
       <p class="hd-soft" role="status">
@@ -57,7 +57,7 @@
         }
       </dl>
     } @else if (isBusy() && !entry.reading) {
-      <hd-state state="loading" />
+      <hd-state state="loading" skeleton="text" />
     }
 
     <div class="panes">
@@ -106,7 +106,12 @@
           {{ 'imports.confirm' | translate: { count: changes() } }}
         </button>
       } @else {
-        <button type="button" class="hd-button danger" [disabled]="isBusy()" (click)="undo(entry)">
+        <button
+          type="button"
+          class="hd-button danger"
+          [attr.aria-disabled]="isBusy()"
+          (click)="undo(entry)"
+        >
           {{ 'imports.undo.action' | translate }}
         </button>
       }

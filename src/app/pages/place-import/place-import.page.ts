@@ -22,6 +22,7 @@ import { ReadStateComponent } from '../../components/read-state/read-state.compo
 import { StateComponent } from '../../components/state/state.component';
 import { WorkspaceComponent } from '../../components/workspace/workspace.component';
 import { CountPipe } from '../../pipes/count.pipe';
+import { FileNamePipe } from '../../pipes/file-name.pipe';
 import { LanguageService } from '../../services/language.service';
 import { PlaceImportsService } from '../../services/place-imports.service';
 import { ProblemService } from '../../services/problem.service';
@@ -39,6 +40,7 @@ const POLL_MS = 700;
   selector: 'hd-place-import',
   imports: [
     CountPipe,
+    FileNamePipe,
     ImportColumnsComponent,
     ImportMapComponent,
     ImportOptionsComponent,
@@ -52,7 +54,7 @@ const POLL_MS = 700;
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './place-import.page.html',
-  styleUrl: './place-import.page.css',
+  styleUrls: ['../../components/workspace/staff-footer.css', './place-import.page.css'],
 })
 export class PlaceImportPage {
   private readonly service = inject(PlaceImportsService);
@@ -111,6 +113,7 @@ export class PlaceImportPage {
   }
 
   protected async undo({ name }: PlaceImportDetail): Promise<void> {
+    if (this.isBusy()) return;
     const confirmed = await this.sheets.confirm({
       title: 'imports.undo.title',
       message: 'imports.undo.message',

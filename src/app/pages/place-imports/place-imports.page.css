@@ -27,7 +27,7 @@
   outline: 2px solid var(--hd-accent);
   outline-offset: 2px;
 }
-.zone:has(:disabled) label {
+.zone:has([aria-disabled='true']) label {
   opacity: 0.5;
 }
 input {

@@ -13,7 +13,8 @@
           id="import-file"
           type="file"
           aria-describedby="import-formats"
-          [disabled]="sendingName() !== null"
+          title=""
+          [attr.aria-disabled]="sendingName() !== null"
           (change)="send(picker)"
           (dragenter)="isHovering.set(true)"
           (dragleave)="isHovering.set(false)"
@@ -40,7 +41,7 @@
           <li>
             <a class="hd-row" [routerLink]="['/workspace/imports', entry.id]">
               <span class="grow">
-                <span class="hd-name">{{ entry.name }}</span>
+                <span class="hd-name">{{ entry.name | fileName }}</span>
                 <span class="hd-caption">
                   {{ entry.createdAt | ago: locale() }} ·
                   {{ entry.authorName ?? ('imports.history.operator' | translate) }}
@@ -59,7 +60,7 @@
       @if (history.value()?.items?.length === 0) {
         <p class="hd-soft">{{ 'imports.history.none' | translate }}</p>
       }
-      <hd-read-state [read]="history" />
+      <hd-read-state skeleton="text" [read]="history" />
       <hd-more [list]="history" [automatic]="false" />
     </section>
 

@@ -10,6 +10,7 @@ import { ReadStateComponent } from '../../components/read-state/read-state.compo
 import { WorkspaceComponent } from '../../components/workspace/workspace.component';
 import { AgoPipe } from '../../pipes/ago.pipe';
 import { BytesPipe } from '../../pipes/bytes.pipe';
+import { FileNamePipe } from '../../pipes/file-name.pipe';
 import { LanguageService } from '../../services/language.service';
 import { PlaceImportsService } from '../../services/place-imports.service';
 import { ProblemService } from '../../services/problem.service';
@@ -21,6 +22,7 @@ import { PlaceExportComponent } from './place-export.component';
   imports: [
     AgoPipe,
     BytesPipe,
+    FileNamePipe,
     ImportStateComponent,
     IonIcon,
     MoreComponent,
@@ -58,7 +60,7 @@ export class PlaceImportsPage {
   protected async send(input: HTMLInputElement): Promise<void> {
     const file = input.files?.[0];
     this.isHovering.set(false);
-    if (!file) return;
+    if (!file || this.sendingName() !== null) return;
     this.refusal.set(file.size > this.maxBytes ? 'imports.send.tooLarge' : null);
     try {
       if (this.refusal()) return;

@@ -1,5 +1,5 @@
 <hd-place-editor [place]="place">
-  <form class="hd-stack" novalidate [formGroup]="form" (ngSubmit)="save()">
+  <form id="practical" class="hd-stack" novalidate [formGroup]="form" (ngSubmit)="save()">
     <hd-field [label]="'visit.hours' | translate" [hint]="'practical.hoursHint' | translate">
       <textarea rows="4" formControlName="openingHours"></textarea>
     </hd-field>
@@ -17,7 +17,9 @@
     <hd-field [label]="'practical.website' | translate">
       <input type="url" autocomplete="off" placeholder="https://" formControlName="website" />
     </hd-field>
+  </form>
 
+  <div hdFooter class="hd-stack tight">
     @if (conflicts().length > 0) {
       <div class="hd-note caution hd-stack tight" role="alert">
         <p>{{ 'practical.conflict' | translate }}</p>
@@ -35,8 +37,8 @@
     } @else if (write.message(); as message) {
       <p class="hd-note danger" role="alert">{{ message }}</p>
     }
-    <button class="hd-button primary" [attr.aria-disabled]="write.busy()">
+    <button class="hd-button primary" form="practical" [attr.aria-disabled]="write.busy()">
       {{ (conflicts().length > 0 ? 'practical.replace' : 'common.save') | translate }}
     </button>
-  </form>
+  </div>
 </hd-place-editor>

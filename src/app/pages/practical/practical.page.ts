@@ -26,6 +26,7 @@ import { completeLink, textOfLength, webLink } from '../../utils/validators';
   imports: [FieldComponent, PlaceEditorComponent, ReactiveFormsModule, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './practical.page.html',
+  styleUrl: '../../components/workspace/staff-footer.css',
   styles: `
     form {
       gap: 24px;
@@ -33,12 +34,6 @@ import { completeLink, textOfLength, webLink } from '../../utils/validators';
     }
     .hd-note {
       white-space: pre-line;
-    }
-    @media (width >= 600px) {
-      .primary {
-        align-self: flex-start;
-        min-width: 10rem;
-      }
     }
   `,
 })

@@ -5,6 +5,7 @@ import { THRESHOLD_MAX_POINTS } from '../../../models/managed-user.model';
 import type { StatusThresholds } from '../../../models/points.model';
 import { thresholdsRise } from '../../../utils/thresholds';
 import { FieldComponent } from '../../components/field/field.component';
+import { StatusBadgeComponent } from '../../components/status-badge/status-badge.component';
 import { WorkspaceComponent } from '../../components/workspace/workspace.component';
 import type { HoldsUnsavedChanges } from '../../guards/unsaved.guard';
 import { AdministrationService } from '../../services/administration.service';
@@ -23,40 +24,59 @@ const RULES = [
 
 @Component({
   selector: 'hd-statuses',
-  imports: [FieldComponent, ReactiveFormsModule, TranslatePipe, WorkspaceComponent],
+  imports: [
+    FieldComponent,
+    ReactiveFormsModule,
+    StatusBadgeComponent,
+    TranslatePipe,
+    WorkspaceComponent,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <hd-workspace [heading]="'admin.statuses.title' | translate">
-      <form class="hd-stack" novalidate [formGroup]="form" (ngSubmit)="save()">
+      <form id="statuses" class="hd-stack" novalidate [formGroup]="form" (ngSubmit)="save()">
         <p class="hd-soft">{{ 'admin.statuses.about' | translate }}</p>
         @for (status of statuses; track status) {
-          <hd-field
-            [label]="
-              'admin.statuses.pointsFor' | translate: { status: 'status.' + status | translate }
-            "
-            [hint]="'admin.statuses.unlocks.' + status | translate"
-          >
-            <input type="number" inputmode="numeric" [formControlName]="status" />
-          </hd-field>
+          <div class="status">
+            <hd-status-badge [status]="status" />
+            <hd-field
+              [label]="
+                'admin.statuses.pointsFor' | translate: { status: 'status.' + status | translate }
+              "
+              [hint]="'admin.statuses.unlocks.' + status | translate"
+            >
+              <input type="number" inputmode="numeric" [formControlName]="status" />
+            </hd-field>
+          </div>
         }
+      </form>
+      <div hdFooter class="hd-stack tight">
         @if (form.touched && form.hasError('falls')) {
           <p class="hd-note danger" role="alert">{{ 'admin.statuses.falls' | translate }}</p>
         } @else if (write.message(); as message) {
           <p class="hd-note danger" role="alert">{{ message }}</p>
         }
-        <button class="hd-button primary" [attr.aria-disabled]="write.busy()">
+        <button class="hd-button primary" form="statuses" [attr.aria-disabled]="write.busy()">
           {{ 'common.save' | translate }}
         </button>
-      </form>
+      </div>
     </hd-workspace>
   `,
+  styleUrl: '../../components/workspace/staff-footer.css',
   styles: `
     form {
       gap: 24px;
       max-width: 36rem;
     }
-    input,
-    .primary {
+    .status {
+      display: flex;
+      align-items: flex-start;
+      gap: 16px;
+    }
+    hd-status-badge {
+      margin-top: 8px;
+    }
+    input {
       max-width: 12rem;
     }
   `,

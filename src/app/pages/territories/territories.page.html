@@ -1,16 +1,14 @@
 <hd-workspace [heading]="'admin.territories.title' | translate">
-  <div class="filters">
-    <hd-search-box
-      [label]="'workspace.territory.search' | translate"
-      (searched)="text.set($event)"
-    />
+  <hd-staff-list
+    searchLabel="workspace.territory.search"
+    [empty]="'admin.territories.none.' + (text() ? 'search' : 'all')"
+    [list]="territories"
+    [icon]="icons.mapOutline"
+    (searched)="text.set($event)"
+  >
     <a class="hd-button primary small" routerLink="/admin/territories/new">
       <ion-icon [icon]="icons.add" aria-hidden="true" />{{ 'admin.territories.new' | translate }}
     </a>
-  </div>
-
-  <hd-read-state [read]="territories" />
-  @if (territories.items().length > 0) {
     <table class="hd-table">
       <thead>
         <tr>
@@ -38,13 +36,5 @@
         }
       </tbody>
     </table>
-  } @else if (territories.value()) {
-    <hd-state
-      state="empty"
-      [icon]="icons.mapOutline"
-      [heading]="(text() ? 'workspace.territory.noMatch' : 'workspace.territory.none') | translate"
-      [message]="'workspace.territory.createOne' | translate"
-    />
-  }
-  <hd-more [list]="territories" />
+  </hd-staff-list>
 </hd-workspace>

@@ -3,10 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { add, mapOutline } from 'ionicons/icons';
-import { MoreComponent } from '../../components/more/more.component';
-import { ReadStateComponent } from '../../components/read-state/read-state.component';
-import { SearchBoxComponent } from '../../components/search-box/search-box.component';
-import { StateComponent } from '../../components/state/state.component';
+import { StaffListComponent } from '../../components/staff-list/staff-list.component';
 import { WorkspaceComponent } from '../../components/workspace/workspace.component';
 import { AreaPipe } from '../../pipes/area.pipe';
 import { LanguageService } from '../../services/language.service';
@@ -14,20 +11,10 @@ import { TerritoriesService } from '../../services/territories.service';
 
 @Component({
   selector: 'hd-territories',
-  imports: [
-    AreaPipe,
-    IonIcon,
-    MoreComponent,
-    ReadStateComponent,
-    RouterLink,
-    SearchBoxComponent,
-    StateComponent,
-    TranslatePipe,
-    WorkspaceComponent,
-  ],
+  imports: [AreaPipe, IonIcon, RouterLink, StaffListComponent, TranslatePipe, WorkspaceComponent],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './territories.page.html',
-  styleUrl: '../../components/workspace/staff-list.css',
+  styleUrl: '../../components/staff-list/staff-table.css',
 })
 export class TerritoriesPage {
   protected readonly locale = inject(LanguageService).locale;

@@ -28,14 +28,10 @@ dl + button {
 
 @media (width >= 992px) {
   form {
-    --map-height: max(20rem, 100vh - 19rem);
+    --map-height: max(20rem, 100vh - 22rem);
     grid-template: auto 1fr / minmax(0, 2fr) minmax(0, 3fr);
   }
   .drawing {
     grid-area: 1 / 2 / 3;
-  }
-  .primary {
-    align-self: flex-end;
-    min-width: 12rem;
   }
 }

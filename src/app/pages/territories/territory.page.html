@@ -9,7 +9,7 @@
     <hd-read-state skeleton="text" [read]="saved" />
   }
   @if (ready) {
-    <form id="territory" novalidate [formGroup]="form" (ngSubmit)="save()">
+    <form #element id="territory" novalidate [formGroup]="form" (ngSubmit)="save(element)">
       <div class="hd-stack">
         <hd-field
           [label]="'admin.territories.name' | translate"
@@ -39,7 +39,7 @@
           [hint]="'admin.territories.fileHint' | translate"
           [error]="shapeFault() ?? '' | translate"
         >
-          <input #picker type="file" (change)="pickFile(picker)" />
+          <hd-file-button [name]="fileName()" (picked)="pickFile($event)" />
         </hd-field>
         @if (shape() === 'circle') {
           <hd-field [label]="'admin.territories.radius' | translate">
@@ -53,7 +53,10 @@
 
       <div class="drawing">
         @if (shape() === 'circle') {
-          <hd-pin-picker [circle]="circle()" [zoom]="zoom()" [(position)]="center" />
+          <fieldset>
+            <legend>{{ 'admin.territories.centre' | translate }}</legend>
+            <hd-pin-picker [circle]="circle()" [zoom]="zoom()" [(position)]="center" />
+          </fieldset>
         } @else {
           <hd-map
             [label]="'admin.territories.map' | translate"

@@ -20,6 +20,7 @@ import {
 } from '../../../models/territory.model';
 import { BoundaryError } from '../../../utils/boundary';
 import { FieldComponent } from '../../components/field/field.component';
+import { FileButtonComponent } from '../../components/file-button/file-button.component';
 import { MapComponent } from '../../components/map/map.component';
 import { PageComponent } from '../../components/page/page.component';
 import { PinPickerComponent } from '../../components/pin-picker/pin-picker.component';
@@ -32,6 +33,7 @@ import { submission } from '../../services/submission';
 import { TerritoriesService } from '../../services/territories.service';
 import { ToastService } from '../../services/toast.service';
 import { readBoundaryFile, type BoundaryFile } from '../../utils/boundary-file';
+import { focusFirstError } from '../../utils/form-controls';
 import { textOfLength } from '../../utils/validators';
 
 const SHAPES = ['boundary', 'circle'] as const;
@@ -45,6 +47,7 @@ const ZOOM_FOR_1_KM = 13;
   imports: [
     AreaPipe,
     FieldComponent,
+    FileButtonComponent,
     MapComponent,
     PageComponent,
     PinPickerComponent,
@@ -54,7 +57,7 @@ const ZOOM_FOR_1_KM = 13;
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './territory.page.html',
-  styleUrl: './territory.page.css',
+  styleUrls: ['../../components/workspace/staff-footer.css', './territory.page.css'],
 })
 export class TerritoryPage implements HoldsUnsavedChanges {
   private readonly navigation = inject(NavController);
@@ -89,6 +92,7 @@ export class TerritoryPage implements HoldsUnsavedChanges {
   );
   protected readonly center = linkedSignal(() => this.savedCircle()?.center ?? null);
   protected readonly file = signal<BoundaryFile | undefined>(undefined);
+  protected readonly fileName = signal<string | undefined>(undefined);
   /** A translation key. */
   protected readonly shapeFault = signal<string | undefined>(undefined);
 
@@ -126,21 +130,25 @@ export class TerritoryPage implements HoldsUnsavedChanges {
     this.shapeFault.set(undefined);
   }
 
-  protected async pickFile({ files }: HTMLInputElement): Promise<void> {
+  protected async pickFile(picked: File): Promise<void> {
+    this.fileName.set(picked.name);
     this.file.set(undefined);
     this.shapeFault.set(undefined);
     this.write.clear();
     try {
-      if (files?.[0]) this.file.set(await readBoundaryFile(files[0]));
+      this.file.set(await readBoundaryFile(picked));
     } catch (error) {
       if (!(error instanceof BoundaryError)) throw error;
       this.shapeFault.set(`problems.${error.code}`);
     }
   }
 
-  protected async save(): Promise<void> {
+  protected async save(form: HTMLElement): Promise<void> {
     this.form.markAllAsTouched();
-    if (!this.hasShape() || this.form.controls.name.invalid) return;
+    if (!this.hasShape() || this.form.controls.name.invalid) {
+      focusFirstError(form);
+      return;
+    }
     await this.write.run(async () => {
       const input = { name: this.form.getRawValue().name, ...this.newShape() };
       const { name, placeCount: count } = await this.territories.save(this.id(), input);

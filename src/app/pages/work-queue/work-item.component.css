@@ -20,7 +20,7 @@ blockquote > p[dir] {
 }
 .title {
   display: flex;
-  align-items: center;
+  align-items: flex-start;
   gap: 12px;
 }
 .title > div {
@@ -70,10 +70,7 @@ blockquote {
   display: flex;
   flex-wrap: wrap;
   align-content: start;
-  gap: 8px;
-}
-.choices > * {
-  flex: 1 1 auto;
+  gap: 4px 8px;
 }
 
 @media (width >= 800px) {
@@ -81,8 +78,11 @@ blockquote {
     grid-template-columns: minmax(0, 1fr) 13rem;
     gap: 32px;
   }
-  .what > :not(.title) {
+  .title:has(hd-place-thumb) ~ * {
     margin-left: 60px;
+  }
+  .choices {
+    row-gap: 8px;
   }
   .choices > * {
     width: 100%;

@@ -19,6 +19,9 @@
         }
       </h2>
       <p class="hd-caption">
+        @if (shown.report) {
+          {{ 'queue.reportedBy' | translate }}
+        }
         <bdi>{{ author }}</bdi> · {{ shown.at | ago: locale() }}
       </p>
     </div>
@@ -88,6 +91,7 @@
       type="button"
       class="hd-button small"
       [class.danger]="choice.danger"
+      [class.plain]="choice.danger"
       [attr.aria-disabled]="busy()"
       (click)="choose(choice)"
     >

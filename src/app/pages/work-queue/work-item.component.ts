@@ -73,14 +73,15 @@ export class WorkItemComponent {
   });
 
   protected readonly choices = computed((): Choice[] => {
-    const { kind, id, report, proposal } = this.item();
-    if (report) return this.reportChoices(id, report);
+    const { kind, id, place, report, proposal } = this.item();
+    const about = place?.name;
+    if (report) return this.reportChoices(id, report, about);
     if (proposal) {
       const accept = { label: 'review.accept', take: () => this.reviews.accept(id) };
       const decline = {
         label: 'review.decline',
         danger: true,
-        take: () => this.reviews.decline(id),
+        take: () => this.reviews.decline(id, about),
       };
       return proposal.outdated ? [decline] : [accept, decline];
     }
@@ -98,7 +99,7 @@ export class WorkItemComponent {
       {
         label: 'review.hide',
         danger: true,
-        take: () => this.reviews.hide(subject, { fromMember: kind !== 'photo' }),
+        take: () => this.reviews.hide(subject, { fromMember: kind !== 'photo', about }),
       },
     ];
   });
@@ -112,13 +113,15 @@ export class WorkItemComponent {
     if (taken) this.decided.emit();
   }
 
-  private reportChoices(id: string, report: ReportWork): Choice[] {
+  private reportChoices(id: string, report: ReportWork, about?: string): Choice[] {
     const { subjectType: type, subjectId, subjectAuthor: author } = report;
-    const choices: Choice[] = [{ label: 'review.close', take: () => this.reviews.closeReport(id) }];
+    const choices: Choice[] = [
+      { label: 'review.close', take: () => this.reviews.closeReport(id, about) },
+    ];
     if (type !== 'user') {
       const fromMember = type === 'place' && author !== null;
       const take = (): Promise<boolean> =>
-        this.reviews.hide({ type, id: subjectId }, { fromMember });
+        this.reviews.hide({ type, id: subjectId }, { fromMember, about });
       choices.push({ label: `reason.hide.${type}.action`, danger: true, take });
     }
     if (author && this.me()?.role === 'admin') {

@@ -10,24 +10,14 @@
     </div>
   }
 
-  <div class="hd-chips" role="group" [attr.aria-label]="'workspace.filter' | translate">
-    @for (filter of filters; track filter) {
-      @let count = countOf(filter);
-      <button
-        type="button"
-        class="hd-chip"
-        [attr.aria-pressed]="filter === kind()"
-        (click)="kind.set(filter)"
-      >
-        {{ 'queue.filter.' + (filter ?? 'all') | translate }}
-        @if (count !== undefined) {
-          <span class="count">{{ count | count: locale() }}</span>
-        }
-      </button>
-    }
-  </div>
+  <hd-filter-chips
+    wording="queue.filter"
+    [options]="filters"
+    [counts]="counts()"
+    [(chosen)]="kind"
+  />
 
-  @if (countOf('place') && (kind() ?? 'place') === 'place') {
+  @if (counts()?.place && (kind() ?? 'place') === 'place') {
     <p class="hd-caption help">{{ 'queue.help' | translate }}</p>
   }
 
@@ -42,7 +32,7 @@
     <hd-state
       state="empty"
       [icon]="doneIcon"
-      [heading]="'queue.empty.heading' | translate"
+      [heading]="(kind() ? 'queue.empty.ofKind' : 'queue.empty.heading') | translate"
       [message]="'queue.empty.message' | translate"
     />
   }

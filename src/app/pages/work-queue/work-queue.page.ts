@@ -20,9 +20,9 @@ import {
 } from '../../../models/work-queue.model';
 import { MoreComponent } from '../../components/more/more.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
+import { FilterChipsComponent } from '../../components/staff-list/filter-chips.component';
 import { StateComponent } from '../../components/state/state.component';
 import { WorkspaceComponent } from '../../components/workspace/workspace.component';
-import { CountPipe } from '../../pipes/count.pipe';
 import { LanguageService } from '../../services/language.service';
 import { read } from '../../services/read';
 import { readPages } from '../../services/read-pages';
@@ -34,7 +34,7 @@ import { WorkItemComponent } from './work-item.component';
 @Component({
   selector: 'hd-work-queue',
   imports: [
-    CountPipe,
+    FilterChipsComponent,
     MoreComponent,
     ReadStateComponent,
     StateComponent,
@@ -48,13 +48,11 @@ import { WorkItemComponent } from './work-item.component';
     .hd-segment {
       margin-bottom: 12px;
     }
-    .count {
-      font-variant-numeric: tabular-nums;
-      font-weight: 700;
+    .help {
+      margin-top: 12px;
     }
-    .help,
     .hd-list {
-      margin-top: 8px;
+      margin-top: 4px;
     }
     .digest {
       padding-top: 8px;
@@ -81,7 +79,7 @@ export class WorkQueuePage {
   /** An admin's own queue is what no heritage service covers; they may look into the others. */
   protected readonly adminByTerritory = signal(false);
   protected readonly scoped = computed(() => !this.isAdmin() || this.adminByTerritory());
-  private readonly counts = signal<WorkCounts | undefined>(undefined);
+  protected readonly counts = signal<(WorkCounts & { all: number }) | undefined>(undefined);
   protected readonly work = readPages({
     request: () => {
       const territoryId = this.scoped() ? this.territory()?.id : undefined;
@@ -89,7 +87,8 @@ export class WorkQueuePage {
     },
     load: async (request, cursor, abort) => {
       const queue = await this.reviews.queue({ ...request, cursor }, abort);
-      if (!abort.aborted) this.counts.set(queue.counts);
+      const all = WAITING_KINDS.reduce((sum, kind) => sum + queue.counts[kind], 0);
+      if (!abort.aborted) this.counts.set({ ...queue.counts, all });
       return queue;
     },
   });
@@ -97,12 +96,6 @@ export class WorkQueuePage {
 
   ionViewWillEnter(): void {
     if (this.work.value()) void this.work.reload();
-  }
-
-  protected countOf(kind: WorkKind | undefined): number | undefined {
-    const counts = this.counts();
-    if (kind) return counts?.[kind];
-    return counts && WAITING_KINDS.reduce((sum, each) => sum + counts[each], 0);
   }
 
   /** The keyboard lands on the next item, so that a backlog is cleared without the mouse. */

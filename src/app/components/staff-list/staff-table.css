@@ -1,18 +1,6 @@
-/* For the staff pages that show a search box and filters over a table. */
-.filters {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 12px;
-  margin-bottom: 8px;
-}
-.filters > hd-search-box {
-  flex: 1 1 15rem;
-}
-.filters > * {
-  min-width: 0;
-}
+/* For the table inside an `hd-staff-list`. */
 .hd-table :is(th, td) {
-  padding-block: 2px;
+  padding-block: 4px;
 }
 .hd-table thead th {
   height: 44px;
@@ -27,6 +15,9 @@
   text-align: end;
   white-space: nowrap;
 }
+.hd-table .hd-caption {
+  overflow-wrap: anywhere;
+}
 .whole {
   white-space: nowrap;
 }
@@ -35,7 +26,7 @@
 }
 .hd-table th > .hd-row {
   gap: 12px;
-  padding-block: 6px;
+  padding-block: 4px;
   box-shadow: none;
 }
 
