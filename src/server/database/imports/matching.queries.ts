@@ -4,7 +4,7 @@ import { ROW_SCHEME } from '../../models/catalogue-entry.model';
 import type { Described } from '../../utils/imports/same-place';
 import type { Db } from '../connection';
 
-const undecided = (n: RawBuilder<unknown>): RawBuilder<unknown> => sql`
+export const undecided = (n: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   not exists (select from import_outcomes o where o.n = ${n})
   and not exists (select from import_repeats t where t.n = ${n})`;
 
@@ -64,42 +64,6 @@ export async function matchByReference(tx: Db): Promise<void> {
     order by 1, array_position(${['starter', ...REFERENCE_SCHEMES]}::text[], f.scheme), f.n, f.reference
     on conflict do nothing
   `.execute(tx);
-}
-
-export interface EarlierFile {
-  readonly scheme: string;
-  /** How many of the sampled ids it also has, and how many of those are plainly the same place. */
-  readonly shared: number;
-  readonly agreeing: number;
-}
-
-/** The files imported before whose own ids overlap this one's, the likeliest edition first. */
-export async function listEarlierFiles(tx: Db): Promise<EarlierFile[]> {
-  const { rows } = await sql<EarlierFile>`
-    with sample as (select n, reference from import_refs where scheme = 'local' limit 1000)
-    select known.scheme, count(*) as shared,
-      count(*) filter (where o.place_id = p.id or st_dwithin(
-        geography_at(r.lat, r.lng), geography_at(p.lat, p.lng),
-        case
-          when r.name <> p.name then 2
-          when r.name like '% %' then 2000
-          else 25
-        end
-      )) as agreeing
-    from sample
-    join place_references known on known.reference = sample.reference and known.scheme like 'file:%'
-    join places p on p.id = known.place_id
-    join import_rows r on r.n = sample.n
-    left join import_outcomes o on o.n = sample.n
-    group by known.scheme
-    order by agreeing desc, known.scheme
-    limit 20
-  `.execute(tx);
-  return rows;
-}
-
-export async function nameLocalScheme(tx: Db, scheme: string): Promise<void> {
-  await sql`update import_refs set scheme = ${scheme} where scheme = 'local'`.execute(tx);
 }
 
 export interface UnmatchedRow extends Described {

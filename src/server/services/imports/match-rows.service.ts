@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/connection';
 import {
-  findRepeats,
+  isRenumbered,
+  listEarlierEditions,
   listEarlierFiles,
+  matchMovedRows,
+  nameLocalScheme,
+} from '../../database/imports/editions.queries';
+import {
+  findRepeats,
   listNeighbours,
   matchByOwnId,
   matchByReference,
-  nameLocalScheme,
   nextUnmatchedRows,
   openUnmatchedRows,
   planNewPlaces,
@@ -35,6 +40,7 @@ export interface StagingSummary {
 }
 
 const LARGE_FILE_ROWS = 5000;
+const CORRECTED_POINT_METERS = 2000;
 
 /** Decides, for every staged row, whether it is a stored place, a new one, a repeat, or skipped. */
 export async function matchRows(
@@ -49,6 +55,8 @@ export async function matchRows(
   if (staged.hasLocalIds) await matchByLocalId(tx);
   await analyzeStaging(tx);
   await matchByLikeness(tx, staged.rows >= LARGE_FILE_ROWS);
+  const editions = await listEarlierEditions(tx);
+  if (editions.length > 0) await matchMovedRows(tx, editions, CORRECTED_POINT_METERS);
   await planNewPlaces(tx, randomUUID().slice(0, -8));
   await analyzeStaging(tx);
 
@@ -65,14 +73,16 @@ export async function matchRows(
 
 /**
  * Every authority numbers its rows from 1, and file names change, so neither tells whose ids these
- * are. They are those of an earlier file when most of the ids in common lead to the same places.
+ * are. They are those of an earlier file when most of the ids in common lead to the same places,
+ * unless they are only row numbers, which a row added or removed has shifted.
  */
 async function matchByLocalId(tx: Db): Promise<void> {
   const earlier = (await listEarlierFiles(tx)).find(
     ({ shared, agreeing }) => agreeing * 2 >= shared,
   );
-  await nameLocalScheme(tx, earlier?.scheme ?? `file:${randomUUID().slice(0, 13)}`);
-  if (earlier) await matchByReference(tx);
+  const isKnown = earlier !== undefined && !(await isRenumbered(tx, earlier.scheme));
+  await nameLocalScheme(tx, isKnown ? earlier.scheme : `file:${randomUUID().slice(0, 13)}`);
+  if (isKnown) await matchByReference(tx);
 }
 
 /** Pairs rows and places by name, kind, address and distance: the surest first, each only once. */

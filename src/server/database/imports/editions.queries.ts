@@ -1,0 +1,97 @@
+import { sql } from 'kysely';
+import { ROW_SCHEME } from '../../models/catalogue-entry.model';
+import type { Db } from '../connection';
+import { undecided } from './matching.queries';
+
+export interface EarlierFile {
+  readonly scheme: string;
+  /** How many of the sampled ids it also has, and how many of those are plainly the same place. */
+  readonly shared: number;
+  readonly agreeing: number;
+}
+
+/** The files imported before whose own ids overlap this one's, the likeliest edition first. */
+export async function listEarlierFiles(tx: Db): Promise<EarlierFile[]> {
+  const { rows } = await sql<EarlierFile>`
+    with sample as (select n, reference from import_refs where scheme = 'local' limit 1000)
+    select known.scheme, count(*) as shared,
+      count(*) filter (where o.place_id = p.id or st_dwithin(
+        geography_at(r.lat, r.lng), geography_at(p.lat, p.lng),
+        case
+          when r.name <> p.name then 2
+          when r.name like '% %' then 2000
+          else 25
+        end
+      )) as agreeing
+    from sample
+    join place_references known on known.reference = sample.reference and known.scheme like 'file:%'
+    join places p on p.id = known.place_id
+    join import_rows r on r.n = sample.n
+    left join import_outcomes o on o.n = sample.n
+    group by known.scheme
+    order by agreeing desc, known.scheme
+    limit 20
+  `.execute(tx);
+  return rows;
+}
+
+export async function nameLocalScheme(tx: Db, scheme: string): Promise<void> {
+  await sql`update import_refs set scheme = ${scheme} where scheme = 'local'`.execute(tx);
+}
+
+/** Whether a row is plainly a place of that file, and bears another id than it did there. */
+export async function isRenumbered(tx: Db, scheme: string): Promise<boolean> {
+  const { rows } = await sql`
+    select from import_rows r
+    join import_refs f on f.n = r.n and f.scheme = 'local'
+    join places p on (p.name, p.lat, p.lng) = (r.name, r.lat, r.lng)
+    join place_references known on known.place_id = p.id and known.scheme = ${scheme}
+    where ${undecided(sql`r.n`)}
+    group by r.n having not bool_or(known.reference = f.reference)
+    limit 1
+  `.execute(tx);
+  return rows.length > 0;
+}
+
+/** The imports of which this file repeats at least half of the places: its earlier editions. */
+export async function listEarlierEditions(tx: Db): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select i.id
+    from import_outcomes o
+    join places p on p.id = o.place_id
+    join place_imports i on i.id = p.import_id
+    where exists (select from import_refs f where scheme = ${ROW_SCHEME} and ${undecided(sql`f.n`)})
+    group by i.id having count(*) * 2 >= (i.summary ->> 'created')::integer
+  `.execute(tx);
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * A place of those editions that has left the file, and a row of its name that has appeared nearby,
+ * are one place whose point was corrected, unless either has another such partner.
+ */
+export async function matchMovedRows(
+  tx: Db,
+  editions: readonly string[],
+  withinM: number,
+): Promise<void> {
+  await sql`
+    insert into import_outcomes
+    select n, id, 'match' from (
+      select r.n, p.id,
+        count(*) over (partition by r.n) as places, count(*) over (partition by p.id) as rows
+      from import_rows r
+      join import_refs f on f.n = r.n and f.scheme = ${ROW_SCHEME}
+      cross join lateral (
+        select id from places p
+        where st_dwithin(geography_at(p.lat, p.lng), geography_at(r.lat, r.lng), ${withinM}::float8, false)
+          and p.import_id = any (${editions}::uuid[]) and p.name = r.name and p.parent_id is null
+          and (r.commune <> p.commune or r.address <> p.address) is not true
+          and not exists (select from import_outcomes where place_id = p.id and outcome = 'match')
+        limit 12
+      ) p
+      where r."parentScheme" is null and ${undecided(sql`r.n`)}
+    ) pairs
+    where places = 1 and rows = 1
+  `.execute(tx);
+}
