@@ -10,25 +10,29 @@ create function best_matches(
 declare
   query tsquery := coalesce(terms && filter, terms);
   sample_size integer := greatest(wanted, 100);
-  candidates tid[];
+  candidates tid[] := '{}';
+  renowned tid[];
 begin
-  -- "is true" keeps a condition away from the index.
   if common then
     -- Walking the table meets enough of them sooner than the index can list them all.
     candidates := array(
-      select ctid from places
-      where (search_vector(search_text, category, prominence) @@ query) is true
-        and status <> 'hidden' and listed_at is not null
+      select ctid from (
+        select ctid, search_text, category, prominence from places
+        where status <> 'hidden' and listed_at is not null limit 5000
+      ) walked where search_vector(search_text, category, prominence) @@ query
       limit sample_size);
-  elsif rare is not null and rare <> query then
+  end if;
+
+  if cardinality(candidates) < sample_size and rare <> query then
     -- Reading a rare word's few places costs less than meeting them in a common word's entries.
+    -- "is true" keeps that condition away from the index.
     candidates := array(
       select ctid from places
       where search_vector(search_text, category, prominence) @@ rare
         and (search_vector(search_text, category, prominence) @@ query) is true
         and status <> 'hidden' and (listed_at is not null or discoverer_id = viewer)
       limit sample_size);
-  else
+  elsif cardinality(candidates) < sample_size then
     candidates := array(
       select ctid from places
       where search_vector(search_text, category, prominence) @@ query
@@ -39,10 +43,15 @@ begin
   if cardinality(candidates) = 0 then
     return '{}';
   elsif cardinality(candidates) = sample_size then
-    candidates := candidates || array(
-      select known.ctid from unnest('{#famous,#known}'::tsquery[]) renown, lateral (
-        select ctid from places where search_vector(search_text, category, prominence) @@ (query && renown) limit 100
-      ) known);
+    renowned := array(
+      select ctid from places
+      where search_vector(search_text, category, prominence) @@ (query && '#famous|#known') limit 100);
+    if cardinality(renowned) = 100 then
+      renowned := renowned || array(
+        select ctid from places
+        where search_vector(search_text, category, prominence) @@ (query && '#famous') limit 100);
+    end if;
+    candidates := candidates || renowned;
     if near is not null then
       candidates := candidates || array(
         select ctid from (
@@ -66,7 +75,7 @@ begin
     order by
       case
         when name_words @> typed and name_words <@ typed then 2.5::real
-        when array_to_tsvector(words_of(split_part(search_text, '|', 1) || ' ' || split_part(search_text, '|', 2))) @@ terms then 1
+        when array_to_tsvector(name_words || string_to_array(split_part(search_text, '|', 2), ' ')) @@ terms then 1
         else 0 end
       + case when prominence > 0 then 1 + prominence / 50::real else 0 end
       + ln(1 + check_count::real) / 4
@@ -113,7 +122,7 @@ begin
   if held[words] * 200 < held[1] and loose[words] not like '%:*)' then rare := loose[words]; end if;
 
   found_ids := best_matches(array_to_string(whole, '&')::tsquery, rare,
-    words = 1 and held[1] > 20000 and filter is null, typed, filter, viewer, near, wanted, found_ids);
+    held[words] > 20000, typed, filter, viewer, near, wanted, found_ids);
   if whole <> loose and cardinality(found_ids) < wanted then
     found_ids := found_ids || best_matches(array_to_string(loose, '&')::tsquery, rare,
       false, typed, filter, viewer, near, wanted, found_ids);
