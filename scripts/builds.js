@@ -18,8 +18,20 @@ const TARGETS = {
     steps: [['scripts/build-server.js']],
   },
   app: {
-    inputs: ['src/app', 'public', 'angular.json', 'ngsw-config.json', 'tsconfig.app.json'],
-    steps: [['node_modules/@angular/cli/bin/ng.js', 'build'], ['scripts/compress-app.js']],
+    inputs: [
+      'src/app',
+      'public',
+      'angular.json',
+      'ngsw-config.json',
+      'tsconfig.app.json',
+      'scripts/group-chunks.js',
+    ],
+    steps: [
+      ['node_modules/@angular/cli/bin/ng.js', 'build'],
+      ['scripts/group-chunks.js'],
+      ['node_modules/@angular/service-worker/ngsw-config.js', 'dist/app', 'ngsw-config.json'],
+      ['scripts/compress-app.js'],
+    ],
   },
 };
 
@@ -33,7 +45,7 @@ export async function ensureBuilt(target) {
   await withLock(join(ROOT, `.cache/build-${target}.lock`), async () => {
     if (isFresh()) return;
     say(`building the ${target}`);
-    const env = { ...process.env, NG_CLI_ANALYTICS: 'false' };
+    const env = { ...process.env, NG_CLI_ANALYTICS: 'false', NG_BUILD_OPTIMIZE_CHUNKS: 'false' };
     for (const step of steps) await runQuietly(process.execPath, step, { env });
     writeFileSync(stamp, sources);
   });

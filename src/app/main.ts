@@ -1,21 +1,37 @@
-import { bootstrapApplication } from '@angular/platform-browser';
-import { AppComponent } from './app.component';
-import { appConfig } from './app.config';
-import { deviceLocale } from './services/language.service';
-import { fetchStrings } from './services/translations';
+import type { OpeningMap } from './components/map/opening-map';
+import { fetchStrings } from './services/strings';
+import { within } from './utils/async';
+import { deviceLocale } from './utils/device-locale';
+import { opensOnMap } from './utils/explore-layout';
 import { formatCount } from './utils/format';
 
-// What the first screen is about to ask for downloads while Angular starts. Whoever needs it
-// asks again, and handles a failure then.
-const opensOnMap = ['/', '/explore'].includes(location.pathname);
-void Promise.allSettled([
-  fetchStrings(deviceLocale()),
-  opensOnMap && import('./components/map/leaflet-map'),
-  location.pathname === '/collection' && import('./pages/collection/collection.page'),
-]);
+/** How long the app holds back for the first pins. Starting it keeps a slow phone busy for a second. */
+const PINS_HEAD_START_MS = 400;
 
-void bootstrapApplication(AppComponent, appConfig);
+async function openMap(): Promise<OpeningMap> {
+  const { OpeningMap } = await import('./components/map/opening-map');
+  return new OpeningMap();
+}
 
-// The first number to be formatted loads the browser's locale data: 100 ms on a slow phone, better
-// spent while waiting for the network or the storage than while drawing the first list.
-if ('requestIdleCallback' in window) requestIdleCallback(() => formatCount(0, deviceLocale()));
+async function start(): Promise<void> {
+  const { pathname, search } = location;
+  const opening = opensOnMap(pathname + search)
+    ? await openMap().catch(() => undefined)
+    : undefined;
+
+  // What the first screen is about to ask for. Whoever needs it asks again, and handles a failure then.
+  void Promise.allSettled([
+    fetchStrings(deviceLocale()),
+    pathname === '/collection' && import('./pages/collection/collection.page'),
+    pathname.startsWith('/places/') && import('./pages/place-detail/place-detail.page'),
+  ]);
+  // The first number to be formatted loads the browser's locale data: 70 ms on a slow phone, best
+  // spent while waiting for those.
+  formatCount(0, deviceLocale());
+
+  if (opening && navigator.onLine) await within(PINS_HEAD_START_MS, opening.shown, () => undefined);
+  const { startApp } = await import('./start-app');
+  await startApp(opening);
+}
+
+void start();

@@ -14,6 +14,7 @@ import { ProblemService } from './problem.service';
 import { SenderService } from './queue/sender.service';
 import { SessionService } from './session.service';
 import { ToastService } from './toast.service';
+import { TransitionService } from './transition.service';
 
 const NOT_SENT_URL = '/profile/not-sent';
 /** Long enough for the first screen to have had the network to itself. */
@@ -34,6 +35,7 @@ export class BackgroundService {
 
   constructor() {
     inject(CelebrationService);
+    inject(TransitionService);
     void inject(CaptureRecoveryService).listen();
     effect(() => {
       if (this.connectivity.connected()) untracked(() => void this.session.refreshMe());

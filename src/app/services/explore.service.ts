@@ -13,7 +13,7 @@ import type { Place, PlaceCategory } from '../../models/place.model';
 import { isWithin, tilesCovering } from '../../utils/map-tiles';
 import { MAP_ZOOM, type FacedCluster, type ShownView } from '../models/map-view.model';
 import { isCentredOn, roundedBounds, roundedPosition } from '../utils/map-framing';
-import { withFaces } from '../utils/map-markers';
+import { bestKnownFirst, withFaces } from '../utils/map-markers';
 import { sameJson } from '../utils/same-json';
 import { settled } from '../utils/settled';
 import { ApiService } from './api.service';
@@ -115,10 +115,7 @@ export class ExploreService {
       const view = this.view();
       return view && { tiles: tilesCovering(view.bounds, view.zoom), category: this.category() };
     },
-    load: async ({ tiles, category }) => ({
-      ...(await this.map.tiles(tiles, category)),
-      z: tiles[0]?.z ?? 0,
-    }),
+    load: ({ tiles, category }) => this.map.tiles(tiles, category),
     copy: areaCopy(
       (areas, { tiles }: TilesRequest) => areas.onTiles(tiles),
       (places, { category }): MapTile & { z: number } => ({
@@ -156,17 +153,14 @@ export class ExploreService {
 
   readonly inReviewIds = computed(() => new Set(this.inReview.value()?.items.map(({ id }) => id)));
 
-  /** The best known come first, so that a group shows their picture. */
   readonly pins = computed((): readonly MapPlace[] => {
     const listed = this.list.value()?.places ?? [];
     const shared = this.tiles.value()?.places;
     if (this.query() || !shared) return this.query() || this.tiles.failed() ? listed : [];
-    const rank = new Map(this.highlights.value()?.map(({ id }, index) => [id, index]));
-    const rankOf = ({ id }: MapPlace): number => rank.get(id) ?? rank.size;
     const own = (this.inReview.value()?.items ?? []).filter(
       ({ category }) => category === (this.category() ?? category),
     );
-    return [...own, ...shared.toSorted((a, b) => rankOf(a) - rankOf(b))];
+    return [...own, ...bestKnownFirst(shared, this.highlights.value() ?? [])];
   });
 
   readonly clusters = computed((): readonly FacedCluster[] => {

@@ -1,15 +1,14 @@
 import { Injectable, inject } from '@angular/core';
 import { REQUEST_TIMEOUT_MS } from '../models/api-failure.model';
+import { apiUrl, type Query } from '../utils/api-url';
 import { failureOf } from '../utils/failure';
 import { ConnectivityService } from './connectivity.service';
+import { takeEarlyReply } from './early-replies';
 import { SERVER_ADDRESS } from './server-address';
 import { TRANSPORT, type TransportReply } from './transport';
 
-type QueryValue = string | number | boolean | null | undefined;
-
 export interface RequestOptions {
-  /** Null, undefined and empty lists are left out; a list is joined with commas. */
-  readonly query?: Readonly<Record<string, QueryValue | readonly QueryValue[]>>;
+  readonly query?: Query;
   readonly signal?: AbortSignal;
   readonly idempotencyKey?: string;
   /** How long nothing may move. Only for work that the server is known to take long over. */
@@ -31,16 +30,13 @@ export class HttpService {
   private readonly transport = inject(TRANSPORT);
   private readonly connectivity = inject(ConnectivityService);
 
-  url(path: string, query: RequestOptions['query'] = {}): string {
-    const url = new URL(path.startsWith('/') ? this.server + path : path);
-    for (const [name, value] of Object.entries(query)) {
-      const isEmpty = Array.isArray(value) ? value.length === 0 : (value ?? null) === null;
-      if (!isEmpty) url.searchParams.set(name, String(value));
-    }
-    return url.href;
+  url(path: string, query?: Query): string {
+    return apiUrl(this.server, path, query);
   }
 
   async json<T>(call: HttpCall): Promise<T> {
+    const early = takeEarlyReply(this.url(call.path, call.query));
+    if (early) return early as T;
     const text = await (await this.blob(call)).text();
     try {
       return (text ? JSON.parse(text) : undefined) as T;

@@ -2,18 +2,10 @@ import { computed, DOCUMENT, EnvironmentInjector, inject, Injectable, signal } f
 import { Preferences } from '@capacitor/preferences';
 import { TranslateService } from '@ngx-translate/core';
 import { firstValueFrom } from 'rxjs';
-import { type Locale, LOCALES } from '../../models/locale.model';
+import type { Locale } from '../../models/locale.model';
+import { deviceLocale, toLocale } from '../utils/device-locale';
 
 const STORAGE_KEY = 'language';
-
-function toLocale(tag: string | null | undefined): Locale | undefined {
-  const language = tag?.slice(0, 2).toLowerCase();
-  return LOCALES.find((locale) => locale === language);
-}
-
-export function deviceLocale(): Locale {
-  return navigator.languages.map(toLocale).find(Boolean) ?? 'en';
-}
 
 /** The language of the interface: the one chosen on this device, else the device's own. */
 @Injectable({ providedIn: 'root' })

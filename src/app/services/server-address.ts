@@ -1,9 +1,6 @@
 import { InjectionToken } from '@angular/core';
+import { serverOrigin } from '../utils/api-url';
 
-/** The API's origin. A phone build names it in a meta tag; on the web it is the page's own. */
 export const SERVER_ADDRESS = new InjectionToken<string>('server address', {
-  factory: () => {
-    const setting = document.querySelector<HTMLMetaElement>('meta[name="heritage-server"]');
-    return setting?.content ? setting.content.replace(/\/+$/, '') : location.origin;
-  },
+  factory: serverOrigin,
 });

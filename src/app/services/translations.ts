@@ -1,5 +1,6 @@
 import type { Provider } from '@angular/core';
 import {
+  mergeDeep,
   provideTranslateCompiler,
   provideTranslateLoader,
   provideTranslateService,
@@ -11,11 +12,7 @@ import {
 } from '@ngx-translate/core';
 import { defer } from 'rxjs';
 import { typeset } from '../utils/typography';
-
-/** Each language is one chunk, named by its content, so it is fetched once and then cached for good. */
-export async function fetchStrings(language: string): Promise<TranslationObject> {
-  return (await (language === 'fr' ? import('../i18n/fr') : import('../i18n/en'))).strings;
-}
+import { fetchStrings } from './strings';
 
 /** Sets each string in its language's typography, and turns `{one, other}` into a choice by `count`. */
 export class StringCompiler implements TranslateCompiler {
@@ -66,7 +63,12 @@ type PluralForms = Partial<Record<Intl.LDMLPluralRule, string>> & { other: strin
 export function provideTranslations(): Provider[] {
   return provideTranslateService({
     loader: provideTranslateLoader(() => ({
-      getTranslation: (language: string) => defer(() => fetchStrings(language)),
+      getTranslation: (language: string) =>
+        defer(async () =>
+          (await fetchStrings(language)).reduce(
+            (all, area) => mergeDeep(all, area) as TranslationObject,
+          ),
+        ),
     })),
     compiler: provideTranslateCompiler(() => new StringCompiler()),
   });

@@ -1,6 +1,6 @@
 import { afterRenderEffect, computed, signal, type Signal } from '@angular/core';
 
-const FIRST_ROWS = 5;
+const FIRST_ROWS = 4;
 const ROWS_A_FRAME = 10;
 
 /** A list's first screenful at once, and the rest over the next frames. Call it where `inject` works. */

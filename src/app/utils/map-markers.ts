@@ -103,7 +103,26 @@ function leavesRoomFor(group: Group): (other: Group) => boolean {
 
 function toMarker({ lat, lng, face, places, clusters, named }: Group): MapMarker {
   const count = clusters.reduce((sum, cluster) => sum + cluster.count, places.length);
-  return { key: `${face?.id ?? ''} ${lat} ${lng}`, lat, lng, count, face, places, clusters, named };
+  return {
+    key: [face?.id, face?.kind, face?.coverPhotoUrl, lat, lng].join(),
+    lat,
+    lng,
+    count,
+    face,
+    places,
+    clusters,
+    named,
+  };
+}
+
+/** So that a group shows the picture of the best known of its places. */
+export function bestKnownFirst(
+  places: readonly MapPlace[],
+  known: readonly MapPlace[],
+): MapPlace[] {
+  const rank = new Map(known.map(({ id }, index) => [id, index]));
+  const rankOf = ({ id }: MapPlace): number => rank.get(id) ?? rank.size;
+  return places.toSorted((a, b) => rankOf(a) - rankOf(b));
 }
 
 /** Gives each cluster of the tiles of level `z` the first of `known` that lies in its cell. */

@@ -5,7 +5,7 @@ import type { PlaceDetail } from '../../models/place-detail.model';
 import { SHARED_PAGE_ID } from '../../models/shared-page.model';
 import { resizedPhotoUrl } from '../../utils/photo-url';
 import { placeName } from '../../utils/place-name';
-import { tellStory, type StorySection } from '../../utils/story';
+import { quotedSource, tellStory, type StorySection } from '../../utils/story';
 import { shorten } from '../../utils/text-length';
 
 const SITE_NAME = 'Heritage Discovery';
@@ -109,14 +109,18 @@ function article(
   const words = WORDS[locale];
   const [photo] = place.photos;
   const paragraph = (text: string): string => `<p>${escape(text)}</p>`;
-  const sections = story.map(
-    ({ section, paragraphs, locale: language, credit, certifiedBy }) =>
+  const sections = story.map((part) => {
+    const { section, paragraphs, locale: language, credit, certifiedBy } = part;
+    return (
       `<h2 class="hd-heading">${words[section]}</h2>` +
       `<div class="hd-prose" lang="${language}">${paragraphs.map(paragraph).join('')}</div>` +
-      creditLine(credit?.origin === 'model' ? words.model : certifiedBy, credit),
-  );
+      (certifiedBy === undefined
+        ? creditLine(credit?.origin === 'model' ? words.model : undefined, credit)
+        : creditLine(certifiedBy, quotedSource(part)))
+    );
+  });
   return [
-    `<div id="${SHARED_PAGE_ID}"><article>`,
+    `<div id="${SHARED_PAGE_ID}" tabindex="0" role="region" aria-label="${escape(name)}"><article>`,
     photo ? `<img src="${escape(resizedPhotoUrl(photo.url, 'medium'))}" alt="">` : '',
     '<div class="hd-stack">',
     photo ? creditLine(photo.illustration ? words.illustration : undefined, photo.credit) : '',

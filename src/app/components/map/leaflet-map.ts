@@ -1,4 +1,3 @@
-import type { ComponentRef } from '@angular/core';
 import type { Geometry } from 'geojson';
 import L from 'leaflet';
 import type { AppConfig } from '../../../models/config.model';
@@ -8,24 +7,21 @@ import { wrapLongitude } from '../../../utils/position';
 import {
   MAP_ZOOM,
   type MapInset,
-  type MapMarker,
   type MapView,
   type Outline,
   type ShownView,
 } from '../../models/map-view.model';
-import type { MapMarkerComponent } from './map-marker.component';
+import type { MarkerHost } from './map-marker';
 import { MarkerLayer, onScreen } from './marker-layer';
 import { OutlineLayer } from './outline-layer';
 import { PinLayer } from './pin-layer';
 
 /** Room for a pin that stands on the edge of what is framed. */
-const FRAME = { side: 28, sideForName: 64, top: 36, bottom: 12 } as const;
+const FRAME = { side: 28, sideForName: 64, controls: 84, top: 36, bottom: 12 } as const;
 
-export interface MapHost {
+export interface MapHost extends MarkerHost {
   inset(): MapInset;
-  createMarkerView(): ComponentRef<MapMarkerComponent>;
   viewChanged(view: ShownView): void;
-  markerPicked(marker: MapMarker): void;
   pinMoved(position: Position): void;
   groundTapped(): void;
   tileFailed(): void;
@@ -47,13 +43,18 @@ export class LeafletMap {
   /** The view that was asked for. It is kept through changes of size until the user moves the map. */
   private framed: MapView | undefined;
   private tiles: L.Layer | undefined;
+  private tilesUrl: string | undefined;
+  private tileFailed = false;
   private outlines: L.Layer | undefined;
 
   constructor(
-    element: HTMLElement,
+    frame: HTMLElement,
     view: MapView,
-    private readonly host: MapHost,
+    private host: MapHost,
   ) {
+    const element = frame.appendChild(document.createElement('div'));
+    element.className = 'canvas';
+    element.role = 'group';
     const map = (this.map = L.map(element, {
       minZoom: MAP_ZOOM.min,
       maxZoom: MAP_ZOOM.max,
@@ -75,24 +76,38 @@ export class LeafletMap {
     }
     this.shapes.addTo(map);
     L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
-    this.markers = new MarkerLayer(
-      map,
-      host.createMarkerView.bind(host),
-      host.markerPicked.bind(host),
-    );
-    this.pin = new PinLayer(map, host.pinMoved.bind(host));
+    this.markers = new MarkerLayer(map, () => this.host);
+    this.pin = new PinLayer(map, (position) => {
+      this.host.pinMoved(position);
+    });
     // Leaflet's own focus would scroll a half-shown map from under the pointer, and lose the click.
     map.getContainer().addEventListener('pointerdown', () => {
       map.getContainer().focus({ preventScroll: true });
     });
-    map.on('click', host.groundTapped.bind(host));
+    map.on('click', () => {
+      this.host.groundTapped();
+    });
     map.on('moveend', () => {
-      host.viewChanged(this.shownView());
+      this.host.viewChanged(this.shownView());
     });
     map.on('reveal', (event) => {
       this.reveal((event as L.LeafletMouseEvent).latlng);
     });
     host.viewChanged(this.shownView());
+  }
+
+  /** Moves the map as it stands into another frame, under another host. */
+  moveTo(frame: HTMLElement, host: MapHost): this {
+    this.host = host;
+    frame.append(this.map.getContainer());
+    this.resize();
+    if (this.tileFailed) host.tileFailed();
+    host.viewChanged(this.shownView());
+    return this;
+  }
+
+  setLabel(label: string): void {
+    this.map.getContainer().ariaLabel = label;
   }
 
   setView(view: MapView, animate = this.animate): void {
@@ -120,7 +135,7 @@ export class LeafletMap {
     if (this.map.getSize().y - top - bottom < 100) return;
     this.map.panInside(onScreen(this.map, position), {
       paddingTopLeft: [FRAME.side, top + 64],
-      paddingBottomRight: [FRAME.side, bottom + 24],
+      paddingBottomRight: [FRAME.controls, bottom + 24],
       animate: this.animate,
     });
   }
@@ -131,7 +146,9 @@ export class LeafletMap {
     this.map.setZoomAround(onScreen(this.map, center), zoom + steps);
   }
 
-  setTiles(tiles: AppConfig['tiles'] | undefined): void {
+  setTiles(tiles: AppConfig['tiles']): void {
+    if (tiles?.url === this.tilesUrl) return;
+    this.tilesUrl = tiles?.url;
     this.tiles?.remove();
     this.tiles = tiles
       ? L.tileLayer(tiles.url, {
@@ -141,7 +158,10 @@ export class LeafletMap {
           // The provider refuses requests that do not say which site they come from.
           referrerPolicy: 'strict-origin-when-cross-origin',
         })
-          .on('tileerror', this.host.tileFailed.bind(this.host))
+          .on('tileerror', () => {
+            this.tileFailed = true;
+            this.host.tileFailed();
+          })
           .addTo(this.map)
       : undefined;
   }

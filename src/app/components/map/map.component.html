@@ -1,4 +1,4 @@
-<div #canvas class="canvas" role="group" [attr.aria-label]="label()"></div>
+<div #frame class="frame"></div>
 <div class="controls">
   <ng-content />
   <div class="zoom hd-float">

@@ -1,11 +1,8 @@
 import {
   afterNextRender,
-  ApplicationRef,
   ChangeDetectionStrategy,
   Component,
-  type ComponentRef,
   computed,
-  createComponent,
   DestroyRef,
   effect,
   type ElementRef,
@@ -16,10 +13,9 @@ import {
   signal,
   untracked,
   viewChild,
-  ViewEncapsulation,
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { translate, TranslatePipe } from '@ngx-translate/core';
+import { translate, TranslatePipe, TranslateService } from '@ngx-translate/core';
 import type { Geometry } from 'geojson';
 import { add, remove } from 'ionicons/icons';
 import type { Circle, MapPlace } from '../../../models/map.model';
@@ -33,10 +29,12 @@ import {
   type ShownView,
 } from '../../models/map-view.model';
 import { BaseMapService } from '../../services/base-map.service';
+import { LanguageService } from '../../services/language.service';
+import { PictureSourceService } from '../../services/picture-source.service';
 import { arrangeMarkers, openMarker } from '../../utils/map-markers';
 import { nextPaint } from '../../utils/next-paint';
-import type { LeafletMap, Shapes } from './leaflet-map';
-import { MapMarkerComponent } from './map-marker.component';
+import type { LeafletMap, MapHost, Shapes } from './leaflet-map';
+import { OPENING_MAP } from './opening-map.providers';
 
 const PINS_HEAD_START_MS = 1000;
 const UNSEEN_VIEW: ShownView = { center: { lat: 46.6, lng: 2.3 }, zoom: 5, bounds: FRANCE };
@@ -46,15 +44,15 @@ const UNSEEN_VIEW: ShownView = { center: { lat: 46.6, lng: 2.3 }, zoom: 5, bound
   selector: 'hd-map',
   imports: [IonIcon, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  // Leaflet builds its own elements, which scoped styles would not reach.
-  encapsulation: ViewEncapsulation.None,
   host: { '[style.--covered.px]': 'inset().bottom' },
   templateUrl: './map.component.html',
-  styleUrls: ['../../../../node_modules/leaflet/dist/leaflet.css', './map.component.css'],
 })
 export class MapComponent {
-  private readonly application = inject(ApplicationRef);
   private readonly base = inject(BaseMapService);
+  private readonly locale = inject(LanguageService).locale;
+  private readonly opening = inject(OPENING_MAP);
+  private readonly pictures = inject(PictureSourceService);
+  private readonly strings = inject(TranslateService);
 
   readonly label = input.required<string>();
   /** The map goes there each time this is a new object; the user is free to move it afterwards. */
@@ -77,8 +75,10 @@ export class MapComponent {
   readonly groundTapped = output();
   readonly viewChanged = output<ShownView>();
 
-  private readonly canvas = viewChild.required<ElementRef<HTMLElement>>('canvas');
-  private openingView: MapView | undefined;
+  private readonly frame = viewChild.required<ElementRef<HTMLElement>>('frame');
+  /** The pins that came with the opening map stay until there are some of ours. */
+  private awaitingPins = true;
+  private firstView: MapView | undefined;
   private readonly zoom = signal(0);
   private readonly tilesFailed = signal(false);
   /** Outlines are slow to fetch and to trace, so the first pins go before them. */
@@ -96,13 +96,16 @@ export class MapComponent {
   constructor() {
     this.openOnceSized();
     this.whenOpen(this.view, (map, view) => {
-      if (view && view !== this.openingView) map.setView(view);
+      if (view && view !== this.firstView) map.setView(view);
     });
     this.whenOpen(this.inset, (map) => {
       map.resize();
     });
     this.whenOpen(this.tiles, (map, tiles) => {
-      map.setTiles(tiles);
+      if (tiles !== undefined) map.setTiles(tiles);
+    });
+    this.whenOpen(this.label, (map, label) => {
+      map.setLabel(label);
     });
     this.whenOpen(
       () => this.outlined() && this.pinsHadTheirTurn() && this.base.outlines(),
@@ -113,10 +116,16 @@ export class MapComponent {
       },
     );
     this.whenOpen(
-      () => ({ markers: this.markers(), selectedId: this.selectedId() ?? undefined }),
+      () => ({
+        markers: this.markers(),
+        selectedId: this.selectedId() ?? undefined,
+        locale: this.locale(),
+      }),
       (map, { markers, selectedId }) => {
+        this.awaitingPins &&= markers.length === 0;
+        if (this.awaitingPins) return;
         map.markers.show(markers, selectedId);
-        if (markers.length > 0) void nextPaint().then(() => this.pinsHadTheirTurn.set(true));
+        void nextPaint().then(() => this.pinsHadTheirTurn.set(true));
       },
     );
     this.whenOpen(
@@ -167,12 +176,12 @@ export class MapComponent {
       void loading.then(({ LeafletMap }) => {
         if (destroyed.destroyed) return;
         if (this.leaflet()) this.leaflet()?.resize();
-        else if (this.canvas().nativeElement.clientHeight > 0)
+        else if (this.frame().nativeElement.clientHeight > 0)
           this.leaflet.set(this.open(LeafletMap));
       });
     });
     afterNextRender(() => {
-      observer.observe(this.canvas().nativeElement);
+      observer.observe(this.frame().nativeElement);
     });
     destroyed.onDestroy(() => {
       observer.disconnect();
@@ -185,10 +194,23 @@ export class MapComponent {
       () => this.pinsHadTheirTurn.set(true),
       this.base.outlines().length > 0 ? 0 : PINS_HEAD_START_MS,
     );
-    this.openingView = this.view() ?? { bounds: FRANCE };
-    return new Engine(this.canvas().nativeElement, this.openingView, {
+    const [frame, host] = [this.frame().nativeElement, this.host()];
+    const opened = this.opening?.take()?.moveTo(frame, host);
+    if (opened && this.opening?.picked) this.pick(this.opening.picked);
+    if (opened) return opened;
+    this.firstView = this.view() ?? { bounds: FRANCE };
+    return new Engine(frame, this.firstView, host);
+  }
+
+  private host(): MapHost {
+    return {
       inset: this.inset,
-      createMarkerView: () => this.createMarkerView(),
+      locale: this.locale,
+      describeGroup: (count, name) =>
+        String(this.strings.instant(name ? 'map.groupWith' : 'map.group', { count, name })),
+      showPicture: (image, url, signal) => {
+        this.pictures.show(image, url, signal);
+      },
       viewChanged: (view) => {
         this.zoom.set(view.zoom);
         this.viewChanged.emit(view);
@@ -205,14 +227,7 @@ export class MapComponent {
       tileFailed: () => {
         this.tilesFailed.set(true);
       },
-    });
-  }
-
-  private createMarkerView(): ComponentRef<MapMarkerComponent> {
-    const environmentInjector = this.application.injector;
-    const view = createComponent(MapMarkerComponent, { environmentInjector });
-    this.application.attachView(view.hostView);
-    return view;
+    };
   }
 
   private pick(marker: MapMarker): void {

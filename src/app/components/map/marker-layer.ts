@@ -1,7 +1,6 @@
-import type { ComponentRef } from '@angular/core';
 import L from 'leaflet';
 import type { MapMarker } from '../../models/map-view.model';
-import type { MapMarkerComponent } from './map-marker.component';
+import { type MarkerHost, MarkerView } from './map-marker';
 
 /** Markers this far outside the view, as a share of it, are ready for a short pan. */
 const MARGIN = 0.15;
@@ -9,7 +8,7 @@ const WORK_SLICE_MS = 12;
 
 interface Drawn {
   readonly layer: L.Marker;
-  readonly view: ComponentRef<MapMarkerComponent>;
+  readonly view: MarkerView;
   marker: MapMarker;
 }
 
@@ -27,8 +26,7 @@ export class MarkerLayer {
 
   constructor(
     private readonly map: L.Map,
-    private readonly createView: () => ComponentRef<MapMarkerComponent>,
-    private readonly pick: (marker: MapMarker) => void,
+    private readonly host: () => MarkerHost,
   ) {
     map.on('moveend', () => {
       this.draw();
@@ -75,8 +73,8 @@ export class MarkerLayer {
   }
 
   private add(marker: MapMarker): Drawn {
-    const view = this.createView();
-    const html = view.location.nativeElement as HTMLElement;
+    const view = new MarkerView(marker.face, this.host());
+    const html = view.element;
     const layer = L.marker(onScreen(this.map, marker), {
       icon: L.divIcon({ html, className: '', iconSize: [0, 0] }),
       keyboard: false,
@@ -84,7 +82,7 @@ export class MarkerLayer {
     }).addTo(this.map);
     const drawn = { layer, view, marker };
     layer.on('click', () => {
-      this.pick(drawn.marker);
+      this.host().markerPicked(drawn.marker);
     });
     html.addEventListener('focusin', () => {
       if (html.querySelector(':focus-visible'))
@@ -97,9 +95,10 @@ export class MarkerLayer {
   private update(drawn: Drawn, marker: MapMarker): void {
     const selected = !!marker.face && marker.face.id === this.selectedId;
     drawn.marker = marker;
-    drawn.layer.setLatLng(onScreen(this.map, marker)).setZIndexOffset(selected ? 1000 : 0);
-    drawn.view.setInput('marker', marker);
-    drawn.view.setInput('selected', selected);
-    drawn.view.changeDetectorRef.detectChanges();
+    const at = onScreen(this.map, marker);
+    if (!at.equals(drawn.layer.getLatLng())) drawn.layer.setLatLng(at);
+    const offset = selected ? 1000 : 0;
+    if (offset !== drawn.layer.options.zIndexOffset) drawn.layer.setZIndexOffset(offset);
+    drawn.view.update(marker, selected, this.host());
   }
 }

@@ -19,6 +19,8 @@ export class OutlineLayer extends L.GridLayer {
       tile.className = 'squared';
       return tile;
     }
+    // An empty sea would flash where the countries are about to be.
+    if (this.outlines.length === 0) return tile;
     const svg = tile.appendChild(L.SVG.create('svg'));
     svg.setAttribute('viewBox', `0 0 ${TILE_PX} ${TILE_PX}`);
     svg.setAttribute('aria-hidden', 'true');

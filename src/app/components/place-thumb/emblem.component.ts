@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { PlaceKind } from '../../../models/place.model';
+import { emblemImage } from '../../utils/emblem';
 
 /** The ink drawing of a kind of place, in the colour of the text around it. */
 @Component({
@@ -19,5 +20,5 @@ import type { PlaceKind } from '../../../models/place.model';
 })
 export class EmblemComponent {
   readonly kind = input.required<PlaceKind>();
-  protected readonly image = computed(() => `url(/emblems/${this.kind()}.svg)`);
+  protected readonly image = computed(() => emblemImage(this.kind()));
 }

@@ -1,4 +1,3 @@
-import { mergeDeep, type TranslationObject } from '@ngx-translate/core';
 import common from './common.json';
 import places from './places.json';
 import profile from './profile.json';
@@ -12,7 +11,7 @@ import identify from './identify.json';
 import contribute from './contribute.json';
 import moderation from './moderation.json';
 
-const areas = [
+export const areas = [
   common,
   places,
   profile,
@@ -26,8 +25,3 @@ const areas = [
   contribute,
   moderation,
 ];
-
-export const strings = areas.reduce<TranslationObject>(
-  (all, area) => mergeDeep(all, area) as TranslationObject,
-  {},
-);

@@ -9,6 +9,7 @@
   position: relative;
   display: flex;
   flex: none;
+  flex-wrap: wrap;
   align-items: center;
   padding: 12px calc(var(--side) - 10px) 0 var(--side);
   cursor: grab;
@@ -27,7 +28,7 @@
 }
 h2 {
   flex: 1;
-  min-width: 0;
+  min-width: min-content;
 }
 .top button {
   color: var(--hd-ink-soft);

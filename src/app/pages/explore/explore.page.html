@@ -93,7 +93,7 @@
       [attr.inert]="sheet.overMap() && stop() === 'full' ? '' : null"
       [label]="'explore.map' | translate"
       [view]="view()"
-      [inset]="{ top: sheet.overMap() ? searchBarPx : 0, bottom: sheet.coveredPx() }"
+      [inset]="sheet.inset()"
       [places]="explore.pins()"
       [clusters]="explore.clusters()"
       [selectedId]="pointedId()"

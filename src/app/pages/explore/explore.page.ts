@@ -33,7 +33,6 @@ import { roundedPosition, viewAround, viewOfResults } from '../../utils/map-fram
 import { ExploreListComponent } from './explore-list.component';
 import { ListSheetDirective, type SheetStop } from './list-sheet.directive';
 
-const SEARCH_BAR_PX = 116;
 /** No zoom parts pins that are closer than this. */
 const SAME_SPOT_METERS = 20;
 
@@ -68,7 +67,6 @@ export class ExplorePage {
   protected touched = false;
   protected readonly categories = PLACE_CATEGORIES;
   protected readonly maxLength = SEARCH_MAX_LENGTH;
-  protected readonly searchBarPx = SEARCH_BAR_PX;
   protected readonly icons = { close, downloadOutline, locateOutline, searchOutline };
   protected readonly fix = this.device.fix;
   protected readonly view = signal<MapView | undefined>(undefined);

@@ -1,10 +1,10 @@
 import { computed, Directive, ElementRef, inject, model, signal } from '@angular/core';
+import { exploreInset, halfSheetPx, listIsOverMap } from '../../utils/explore-layout';
+import { sameJson } from '../../utils/same-json';
 
 export type SheetStop = 'peek' | 'half' | 'full';
 
-const DESK_WIDTH_PX = 992;
 const PEEK_PX = 64;
-const HALF = { maxPx: 316, share: 0.4 } as const;
 const DRAG_START_PX = 8;
 /** A drag this long in one direction is meant to reach the next stop. */
 const FLICK_PX = 32;
@@ -27,19 +27,17 @@ export class ListSheetDirective {
   readonly stop = model.required<SheetStop>();
 
   private readonly screen = signal({ width: innerWidth, height: innerHeight });
-  private readonly halfPx = computed(() =>
-    Math.round(Math.min(HALF.maxPx, this.screen().height * HALF.share)),
-  );
-  readonly overMap = computed(() => this.screen().width < DESK_WIDTH_PX);
+  private readonly halfPx = computed(() => halfSheetPx(this.screen()));
+  readonly overMap = computed(() => listIsOverMap(this.screen()));
   /** A full sheet hides the map, which stays framed for the half that it comes back to. */
-  readonly coveredPx = computed(() => {
-    if (!this.overMap()) return 0;
-    return this.stop() === 'peek' ? PEEK_PX : this.halfPx();
-  });
+  readonly inset = computed(
+    () => exploreInset(this.screen(), this.stop() === 'peek' ? PEEK_PX : this.halfPx()),
+    { equal: sameJson },
+  );
 
   protected readonly draggedPx = signal<number | undefined>(undefined);
   protected readonly height = computed(() => {
-    const px = this.draggedPx() ?? (this.stop() === 'full' ? undefined : this.coveredPx());
+    const px = this.draggedPx() ?? (this.stop() === 'full' ? undefined : this.inset().bottom);
     return px === undefined ? '100%' : `${px}px`;
   });
 

@@ -1,5 +1,6 @@
 import { Injectable, inject } from '@angular/core';
 import type { PlaceDetail } from '../../../models/place-detail.model';
+import type { Place } from '../../../models/place.model';
 import { isWithin } from '../../../utils/map-tiles';
 import {
   AREA_BATCH_PREFIX,
@@ -15,6 +16,7 @@ import { AreaListService } from './area-list.service';
 
 interface Catalogue {
   readonly all: readonly AreaEntry[];
+  readonly places: readonly Place[];
   readonly entries: ReadonlyMap<string, AreaEntry & { readonly area: Area }>;
 }
 
@@ -28,6 +30,10 @@ export class AreaPlacesService {
   /** The same array for as long as no area changes. */
   async entries(): Promise<readonly AreaEntry[]> {
     return (await this.catalogue()).all;
+  }
+
+  async places(): Promise<readonly Place[]> {
+    return (await this.catalogue()).places;
   }
 
   async page(id: string): Promise<Stored<PlaceDetail> | undefined> {
@@ -95,7 +101,8 @@ export class AreaPlacesService {
       for (const entry of await this.readIndex(area))
         entries.set(entry.place.id, { ...entry, area });
     }
-    return { entries, all: [...entries.values()] };
+    const all = [...entries.values()];
+    return { entries, all, places: all.map(({ place }) => place) };
   }
 
   private async readIndex({ folder }: Area): Promise<AreaEntry[]> {

@@ -1,6 +1,6 @@
 import { Injectable, inject } from '@angular/core';
 import type { Circle, TileAddress } from '../../../models/map.model';
-import type { NearbyPlace, Place } from '../../../models/place.model';
+import { IDENTIFY_RADIUS_METERS, type NearbyPlace, type Place } from '../../../models/place.model';
 import { isWithin, tileAt } from '../../../utils/map-tiles';
 import { SearchIndex } from '../../../utils/search-index';
 import type { AreaEntry } from '../../models/area.model';
@@ -16,9 +16,10 @@ export class AreaSearchService {
   private readonly list = inject(AreaListService);
   private readonly indexes = new WeakMap<readonly AreaEntry[], SearchIndex<AreaEntry>>();
 
-  /** Reads the areas' indexes ahead of the first question. */
+  /** Reads the areas' indexes and rehearses a question, since the first is five times slower. */
   async preload(): Promise<void> {
-    await this.areas.entries();
+    const places = await this.areas.places();
+    if (places[0]) placesNear(places, places[0], IDENTIFY_RADIUS_METERS);
   }
 
   /** Only inside an area, where the device knows every listed place. The answer may be empty. */
@@ -26,13 +27,13 @@ export class AreaSearchService {
     const start = performance.now();
     const area = (await this.list.current()).find(({ bounds }) => isWithin(center, bounds));
     if (!area) return undefined;
-    const value = placesNear(await this.places(), center, radiusM);
+    const value = placesNear(await this.areas.places(), center, radiusM);
     performance.measure('area-lookup', { start });
     return { value, storedAt: area.storedAt };
   }
 
   async nearest({ center, radiusM }: Circle): Promise<Stored<NearbyPlace[]> | undefined> {
-    return this.dated(placesNear(await this.places(), center, radiusM));
+    return this.dated(placesNear(await this.areas.places(), center, radiusM));
   }
 
   /** The tiles are all of one zoom. */
@@ -41,7 +42,7 @@ export class AreaSearchService {
       const { x, y } = tileAt(place, tiles[0]?.z ?? 0);
       return tiles.some((tile) => tile.x === x && tile.y === y);
     };
-    return this.dated((await this.places()).filter(isShown));
+    return this.dated((await this.areas.places()).filter(isShown));
   }
 
   async search(query: string): Promise<Stored<Place[]> | undefined> {
@@ -50,10 +51,6 @@ export class AreaSearchService {
       this.indexes.get(entries) ?? new SearchIndex(entries, ({ searchText }) => searchText);
     this.indexes.set(entries, index);
     return this.dated(index.search(query).map(({ place }) => place));
-  }
-
-  private async places(): Promise<Place[]> {
-    return (await this.areas.entries()).map(({ place }) => place);
   }
 
   private async dated<Found>(value: Found[]): Promise<Stored<Found[]> | undefined> {

@@ -1,4 +1,10 @@
-hd-map {
+/* Global, since Leaflet builds its own elements and the opening map shows before Angular has loaded. */
+@import 'leaflet/dist/leaflet.css';
+@import './map-marker.css';
+@import './opening-map.css';
+
+hd-map,
+.opening-map {
   --land: #f1e9d8;
   --sea: #cfdcd9;
   --border: #b9aa8c;
@@ -18,6 +24,7 @@ hd-map {
     --tile-filter: invert(1) hue-rotate(180deg) saturate(0.35) brightness(0.9) contrast(0.85);
   }
 
+  .frame,
   .canvas {
     position: absolute;
     inset: 0;

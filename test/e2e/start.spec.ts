@@ -1,0 +1,67 @@
+import { expect, test } from '../support/browser';
+import { aPlace, metersFrom, VEZELAY } from '../support/builders';
+import { firstLoadBytes } from '../support/first-load';
+
+const SAINT_MALO = { name: 'Remparts', lat: 48.65, lng: -2.02 };
+
+/** Keeps the app's code from arriving until the returned function is called. */
+async function holdApp(page) {
+  const held = Promise.withResolvers<void>();
+  await page.route(/\/app-[\w-]+\.js/, (route) => held.promise.then(() => route.continue()));
+  return held.resolve;
+}
+
+test('the first load stays under 180 kB', () => {
+  expect(firstLoadBytes()).toBeLessThan(180_000);
+});
+
+test('pins show before the app has arrived, and a tap on one opens its place when it does', async ({
+  page,
+  db,
+}) => {
+  await aPlace(db, SAINT_MALO);
+  const release = await holdApp(page);
+  await page.goto('/', { waitUntil: 'commit' });
+
+  await page.getByRole('button', { name: 'Remparts' }).click();
+  await expect(page.getByRole('searchbox')).toHaveCount(0);
+  release();
+  await expect(page.getByRole('heading', { level: 1, name: 'Remparts' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('button', { name: 'Remparts' })).toBeVisible();
+});
+
+test('the app takes the map over where the visitor left it, with its settings', async ({
+  page,
+  db,
+}) => {
+  await aPlace(db, SAINT_MALO);
+  await aPlace(db, { name: 'Basilique' });
+  await aPlace(db, { name: 'Lavoir', ...metersFrom(VEZELAY, 3000) });
+  const asked: string[] = [];
+  page.on('request', (request) => {
+    if (request.url().includes('/api/config')) asked.push(request.url());
+  });
+  const release = await holdApp(page);
+  await page.goto('/', { waitUntil: 'commit' });
+  const group = page.getByRole('button', { name: /2/ });
+  await group.click();
+  await expect(page.getByText('50 km')).toBeVisible();
+
+  release();
+  const map = page.getByRole('group', { name: 'Map of places' });
+  await expect(page.getByRole('link', { name: /Lavoir/ })).toBeVisible();
+  await expect(map.getByRole('button')).toHaveAccessibleName(/^2 places/);
+  await expect(page.getByText('50 km')).toBeVisible();
+  expect(asked).toHaveLength(1);
+});
+
+test('a server that does not answer for the pins keeps nothing else from opening', async ({
+  page,
+}) => {
+  await page.route(/\/api\/map\//, () => undefined);
+  await page.goto('/');
+
+  await page.getByRole('link', { name: 'Campaigns' }).click();
+  await expect(page.getByRole('heading', { level: 1, name: /campaigns/i })).toBeVisible();
+});
