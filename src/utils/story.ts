@@ -17,10 +17,13 @@ export interface StorySection {
   readonly certifiedBy?: string;
 }
 
+/** The national bases often leave one, as in "(1146-1163) , sur". */
+const STRAY_SPACE = / (?=[,.](?: |$))/g;
+
 export function toParagraphs(text: string): string[] {
   return text
     .split(/\s*\n\s*/)
-    .map((paragraph) => paragraph.trim())
+    .map((paragraph) => paragraph.replace(STRAY_SPACE, '').trim())
     .filter(Boolean);
 }
 

@@ -1,3 +1,5 @@
+import { mkdir } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -37,6 +39,7 @@ export async function writeSheet(path: string, pictures: readonly Buffer[], rowW
     sheet.height = Math.max(sheet.height, top + height);
     left += width + GAP;
   }
+  await mkdir(dirname(path), { recursive: true });
   await sharp({ create: { ...sheet, channels: 3, background: '#888' } })
     .composite(placed)
     .toFile(path);

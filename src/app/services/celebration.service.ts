@@ -15,7 +15,6 @@ import { oneAtATime } from '../utils/async';
 import { floatAboveDocks } from '../utils/docks';
 import { linger } from '../utils/linger';
 import { SessionService } from './session.service';
-import { TransitionService } from './transition.service';
 import { ValueStoreService } from './value-store.service';
 
 const SHOWN_MS = 9000;
@@ -33,7 +32,6 @@ export class CelebrationService {
   private readonly me = inject(SessionService).me;
 
   constructor() {
-    inject(TransitionService);
     const inTurn = oneAtATime();
     effect(() => {
       const me = this.me();

@@ -28,7 +28,7 @@ export async function presentToast(
   }
   // Ionic hands Escape and Android's Back to the top overlay, which must stay the sheet beneath.
   Object.assign(toast, { overlayIndex: 0 });
-  floatAboveDocks(toast);
+  floatAboveDocks(toast, () => toast.shadowRoot?.querySelector('.toast-wrapper') ?? toast);
   const leave = ({ key }: KeyboardEvent): void => {
     if (key === 'Escape') void toast.dismiss();
   };

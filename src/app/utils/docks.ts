@@ -16,19 +16,35 @@ export function topOfPile(boxes: readonly Box[], floor: number): number {
     .reduce((top, box) => (box.bottom >= top - GAP_PX ? Math.min(top, box.top) : top), floor);
 }
 
+/** The top of the control that has the keyboard's focus, if a message resting on `floor` would hide it. */
+function topOfHiddenFocus(message: Element, floor: number): number | undefined {
+  const focused = document.querySelector(':focus-visible')?.getBoundingClientRect();
+  if (!focused || focused.height > innerHeight / 3 || message.matches(':focus-within')) return;
+  const { left, right, height } = message.getBoundingClientRect();
+  const overlaps =
+    focused.top < floor &&
+    focused.bottom > floor - height - GAP_PX &&
+    focused.left < right &&
+    focused.right > left;
+  return overlaps ? focused.top : undefined;
+}
+
 /**
- * Keeps `--hd-docked` at the height of the bars that `element` must float above, while it is in the
- * document. A message outlives the page that it came from, so the bars are measured at each frame.
+ * Keeps `--hd-docked` at the height that a message must float above: that of the bars, or of the
+ * focus. A message outlives the page that it came from, so they are measured at each frame.
  */
-export function floatAboveDocks(element: HTMLElement): void {
+export function floatAboveDocks(host: HTMLElement, message: () => Element = () => host): void {
   let height: number | undefined;
   const measure = (): void => {
-    if (!element.isConnected) return;
+    if (!host.isConnected) return;
     const layer = [...document.querySelectorAll('ion-modal')].at(-1) ?? document;
-    const docks = [...layer.querySelectorAll(DOCKS)].filter((dock) => dock !== element);
-    const boxes = docks.map((dock) => dock.getBoundingClientRect());
-    const now = Math.round(innerHeight - topOfPile(boxes, innerHeight));
-    if (now !== height) element.style.setProperty('--hd-docked', `${(height = now)}px`);
+    const docks = [...layer.querySelectorAll(DOCKS)].filter((dock) => dock !== host);
+    const floor = topOfPile(
+      docks.map((dock) => dock.getBoundingClientRect()),
+      innerHeight,
+    );
+    const now = Math.round(innerHeight - (topOfHiddenFocus(message(), floor) ?? floor));
+    if (now !== height) host.style.setProperty('--hd-docked', `${(height = now)}px`);
     requestAnimationFrame(measure);
   };
   measure();

@@ -1,15 +1,18 @@
 const TICK_MS = 250;
 
+/** A pointer may merely have been left where the element appeared, so it does not stop the time. */
+const PACE_UNDER_POINTER = 1 / 3;
+
 /**
  * Resolves once the element has been on show for so long, or has gone. Time does not count while
- * the app is in the background, nor while the element is pointed at or holds the focus.
+ * the app is in the background, nor while the element holds the focus.
  */
 export function linger(element: HTMLElement, ms: number): Promise<void> {
-  const held = matchMedia('(hover: hover)').matches ? ':hover, :focus-within' : ':focus-within';
   let left = ms;
   return new Promise((resolve) => {
     const timer = setInterval(() => {
-      if (!document.hidden && !element.matches(held)) left -= TICK_MS;
+      const pace = element.matches(':hover') ? PACE_UNDER_POINTER : 1;
+      if (!document.hidden && !element.matches(':focus-within')) left -= TICK_MS * pace;
       if (left > 0 && element.isConnected) return;
       clearInterval(timer);
       resolve();

@@ -29,6 +29,7 @@ test('2. a member 50 m from a place takes a photo, and finds it listed with its 
   await page.getByRole('button', { name: /Basilique/ }).click();
   await expect(page.getByRole('heading', { level: 1, name: /Basilique/ })).toBeVisible();
   await expect(page.getByText('Discovery recorded: +10 points')).toBeVisible();
+  await expect(page.locator('hd-place-hero .own')).toHaveCSS('opacity', '1');
 
   await page.getByRole('button', { name: 'Add my photo' }).click();
   await expect(page.getByText('Your photo is in review')).toBeVisible();

@@ -41,6 +41,9 @@ const ARRIVED_METERS = 15;
       fill: none;
       stroke: var(--hd-ink-soft);
     }
+    button {
+      margin-top: 12px;
+    }
     g {
       transition: rotate var(--hd-motion) linear;
     }

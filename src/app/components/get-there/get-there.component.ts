@@ -36,6 +36,10 @@ import { DirectionsDirective } from './directions.directive';
     :host {
       margin-top: 8px;
     }
+    .hd-button.small {
+      gap: 6px;
+      padding-inline: 8px;
+    }
   `,
 })
 export class GetThereComponent {

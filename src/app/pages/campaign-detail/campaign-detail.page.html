@@ -34,8 +34,14 @@
     </article>
   } @else if (campaign.failed(); as failure) {
     @if (failure.kind === 'refused') {
-      <hd-state state="empty" [heading]="'problems.campaign_not_found' | translate">
-        <a class="hd-button" routerLink="/campaigns">{{ 'campaigns.seeAll' | translate }}</a>
+      <hd-state
+        state="empty"
+        [heading]="'campaigns.missing' | translate"
+        [message]="'problems.campaign_not_found' | translate"
+      >
+        <a class="hd-button primary" routerLink="/campaigns">{{
+          'campaigns.seeAll' | translate
+        }}</a>
       </hd-state>
     } @else {
       <hd-state [state]="campaign.offline() ? 'offline' : 'failed'" (retry)="campaign.reload()" />

@@ -79,7 +79,9 @@
       @for (group of groups(); track group.name) {
         <section>
           <div class="region">
-            <h2 class="hd-heading">{{ group.name || ('collection.elsewhere' | translate) }}</h2>
+            <h2 class="hd-heading">
+              {{ curl(group.name) || ('collection.elsewhere' | translate) }}
+            </h2>
             <span class="hd-caption">{{
               'common.places' | translate: { count: group.places.length }
             }}</span>

@@ -29,6 +29,7 @@ import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
 import { firstRows, groupByRegion, upcomingEvents } from '../../utils/collection-groups';
 import { sameJson } from '../../utils/same-json';
+import { curlApostrophes } from '../../utils/typography';
 import { CollectedPlaceComponent } from './collected-place.component';
 
 /** Rows are drawn this many at a time, as the scroll nears them. */
@@ -67,6 +68,7 @@ export class CollectionPage {
   protected readonly accountId = inject(AccountService).id;
 
   private readonly now = signal(Date.now());
+  protected readonly curl = curlApostrophes;
   protected readonly icons = { bookmarkOutline, calendarOutline, downloadOutline, searchOutline };
   protected readonly deskWidth = matchMedia('(min-width: 992px)');
   protected readonly atDesk = signal(this.deskWidth.matches);

@@ -27,6 +27,9 @@ const NO_DIRECTION_METERS = 5;
       grid-template-columns: minmax(0, 1fr);
       gap: 8px;
     }
+    .hd-note {
+      margin-bottom: 12px;
+    }
     .arrow {
       width: 1.125rem;
       color: var(--hd-accent);

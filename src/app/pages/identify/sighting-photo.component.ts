@@ -76,6 +76,7 @@ import { CompassRoseComponent } from './compass-rose.component';
     }
     p > span {
       flex: 1;
+      padding-block: 8px;
     }
     @media (width >= 992px) {
       .frame {

@@ -106,3 +106,11 @@ hd-sample-photos:empty,
     display: block;
   }
 }
+
+.hd-row img {
+  flex: none;
+  width: 44px;
+  height: 54px;
+  border-radius: var(--hd-arch);
+  object-fit: cover;
+}

@@ -26,7 +26,9 @@
         @for (action of waiting(); track action.id) {
           <li>
             <button type="button" class="hd-row" (click)="reopened.emit(action.id)">
-              <ion-icon [icon]="icons.timeOutline" aria-hidden="true" />
+              @if (photoOf(action); as url) {
+                <img alt="" [hdPicture]="url" />
+              }
               <span class="grow">
                 <span>{{ 'identify.waiting.' + action.state | translate }}</span>
                 <span class="hd-caption">{{ action.createdAt | ago: locale() }}</span>

@@ -1,18 +1,28 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
-import { chevronForward, lockClosedOutline, timeOutline } from 'ionicons/icons';
+import { chevronForward, lockClosedOutline } from 'ionicons/icons';
+import { PictureDirective } from '../../components/picture.directive';
 import { EmblemComponent } from '../../components/place-thumb/emblem.component';
 import { SamplePhotosComponent } from '../../components/sample-photos/sample-photos.component';
 import type { CapturedPhoto } from '../../models/captured-photo.model';
+import type { QueuedAction } from '../../models/queued-action.model';
 import { AgoPipe } from '../../pipes/ago.pipe';
 import { LanguageService } from '../../services/language.service';
 import { QueueService } from '../../services/queue/queue.service';
+import { summarise } from '../../utils/action-summary';
 
 /** Identify before there is a photo. */
 @Component({
   selector: 'hd-viewfinder',
-  imports: [AgoPipe, EmblemComponent, IonIcon, SamplePhotosComponent, TranslatePipe],
+  imports: [
+    AgoPipe,
+    EmblemComponent,
+    IonIcon,
+    PictureDirective,
+    SamplePhotosComponent,
+    TranslatePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './viewfinder.component.html',
   styleUrl: './viewfinder.component.css',
@@ -25,8 +35,12 @@ export class ViewfinderComponent {
   readonly reopened = output<string>();
 
   protected readonly locale = inject(LanguageService).locale;
-  protected readonly icons = { chevronForward, lockClosedOutline, timeOutline };
+  protected readonly icons = { chevronForward, lockClosedOutline };
   protected readonly waiting = computed(() =>
     this.queue.actions().filter(({ kind }) => kind === 'identification'),
   );
+
+  protected photoOf(action: QueuedAction): string | undefined {
+    return summarise(action).photoUrls[0];
+  }
 }

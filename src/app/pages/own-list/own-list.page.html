@@ -24,6 +24,7 @@
   <hd-paged-list
     [list]="list"
     [empty]="key"
+    [icon]="icons[name()]"
     [skeleton]="name() === 'points' || name() === 'comments' ? 'text' : 'rows'"
   >
     <a class="hd-button primary" [routerLink]="firstStep()">{{ key + '.action' | translate }}</a>

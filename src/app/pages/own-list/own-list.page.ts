@@ -2,7 +2,13 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
-import { chevronDown } from 'ionicons/icons';
+import {
+  cameraOutline,
+  chatbubblesOutline,
+  chevronDown,
+  locationOutline,
+  ribbonOutline,
+} from 'ionicons/icons';
 import { PAID_COMMENTS_PER_DAY, POINT_REASONS, POINTS } from '../../../models/points.model';
 import { PageComponent } from '../../components/page/page.component';
 import { PagedListComponent } from '../../components/paged-list/paged-list.component';
@@ -21,6 +27,13 @@ const FIRST_STEPS: Readonly<Record<OwnListName, string>> = {
   discoveries: '/identify',
   places: '/add-place',
   comments: '/explore',
+};
+
+const ICONS: Readonly<Record<OwnListName, string>> = {
+  points: ribbonOutline,
+  discoveries: cameraOutline,
+  places: locationOutline,
+  comments: chatbubblesOutline,
 };
 
 /** A member's points, discoveries, places or comments, as the route says. */
@@ -82,6 +95,7 @@ export class OwnListPage {
 
   readonly name = input.required<OwnListName>();
 
+  protected readonly icons = ICONS;
   protected readonly unfoldIcon = chevronDown;
   protected readonly list = inject(ProfileService).list(this.name);
   protected readonly firstStep = computed(() => FIRST_STEPS[this.name()]);

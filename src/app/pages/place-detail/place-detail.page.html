@@ -22,7 +22,12 @@
 <ion-content role="none">
   @if (place) {
     <article class="spread">
-      <hd-place-hero class="picture" [place]="place" (changed)="reload()" />
+      <hd-place-hero
+        class="picture"
+        [place]="place"
+        [ownPhotoId]="notes.discoveryPhotoId()"
+        (changed)="reload()"
+      />
 
       <div class="text">
         <div class="head">

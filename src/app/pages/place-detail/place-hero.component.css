@@ -79,6 +79,26 @@ img {
   font-weight: 600;
   font-variant-numeric: tabular-nums;
 }
+.own {
+  position: absolute;
+  inset: 0;
+  overflow: hidden;
+  border-radius: inherit;
+  opacity: 0;
+  transition: opacity var(--hd-motion);
+}
+.own img {
+  opacity: 1;
+}
+.own .pill {
+  position: absolute;
+  inset: auto 8px 8px;
+  gap: 6px;
+  width: fit-content;
+  margin-inline: auto;
+  padding-inline: 8px;
+  font-size: 0.75rem;
+}
 .next:active .pill {
   background: var(--hd-line);
 }
@@ -99,13 +119,13 @@ figcaption {
     border-radius: var(--hd-arch);
   }
   .niche {
-    height: auto;
+    height: 100%;
     width: 100%;
     background: none;
     box-shadow: none;
   }
   hd-emblem {
-    inset: auto 17% 12%;
+    inset: auto 17% 14%;
   }
   figcaption {
     padding-inline: 0;

@@ -1,7 +1,24 @@
 @let photos = place().photos;
 <figure>
   <div class="plate" [class.drawn]="photos.length === 0">
-    <div class="niche"><hd-emblem [kind]="place().kind" /></div>
+    <div class="niche">
+      <hd-emblem [kind]="place().kind" />
+      @if (photos.length === 0 && ownPhotoId(); as id) {
+        <div #own class="own">
+          <img
+            alt=""
+            hdPrivate
+            [hdPicture]="photoUrl(id, 'medium')"
+            (load)="own.style.opacity = '1'"
+          />
+          <span class="pill"
+            ><ion-icon [icon]="privateIcon" aria-hidden="true" />{{
+              'photos.own' | translate
+            }}</span
+          >
+        </div>
+      }
+    </div>
     @if (photos.length > 0) {
       <div #slides="slides" class="row" hdSlides [(index)]="index">
         @for (photo of photos; track photo.id) {

@@ -9,9 +9,9 @@ import {
 } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe, TranslateService } from '@ngx-translate/core';
-import { chevronForward } from 'ionicons/icons';
+import { chevronForward, lockClosedOutline } from 'ionicons/icons';
 import type { PlaceDetail } from '../../../models/place-detail.model';
-import { resizedPhotoUrl } from '../../../utils/photo-url';
+import { photoUrl, resizedPhotoUrl } from '../../../utils/photo-url';
 import { PhotoCreditComponent } from '../../components/credit/photo-credit.component';
 import { SlidesDirective } from '../../components/photo-viewer/slides.directive';
 import { PictureDirective } from '../../components/picture.directive';
@@ -38,9 +38,13 @@ export class PlaceHeroComponent {
   private readonly translate = inject(TranslateService);
 
   readonly place = input.required<PlaceDetail>();
+  /** The reader's private photo of the place, which stands in the niche for want of a public one. */
+  readonly ownPhotoId = input<string | null | undefined>();
   readonly changed = output();
 
   protected readonly nextIcon = chevronForward;
+  protected readonly privateIcon = lockClosedOutline;
+  protected readonly photoUrl = photoUrl;
   protected readonly resized = resizedPhotoUrl;
   protected readonly count = computed(() => this.place().photos.length);
   protected readonly index = linkedSignal<number, number>({

@@ -60,10 +60,9 @@ export class PlaceNotesComponent {
   protected readonly lastPhoto = computed(() => this.own()?.photos[0]);
   protected readonly lastProposal = computed(() => this.own()?.proposals[0]);
 
+  readonly discoveryPhotoId = computed(() => this.own()?.discoveryPhotoId ?? null);
   /** A photo to invite them to add, which the page does below the story that they came for. */
   readonly unsharedPhotoId = computed(() =>
-    this.lastPhoto() || this.place().status === 'hidden'
-      ? null
-      : (this.own()?.discoveryPhotoId ?? null),
+    this.lastPhoto() || this.place().status === 'hidden' ? null : this.discoveryPhotoId(),
   );
 }

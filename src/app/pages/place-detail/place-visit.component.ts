@@ -5,6 +5,7 @@ import { accessibilityOutline, globeOutline, locationOutline, timeOutline } from
 import type { PlaceDetail } from '../../../models/place-detail.model';
 import { LanguageService } from '../../services/language.service';
 import { formatCountry } from '../../utils/format';
+import { curlApostrophes } from '../../utils/typography';
 
 /** Where the place is and how to get in. Children go under the details. */
 @Component({
@@ -81,5 +82,5 @@ export class PlaceVisitComponent {
 }
 
 function listed(...parts: string[]): string {
-  return parts.filter(Boolean).join(', ');
+  return curlApostrophes(parts.filter(Boolean).join(', '));
 }
