@@ -169,9 +169,14 @@ export async function lockEntries(tx: Db, ids: readonly string[]): Promise<Catal
   return rows;
 }
 
-/** Writes the fields of locked places. */
-export async function updateEntries(tx: Db, entries: readonly CatalogueEntry[]): Promise<void> {
-  const fields = JSON.stringify(entries.map((entry) => ({ ...entry, contents: undefined })));
+/**
+ * Runs `work`, then writes in one statement the fields of the locked places that it staged. Batch by
+ * batch, the same map cells would be summed again and again, and the locks held twice as long.
+ */
+export async function withStagedEntries(tx: Db, work: () => Promise<void>): Promise<void> {
+  await sql`create temp table import_entries (id uuid, ${FIELD_COLUMNS})`.execute(tx);
+  await work();
+  await sql`analyze import_entries (id)`.execute(tx);
   await sql`
     update places p
     set name = e.name, name_en = "nameEn", other_names = "otherNames", category = e.category,
@@ -183,13 +188,25 @@ export async function updateEntries(tx: Db, entries: readonly CatalogueEntry[]):
       territory_id = case
         when (p.lat, p.lng) = (e.lat, e.lng) then p.territory_id else territory_at(e.lat, e.lng)
       end
-    from json_to_recordset(${fields}) as e (id uuid, ${FIELD_COLUMNS})
+    from import_entries e
     where p.id = e.id
+  `.execute(tx);
+  const { rows: buildings } = await sql<{ id: string }>`
+    select id from import_entries e where exists (select from places where parent_id = e.id)
   `.execute(tx);
   await bringObjectsAlong(
     tx,
-    entries.map(({ id }) => id),
+    buildings.map(({ id }) => id),
   );
+  await sql`drop table import_entries`.execute(tx);
+}
+
+export async function stageEntries(tx: Db, entries: readonly CatalogueEntry[]): Promise<void> {
+  const fields = JSON.stringify(entries.map((entry) => ({ ...entry, contents: undefined })));
+  await sql`
+    insert into import_entries
+    select * from json_to_recordset(${fields}) as given (id uuid, ${FIELD_COLUMNS})
+  `.execute(tx);
 }
 
 /** Writes the given languages of locked places, and removes those left without a word. */

@@ -23,17 +23,24 @@ export interface UndoScope {
 const inScope = ({ territoryIds }: UndoScope): RawBuilder<unknown> =>
   territoryIds ? sql`p.territory_id = any (${territoryIds}::uuid[])` : sql`true`;
 
-/** Removes and returns the next changes that an import made to places it did not create. */
-export async function takeChanges(tx: Db, scope: UndoScope): Promise<EntryChange[]> {
+/** Removes and returns, by place, the next changes that an import made to places it did not create. */
+export async function takeChanges(
+  tx: Db,
+  scope: UndoScope,
+  after?: string,
+): Promise<EntryChange[]> {
   const { rows } = await sql<EntryChange>`
-    delete from place_import_changes
-    where import_id = ${scope.importId} and place_id in (
-      select place_id from place_import_changes c join places p on p.id = c.place_id
-      where c.import_id = ${scope.importId} and p.import_id is distinct from c.import_id
-        and ${inScope(scope)}
-      limit 2000
+    with taken as (
+      delete from place_import_changes
+      where import_id = ${scope.importId} and place_id in (
+        select place_id from place_import_changes c join places p on p.id = c.place_id
+        where c.import_id = ${scope.importId} and p.import_id is distinct from c.import_id
+          and ${inScope(scope)} and ${after ? sql`c.place_id > ${after}` : sql`true`}
+        order by place_id limit 2000
+      )
+      returning place_id, before, after
     )
-    returning place_id, before, after
+    select * from taken order by place_id
   `.execute(tx);
   return rows;
 }

@@ -4,7 +4,8 @@ import {
   nextMatchedRows,
   openMatchedRows,
   saveContents,
-  updateEntries,
+  stageEntries,
+  withStagedEntries,
   type MatchedRow,
 } from '../../database/imports/catalogue.queries';
 import { insertChanges } from '../../database/imports/import-changes.queries';
@@ -27,28 +28,36 @@ export interface Enrichment {
 /** Merges the matched rows into their places, and returns the rank of each that changed one. */
 export async function enrichPlaces(tx: Db, enrichment: Enrichment): Promise<number[]> {
   const updatedRows: number[] = [];
-  for await (const places of matchedPlaces(tx)) {
-    const changing = new Map<string, MatchedRow[]>();
-    for (const rows of places) {
-      const [first] = rows;
-      if (!first) continue;
-      const change = changeBetween(first, mergeRows(first, rows));
-      if (change) changing.set(first.id, rows);
-      const isUpdated = first.gainsReference || (change !== undefined && isVisible(change));
-      if (first.leads && isUpdated) updatedRows.push(first.incoming.n);
+  const certified: string[] = [];
+  await withStagedEntries(tx, async () => {
+    for await (const places of matchedPlaces(tx)) {
+      const changing = new Map<string, MatchedRow[]>();
+      for (const rows of places) {
+        const [first] = rows;
+        if (!first) continue;
+        const change = changeBetween(first, mergeRows(first, rows));
+        if (change) changing.set(first.id, rows);
+        const isUpdated = first.gainsReference || (change !== undefined && isVisible(change));
+        if (first.leads && isUpdated) updatedRows.push(first.incoming.n);
+      }
+      if (changing.size === 0 || enrichment.dryRun) continue;
+      certified.push(...(await savePlaces(tx, changing, enrichment)));
     }
-    if (changing.size > 0 && !enrichment.dryRun) await savePlaces(tx, changing, enrichment);
+  });
+  for (const id of certified) {
+    const place = await findPlace(tx, id);
+    if (place) await promotePlace(tx, place, 'certified', enrichment.at);
   }
   return updatedRows;
 }
 
-/** Writes the changed side of each change over its locked place. */
+/** Within `withStagedEntries`, writes the changed side of each change over its locked place. */
 export async function saveChanges(
   tx: Db,
   changed: readonly { entry: CatalogueEntry; change: EntryChange }[],
   at: Date,
 ): Promise<void> {
-  await updateEntries(
+  await stageEntries(
     tx,
     changed.map(({ entry }) => withSearchText(entry)),
   );
@@ -77,12 +86,15 @@ function mergeRows(entry: CatalogueEntry, rows: readonly MatchedRow[]): Catalogu
   );
 }
 
-/** Only the places that change are locked, and merged again as they are by then. */
+/**
+ * Only the places that change are locked, and merged again as they are by then. Returns those that
+ * gain their first certified text.
+ */
 async function savePlaces(
   tx: Db,
   changing: ReadonlyMap<string, MatchedRow[]>,
   { importId, at }: Enrichment,
-): Promise<void> {
+): Promise<string[]> {
   const changed = (await lockEntries(tx, [...changing.keys()])).flatMap((held) => {
     const entry = mergeRows(held, changing.get(held.id) ?? []);
     const change = held.status !== 'hidden' && changeBetween(held, entry);
@@ -96,9 +108,8 @@ async function savePlaces(
       changed.map(({ change }) => change),
     );
   }
-  for (const { entry, change } of changed) {
-    if (entry.status === 'certified' || !change.after.contents.some((c) => c.certified)) continue;
-    const place = await findPlace(tx, entry.id);
-    if (place) await promotePlace(tx, place, 'certified', at);
-  }
+  return changed
+    .filter(({ entry }) => entry.status !== 'certified')
+    .filter(({ change }) => change.after.contents.some(({ certified }) => certified))
+    .map(({ entry }) => entry.id);
 }

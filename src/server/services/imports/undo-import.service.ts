@@ -1,6 +1,6 @@
 import type { ImportUndoing } from '../../../models/place-import.model';
 import type { Db } from '../../database/connection';
-import { lockEntries } from '../../database/imports/catalogue.queries';
+import { lockEntries, withStagedEntries } from '../../database/imports/catalogue.queries';
 import {
   countCreatedPlaces,
   deleteAddedReferences,
@@ -18,18 +18,21 @@ import { saveChanges } from './enrich-places.service';
 export async function revertImport(tx: Db, scope: UndoScope, at: Date): Promise<ImportUndoing> {
   await lockCatalogue(tx);
   let restored = 0;
-  for (let changes; (changes = await takeChanges(tx, scope)).length > 0;) {
-    const byPlace = new Map(changes.map((change) => [change.placeId, change]));
-    const reverted = (await lockEntries(tx, [...byPlace.keys()])).flatMap((held) => {
-      const made = byPlace.get(held.id);
-      const entry = made ? revertPlace(held, made) : held;
-      const change = changeBetween(held, entry);
-      return change ? [{ entry, change }] : [];
-    });
-    await saveChanges(tx, reverted, at);
-    await uncertifyPlaces(tx, [...byPlace.keys()]);
-    restored += reverted.filter(({ change }) => isVisible(change)).length;
-  }
+  await withStagedEntries(tx, async () => {
+    for (let changes, after; (changes = await takeChanges(tx, scope, after)).length > 0;) {
+      after = changes.at(-1)?.placeId;
+      const byPlace = new Map(changes.map((change) => [change.placeId, change]));
+      const reverted = (await lockEntries(tx, [...byPlace.keys()])).flatMap((held) => {
+        const made = byPlace.get(held.id);
+        const entry = made ? revertPlace(held, made) : held;
+        const change = changeBetween(held, entry);
+        return change ? [{ entry, change }] : [];
+      });
+      await saveChanges(tx, reverted, at);
+      await uncertifyPlaces(tx, [...byPlace.keys()]);
+      restored += reverted.filter(({ change }) => isVisible(change)).length;
+    }
+  });
   await deleteAddedReferences(tx, scope);
   const removed = await deleteUnusedPlaces(tx, scope);
   return { removed, restored, kept: await countCreatedPlaces(tx, scope.importId) };

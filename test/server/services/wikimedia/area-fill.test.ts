@@ -106,11 +106,12 @@ test('nothing is sent until Retry-After has passed', async () => {
   expect(await places()).toHaveLength(3);
 });
 
-test('an answer cut short and a server error are tried again', async () => {
+test('an answer cut short, a query that timed out and a dropped connection are tried again', async () => {
   await start();
   wiki.faults.push(
     () => '{"results":{"bindings":[{"item":',
-    (response) => void response.writeHead(502).end(),
+    (response) => void response.writeHead(500).end('java.util.concurrent.TimeoutException'),
+    (response) => void response.destroy(),
   );
   expect(await importCell()).toEqual({ created: 3, updated: 0, unchanged: 0, skipped: [] });
   expect(await importCell()).toEqual({ created: 0, updated: 0, unchanged: 3, skipped: [] });
