@@ -33,6 +33,7 @@ const FILLERS = new Set(
   ).split(' '),
 );
 
+const DEDICATION = /^(?:sainte?s?|notre?)$/;
 const OTHER_TITLE = / (?:puis|actuellement|aujourd'hui|dite?s?|ou) /;
 
 /** A street has many houses, but seldom two of these side by side. */
@@ -91,6 +92,7 @@ function gradeOf(a: Described, b: Described, distanceM: number): number {
     if (isAlike && somePair(sharesWord)) return 3;
     if (isAlike && distanceM <= SAME_PLOT_METERS && !isFurnishing(a.kind)) return 2;
   }
+  if (distanceM <= SAME_PLOT_METERS && somePair(isOneLandmark)) return 2;
   if (!isSameKind) return 0;
   if (ours.length === 0 || theirs.length === 0) {
     return a.kind in LONE_KINDS || distanceM <= SAME_SPOT_METERS ? 1 : 0;
@@ -104,10 +106,24 @@ function titlesOf({ names, kind }: Described, commune: string): Title[] {
   return names
     .flatMap((name) => new Set([name, ...name.split(OTHER_TITLE)]).values().toArray())
     .map((title) => ({
-      family: familyOf(title === names[0] ? kind : (readPlaceKind(title) ?? kind)),
+      family: familyOf(kindOfTitle(title, kind, title === names[0])),
       words: tellingWords(title, commune).map(roughly),
     }))
     .filter(({ words }) => words.length > 0);
+}
+
+/** "Notre-Dame d'Amiens" says no kind, and is a church. */
+function kindOfTitle(title: string, kind: PlaceKind, isMain: boolean): PlaceKind {
+  const said = readPlaceKind(title);
+  if (!said && kind === 'house' && DEDICATION.test(searchWords(title)[0] ?? '')) return 'church';
+  return isMain ? kind : (said ?? kind);
+}
+
+/** One source names a cathedral after its town and another after its saint. Two saints are two churches. */
+function isOneLandmark(x: Title, y: Title): boolean {
+  const isDedicated = ({ words }: Title): boolean => words.some((word) => DEDICATION.test(word));
+  if (x.family !== y.family || !(x.family in LONE_KINDS) || x.family === 'bridge') return false;
+  return isPartOf(x, y) || !isDedicated(x);
 }
 
 /** Spellings differ most in doubled letters and endings: Aliès and Alliès, Carmes déchaussées. */
