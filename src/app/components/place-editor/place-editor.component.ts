@@ -32,8 +32,8 @@ import { StateComponent } from '../state/state.component';
     @let shown = place().value();
     <hd-page
       layout="wide"
-      [heading]="shown ? (shown | placeName: locale()) : ('place.title' | translate)"
-      [subheading]="shown?.commune"
+      [heading]="heading() | translate"
+      [subheading]="shown ? (shown | placeName: locale()) : undefined"
       [back]="shown ? '/places/' + shown.id : '/workspace'"
     >
       @if (shown) {
@@ -69,6 +69,8 @@ export class PlaceEditorComponent {
   private readonly me = inject(SessionService).me;
   protected readonly locale = inject(LanguageService).locale;
 
+  /** A translation key. */
+  readonly heading = input.required<string>();
   readonly place = input.required<Omit<Read<PlaceDetail>, 'update'>>();
 
   protected readonly lockIcon = lockClosedOutline;

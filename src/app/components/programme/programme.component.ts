@@ -63,7 +63,7 @@ import { EventSheetComponent } from './event-sheet.component';
       min-width: 0;
     }
     .about {
-      margin: 6px 9px 12px;
+      margin: 10px 9px;
     }
     .controls {
       gap: 0 4px;
@@ -127,6 +127,7 @@ export class ProgrammeComponent {
 
   protected async decide(event: ProgrammeEvent, decision: EventDecision): Promise<void> {
     if (await this.sheets.open<boolean>(EventDecisionComponent, { event, decision })) {
+      this.toasts.show(`programme.${decision}.done`);
       await this.list.reload();
     }
   }

@@ -48,7 +48,7 @@ export class SectionLinksComponent {
         row.scrollLeft = current.offsetLeft - (row.clientWidth - current.offsetWidth) / 2;
     });
     afterNextRender(() => {
-      resized.observe(row);
+      for (const box of [row, ...row.children]) resized.observe(box);
     });
     inject(DestroyRef).onDestroy(() => {
       resized.disconnect();

@@ -45,6 +45,9 @@ import { LanguageService } from '../../services/language.service';
         padding-inline: var(--hd-gutter);
         scroll-padding-inline: var(--hd-gutter);
       }
+      .hd-chip {
+        max-width: none;
+      }
     }
     @media (width >= 768px) {
       .hd-chips {

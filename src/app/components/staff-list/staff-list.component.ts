@@ -40,8 +40,9 @@ import { StateComponent } from '../state/state.component';
       flex: 1 1 15rem;
       min-width: 0;
     }
-    /* With large text a table outgrows the page, and then scrolls sideways by itself. */
+    /* A table that outgrows the page scrolls sideways by itself. */
     .table {
+      container-type: inline-size;
       margin-inline: -4px;
       padding-inline: 4px;
       overflow-x: auto;

@@ -41,3 +41,24 @@
     display: none;
   }
 }
+
+/* With large text on a phone, a row's cells go under its name. */
+@container (width < 16em) {
+  .hd-table tr {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    padding-block: 4px;
+    border-bottom: 1px solid var(--hd-line);
+  }
+  .hd-table :is(th, td) {
+    border: 0;
+  }
+  .hd-table thead th {
+    height: auto;
+  }
+  .hd-table tbody th {
+    flex-basis: 100%;
+    overflow-wrap: anywhere;
+  }
+}

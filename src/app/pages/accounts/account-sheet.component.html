@@ -37,15 +37,10 @@
             <li class="hd-row">
               <span class="grow">{{ territory.name }}</span>
               <button
-                type="button"
-                class="hd-icon-button"
-                [attr.aria-label]="
-                  'admin.users.removeTerritory' | translate: { name: territory.name }
-                "
+                [hdIcon]="icons.close"
+                [label]="'admin.users.removeTerritory' | translate: { name: territory.name }"
                 (click)="removeTerritory(territory)"
-              >
-                <ion-icon [icon]="icons.close" aria-hidden="true" />
-              </button>
+              ></button>
             </li>
           }
         </ul>

@@ -12,6 +12,7 @@ import { add, close } from 'ionicons/icons';
 import type { ManagedUser } from '../../../models/managed-user.model';
 import type { TerritoryName } from '../../../models/territory.model';
 import { ROLES } from '../../../models/user.model';
+import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
 import { KeepFocusDirective } from '../../components/keep-focus.directive';
 import { SheetComponent } from '../../components/sheet/sheet.component';
 import { TerritoryPickerComponent } from '../../components/territory-picker/territory-picker.component';
@@ -25,7 +26,7 @@ import { ToastService } from '../../services/toast.service';
 /** An account's role and territories. It closes with true once something has changed. */
 @Component({
   selector: 'hd-account-sheet',
-  imports: [IonIcon, SheetComponent, TranslatePipe],
+  imports: [IconButtonComponent, IonIcon, SheetComponent, TranslatePipe],
   hostDirectives: [KeepFocusDirective],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './account-sheet.component.html',

@@ -46,10 +46,10 @@
           } @else {
             @for (part of revision.parts; track $index) {
               <section class="hd-stack tight">
-                <h3 class="hd-eyebrow">
+                <h2 class="hd-eyebrow">
                   {{ 'story.' + part.section | translate }} ·
                   {{ 'certified.languages.' + part.locale | translate }}
-                </h3>
+                </h2>
                 @defer (on viewport) {
                   <hd-text-diff [before]="part.before" [after]="part.after" [lang]="part.locale" />
                 } @placeholder {

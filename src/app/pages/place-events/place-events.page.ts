@@ -8,7 +8,7 @@ import { PlaceEditingService } from '../../services/place-editing.service';
   imports: [PlaceEditorComponent, ProgrammeComponent],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <hd-place-editor [place]="place">
+    <hd-place-editor heading="editors.events" [place]="place">
       @if (place.value(); as venue) {
         <hd-programme
           #programme

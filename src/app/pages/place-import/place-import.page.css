@@ -1,9 +1,9 @@
-header {
+.head {
   display: grid;
   gap: 4px;
   margin-bottom: 16px;
 }
-header > a {
+.head > a {
   display: flex;
   align-items: center;
   justify-self: start;
@@ -12,7 +12,7 @@ header > a {
 }
 h2 {
   min-width: 0;
-  font-size: min(1.625rem, 6.5vw);
+  font-size: clamp(1.25rem, 6.5vw, 1.625rem);
   overflow-wrap: anywhere;
 }
 
@@ -31,7 +31,7 @@ h2 {
 }
 dd.hd-title {
   color: var(--tone, var(--hd-ink));
-  font-size: min(2rem, 6.5vw);
+  font-size: clamp(1.375rem, 6.5vw, 2rem);
 }
 .figures[aria-busy='true'] dd {
   color: var(--hd-ink-soft);

@@ -2,7 +2,7 @@
   @let entry = detail.value();
   <hd-read-state skeleton="text" [read]="detail" />
   @if (entry) {
-    <header>
+    <div class="head">
       <a class="hd-eyebrow" routerLink="/workspace/imports">{{ 'imports.all' | translate }}</a>
       <div class="hd-cluster">
         <h2 class="hd-title">{{ entry.name | fileName }}</h2>
@@ -21,7 +21,7 @@
           {{ 'imports.says.' + entry.state | translate }}
         }
       </p>
-    </header>
+    </div>
 
     @if (entry.failure; as failure) {
       <div class="hd-note danger" role="alert">
