@@ -11,6 +11,8 @@ import {
   type TranslationObject,
 } from '@ngx-translate/core';
 import { defer } from 'rxjs';
+import { toLocale } from '../utils/device-locale';
+import { formatCount } from '../utils/format';
 import { typeset } from '../utils/typography';
 import { fetchStrings } from './strings';
 
@@ -47,7 +49,7 @@ export class StringCompiler implements TranslateCompiler {
       const form = (count === 0 ? forms.zero : undefined) ?? forms[rules.select(count)];
       return this.fill(
         form ?? forms.other,
-        { ...params, count: count.toLocaleString(language) },
+        { ...params, count: formatCount(count, toLocale(language) ?? 'en') },
         language,
       );
     };

@@ -129,7 +129,8 @@ hd-map-marker {
     }
   }
 
-  :is(.count, .name):not([data-text]) {
+  .count[data-text=''],
+  .name[data-text=''] {
     display: none;
   }
 }

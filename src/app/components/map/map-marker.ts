@@ -24,8 +24,12 @@ export class MarkerView {
   private readonly count = span('count');
   private readonly name = span('name');
   private readonly removed = new AbortController();
+  private shown: string | undefined;
 
-  constructor(face: MapPlace | undefined, host: MarkerHost) {
+  constructor(
+    face: MapPlace | undefined,
+    private host: MarkerHost,
+  ) {
     this.button.type = 'button';
     this.button.className = face ? 'pin' : 'disc';
     if (face) this.button.append(this.picture(face, host));
@@ -36,12 +40,15 @@ export class MarkerView {
 
   update({ face, count, named }: MapMarker, selected: boolean, host: MarkerHost): void {
     const name = face ? placeName({ ...face, nameEn: face.nameEn ?? null }, host.locale()) : '';
+    const shown = [name, count, named, selected, host.locale()].join();
+    if (shown === this.shown && host === this.host) return;
+    [this.shown, this.host] = [shown, host];
     this.element.classList.toggle('selected', selected);
     this.button.style.setProperty('--digits', String(String(count).length));
-    write(this.button, 'data-count', String(count));
-    write(this.button, 'aria-label', count === 1 ? name : host.describeGroup(count, name));
-    write(this.count, 'data-text', count > 1 ? formatCount(count, host.locale()) : null);
-    write(this.name, 'data-text', named ? name : null);
+    this.button.dataset['count'] = String(count);
+    this.button.ariaLabel = count === 1 ? name : host.describeGroup(count, name);
+    this.count.dataset['text'] = count > 1 ? formatCount(count, host.locale()) : '';
+    this.name.dataset['text'] = named ? name : '';
   }
 
   destroy(): void {
@@ -63,10 +70,4 @@ export class MarkerView {
 
 function span(className: string): HTMLSpanElement {
   return Object.assign(document.createElement('span'), { className });
-}
-
-/** Writing an attribute restyles its element even when the value is the same. */
-function write(element: Element, attribute: string, value: string | null): void {
-  if (value === null) element.removeAttribute(attribute);
-  else if (element.getAttribute(attribute) !== value) element.setAttribute(attribute, value);
 }

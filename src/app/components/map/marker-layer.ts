@@ -4,7 +4,8 @@ import { type MarkerHost, MarkerView } from './map-marker';
 
 /** Markers this far outside the view, as a share of it, are ready for a short pan. */
 const MARGIN = 0.15;
-const WORK_SLICE_MS = 12;
+/** Laying a marker out costs more than building it, so frames are what must be shared out. */
+const NEW_MARKERS_A_FRAME = 8;
 
 interface Drawn {
   readonly layer: L.Marker;
@@ -22,7 +23,7 @@ export class MarkerLayer {
   private readonly drawn = new Map<string, Drawn>();
   private markers: readonly MapMarker[] = [];
   private selectedId: string | undefined;
-  private nextSlice: ReturnType<typeof setTimeout> | undefined;
+  private nextFrame = 0;
 
   constructor(
     private readonly map: L.Map,
@@ -44,7 +45,7 @@ export class MarkerLayer {
   }
 
   private draw(): void {
-    clearTimeout(this.nextSlice);
+    cancelAnimationFrame(this.nextFrame);
     const area = this.map.getBounds().pad(MARGIN);
     const wanted = new Map(
       this.markers
@@ -57,19 +58,22 @@ export class MarkerLayer {
       view.destroy();
       this.drawn.delete(key);
     }
-    this.drawSome([...wanted.values()]);
+    const missing: MapMarker[] = [];
+    for (const marker of wanted.values()) {
+      const drawn = this.drawn.get(marker.key);
+      if (drawn) this.update(drawn, marker);
+      else missing.push(marker);
+    }
+    this.addSome(missing);
   }
 
-  private drawSome(waiting: MapMarker[]): void {
-    const sliceEnd = performance.now() + WORK_SLICE_MS;
-    for (let marker = waiting.shift(); marker; marker = waiting.shift()) {
-      this.update(this.drawn.get(marker.key) ?? this.add(marker), marker);
-      if (performance.now() < sliceEnd) continue;
-      this.nextSlice = setTimeout(() => {
-        this.drawSome(waiting);
+  private addSome(waiting: MapMarker[]): void {
+    for (const marker of waiting.splice(0, NEW_MARKERS_A_FRAME))
+      this.update(this.add(marker), marker);
+    if (waiting.length > 0)
+      this.nextFrame = requestAnimationFrame(() => {
+        this.addSome(waiting);
       });
-      return;
-    }
   }
 
   private add(marker: MapMarker): Drawn {

@@ -75,7 +75,7 @@
   } @else if (shown.mode === 'highlights') {
     @for (rows of [firstRows()]; track rows) {
       <ul class="arcade">
-        @for (place of shown.places; track place.id) {
+        @for (place of drawn(); track place.id) {
           <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
             <a [routerLink]="['/places', place.id]">
               <hd-place-thumb [place]="place" />
@@ -91,7 +91,7 @@
   } @else {
     @for (rows of [firstRows()]; track rows) {
       <ul class="hd-list">
-        @for (place of shown.places; track place.id) {
+        @for (place of drawn(); track place.id) {
           <li (mouseenter)="pointed.emit(place.id)" (focusin)="pointed.emit(place.id)">
             <hd-place-row
               [place]="place"
@@ -106,13 +106,15 @@
         }
       </ul>
     }
-    <div class="hd-actions">
-      @if (shown.more) {
-        <button type="button" class="hd-button" (click)="explore.showMore()">
-          {{ 'common.more' | translate }}
-        </button>
-      }
-      <a class="hd-button plain" routerLink="/add-place">{{ 'explore.add' | translate }}</a>
-    </div>
+    @if (drawn().length === shown.places.length) {
+      <div class="hd-actions">
+        @if (shown.more) {
+          <button type="button" class="hd-button" (click)="explore.showMore()">
+            {{ 'common.more' | translate }}
+          </button>
+        }
+        <a class="hd-button plain" routerLink="/add-place">{{ 'explore.add' | translate }}</a>
+      </div>
+    }
   }
 </div>

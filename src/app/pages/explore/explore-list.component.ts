@@ -22,6 +22,7 @@ import { PlaceNamePipe } from '../../pipes/place-name.pipe';
 import { ExploreService } from '../../services/explore.service';
 import { LanguageService } from '../../services/language.service';
 import { PositionService } from '../../services/position.service';
+import { gradually } from '../../utils/gradually';
 import type { SheetStop } from './list-sheet.directive';
 
 /** The list beside or over the map. Children go above its first row. */
@@ -62,6 +63,7 @@ export class ExploreListComponent {
       .map(({ id }) => id)
       .join(),
   );
+  protected readonly drawn = gradually(() => this.list()?.places ?? [], this.firstRows);
   /** A distance from the map's centre would be taken for a distance from the visitor. */
   protected readonly fromVisitor = computed(
     () => this.mode() === 'around' || (this.mode() === 'search' && this.fix() !== null),
