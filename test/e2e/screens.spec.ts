@@ -182,6 +182,8 @@ test('states: waiting, failing, offline, empty and told', async ({
   await tour.button('check.check').click();
   await tour.see('celebration.title');
   await tour.audit('new status');
+  await page.keyboard.press('Escape');
+  await expect(page.locator('hd-celebration, ion-toast')).toHaveCount(0);
 
   await tour.go(`${arena.url}/comments`);
   await expect(page.locator('hd-comment').first()).toBeVisible();

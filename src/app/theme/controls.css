@@ -208,20 +208,6 @@
   margin: 0;
   accent-color: var(--hd-accent);
 }
-::file-selector-button {
-  min-height: 44px;
-  margin-right: 12px;
-  padding: 0 12px;
-  border: 1px solid var(--hd-ink-soft);
-  border-radius: var(--hd-radius);
-  background: none;
-  color: inherit;
-  font: inherit;
-  font-weight: 600;
-}
-:where([type='file']) {
-  max-width: 100%;
-}
 
 .hd-choice {
   display: flex;

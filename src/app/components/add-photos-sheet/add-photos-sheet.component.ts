@@ -9,9 +9,11 @@ import {
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Place } from '../../../models/place.model';
 import type { CapturedPhoto } from '../../models/captured-photo.model';
+import { PlaceNamePipe } from '../../pipes/place-name.pipe';
 import { CameraService } from '../../services/camera.service';
 import { ContributionService } from '../../services/contribution.service';
 import { DraftService } from '../../services/draft.service';
+import { LanguageService } from '../../services/language.service';
 import { SessionService } from '../../services/session.service';
 import { SheetService } from '../../services/sheet.service';
 import { PhotoPickerComponent } from '../photo-picker/photo-picker.component';
@@ -19,13 +21,13 @@ import { SheetComponent } from '../sheet/sheet.component';
 
 @Component({
   selector: 'hd-add-photos-sheet',
-  imports: [PhotoPickerComponent, SheetComponent, TranslatePipe],
+  imports: [PhotoPickerComponent, PlaceNamePipe, SheetComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <hd-sheet [heading]="'addPhotos.title' | translate">
       <div class="hd-stack">
         <hd-photo-picker
-          [label]="place().name"
+          [label]="place() | placeName: locale()"
           [hint]="'addPlace.photosPublic' | translate"
           [photos]="photos()"
           (photosChange)="keep($event)"
@@ -51,6 +53,7 @@ export class AddPhotosSheetComponent implements OnInit {
   private readonly contributions = inject(ContributionService);
   private readonly drafts = inject(DraftService);
   private readonly sheets = inject(SheetService);
+  protected readonly locale = inject(LanguageService).locale;
   protected readonly me = inject(SessionService).me;
 
   readonly place = input.required<Place>();

@@ -1,4 +1,4 @@
-<hd-sheet [heading]="'collection.export.title' | translate">
+<hd-sheet hdKeepFocus [heading]="'collection.export.title' | translate">
   @if (action.message(); as message) {
     <p class="hd-note danger" role="alert">{{ message }}</p>
   }

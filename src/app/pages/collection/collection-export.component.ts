@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { FieldComponent } from '../../components/field/field.component';
+import { KeepFocusDirective } from '../../components/keep-focus.directive';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
 import { SheetComponent } from '../../components/sheet/sheet.component';
 import { CalendarFeedService } from '../../services/calendar-feed.service';
@@ -11,7 +12,7 @@ import { ToastService } from '../../services/toast.service';
 
 @Component({
   selector: 'hd-collection-export',
-  imports: [FieldComponent, ReadStateComponent, SheetComponent, TranslatePipe],
+  imports: [FieldComponent, KeepFocusDirective, ReadStateComponent, SheetComponent, TranslatePipe],
   providers: [CalendarFeedService],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './collection-export.component.html',

@@ -2,7 +2,11 @@
 @let showsMap = total > 0 && (atDesk() || asMap());
 @let showsList = atDesk() || !showsMap;
 <div class="pane" [class.beside]="showsMap && atDesk()">
-  <hd-page [heading]="'collection.title' | translate" [layout]="showsList ? 'prose' : 'full'">
+  <hd-page
+    hdKeepFocus
+    [heading]="'collection.title' | translate"
+    [layout]="showsList ? 'prose' : 'full'"
+  >
     @if (total > 0) {
       <button
         hdActions

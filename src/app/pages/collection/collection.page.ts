@@ -16,6 +16,7 @@ import { boundsOf } from '../../../utils/map-tiles';
 import { SearchIndex } from '../../../utils/search-index';
 import { placeSearchText } from '../../../utils/search-text';
 import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
+import { KeepFocusDirective } from '../../components/keep-focus.directive';
 import { MapComponent } from '../../components/map/map.component';
 import { MoreComponent } from '../../components/more/more.component';
 import { PageComponent } from '../../components/page/page.component';
@@ -43,6 +44,7 @@ const ROWS_AT_ONCE = 16;
     CollectedPlaceComponent,
     IconButtonComponent,
     IonIcon,
+    KeepFocusDirective,
     MapComponent,
     MoreComponent,
     NgTemplateOutlet,

@@ -1,4 +1,9 @@
-<hd-page [heading]="'comments.title' | translate" [subheading]="name()" [back]="'/places/' + id()">
+<hd-page
+  hdKeepFocus
+  [heading]="'comments.title' | translate"
+  [subheading]="name()"
+  [back]="'/places/' + id()"
+>
   @if (missing()) {
     <hd-state
       state="empty"

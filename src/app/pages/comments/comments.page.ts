@@ -14,6 +14,7 @@ import { TranslatePipe, TranslateService } from '@ngx-translate/core';
 import { chatbubblesOutline } from 'ionicons/icons';
 import type { PlaceComment } from '../../../models/comment.model';
 import { placeName } from '../../../utils/place-name';
+import { KeepFocusDirective } from '../../components/keep-focus.directive';
 import { MoreComponent } from '../../components/more/more.component';
 import { PageComponent } from '../../components/page/page.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
@@ -31,6 +32,7 @@ import { CommentGroupComponent } from './comment-group.component';
   imports: [
     CommentFormComponent,
     CommentGroupComponent,
+    KeepFocusDirective,
     MoreComponent,
     NgTemplateOutlet,
     PageComponent,

@@ -23,7 +23,8 @@ hd-sighting-photo {
   outline: none;
 }
 
-hd-sample-photos:has(section) {
+hd-sample-photos:not(:empty) {
+  display: block;
   margin-top: 16px;
 }
 

@@ -1,4 +1,4 @@
-<hd-page [heading]="'notSent.title' | translate" back="/profile">
+<hd-page hdKeepFocus [heading]="'notSent.title' | translate" back="/profile">
   @if (groups().length === 0) {
     <hd-state
       state="empty"

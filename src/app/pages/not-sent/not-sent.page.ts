@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { checkmarkDoneOutline, cloudOfflineOutline, logInOutline } from 'ionicons/icons';
+import { KeepFocusDirective } from '../../components/keep-focus.directive';
 import { PageComponent } from '../../components/page/page.component';
 import { StateComponent } from '../../components/state/state.component';
 import { ConnectivityService } from '../../services/connectivity.service';
@@ -12,7 +13,14 @@ import { UnsentActionComponent } from './unsent-action.component';
 /** The queue, as the member sees it: what needs them first, then what only needs a network. */
 @Component({
   selector: 'hd-not-sent',
-  imports: [IonIcon, PageComponent, StateComponent, TranslatePipe, UnsentActionComponent],
+  imports: [
+    IonIcon,
+    KeepFocusDirective,
+    PageComponent,
+    StateComponent,
+    TranslatePipe,
+    UnsentActionComponent,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './not-sent.page.html',
   styles: `

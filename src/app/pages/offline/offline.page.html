@@ -1,4 +1,4 @@
-<hd-page [heading]="'offline.title' | translate" back="/profile">
+<hd-page hdKeepFocus [heading]="'offline.title' | translate" back="/profile">
   @if (updates.updateReady()) {
     <p class="hd-note good hd-cluster update">
       {{ 'update.ready' | translate }}

@@ -12,6 +12,7 @@ import {
 } from 'ionicons/icons';
 import { AreaProgressComponent } from '../../components/area-sheet/area-progress.component';
 import { IconButtonComponent } from '../../components/icon-button/icon-button.component';
+import { KeepFocusDirective } from '../../components/keep-focus.directive';
 import { PageComponent } from '../../components/page/page.component';
 import type { Area } from '../../models/area.model';
 import { AgoPipe } from '../../pipes/ago.pipe';
@@ -39,6 +40,7 @@ import { TownSearchComponent } from './town-search.component';
     BytesPipe,
     IconButtonComponent,
     IonIcon,
+    KeepFocusDirective,
     PageComponent,
     RouterLink,
     TownSearchComponent,
