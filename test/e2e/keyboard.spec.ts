@@ -118,3 +118,21 @@ test('focus stays clear of the headings that stick in the collection, and of lar
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
   await expectFocusInSight(page);
 });
+
+test('Explore’s filters, list and pins all come into sight as they take the focus', async ({
+  page,
+  db,
+}) => {
+  for (const [lat, lng] of [
+    [48.4, -4.4],
+    [43.3, 5.4],
+    [42.1, 9.2],
+    [50.6, 3.1],
+    [48.6, 7.8],
+  ])
+    await aPlace(db, { name: `Tour ${lat}`, lat, lng });
+  await page.goto('/explore');
+  await expect(page.locator('hd-map [data-count]').first()).toBeVisible();
+  await expect(page.locator('.hd-skeleton')).toHaveCount(0);
+  await expectFocusInSight(page);
+});
