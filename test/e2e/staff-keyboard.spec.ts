@@ -28,6 +28,26 @@ async function press(control: Locator, key = 'Enter'): Promise<void> {
   await control.page().keyboard.press(key);
 }
 
+/** A page that opens gives the focus to its heading. */
+async function arriveAt(page: Page, name: string | RegExp): Promise<void> {
+  await expect(page.getByRole('heading', { level: 1, name })).toBeFocused();
+}
+
+async function follow(page: Page, name: string): Promise<void> {
+  await press(link(page, name));
+  await arriveAt(page, name);
+}
+
+/** A sheet that opens takes the focus. */
+async function openSheet(control: Locator): Promise<void> {
+  const page = control.page();
+  const below = await page.locator('ion-modal').count();
+  await press(control);
+  await expect(
+    page.locator('ion-modal').nth(below).and(page.locator(':focus-within')),
+  ).toBeAttached();
+}
+
 /** Tab selects a field's text, so this replaces it. */
 async function type(control: Locator, text: string): Promise<void> {
   await tabTo(control);
@@ -63,7 +83,7 @@ test('an officer clears the queue, undoes a decision, and imports a file', async
 
   await press(button(page, 'Confirm as identified'));
   await expect(page.getByRole('group', { name: 'Soucoupe' })).toBeFocused();
-  await press(button(page, 'Hide'));
+  await openSheet(button(page, 'Hide'));
   await press(button(sheet(page), 'Hide the place'));
   await expect(field(page, 'Reason')).toBeFocused();
   await press(button(sheet(page), 'Made up'));
@@ -72,15 +92,17 @@ test('an officer clears the queue, undoes a decision, and imports a file', async
   await expect.poll(statuses).toEqual(['Lavoir identified', 'Soucoupe hidden']);
   await expectFocusKept(page);
 
-  await press(link(page, 'Decisions'));
+  await follow(page, 'Decisions');
   await press(button(page, 'Undo'));
   await expect(page.getByText('Place shown again')).toBeVisible();
   await expectFocusKept(page);
 
-  await press(link(page, 'Imports and exports'));
+  await follow(page, 'Imports and exports');
   await giveFile(field(page, 'Choose a file'), 'croix.csv', 'nom,lat,lon\nCroix,47.48,3.77\n');
+  await expect(page.locator('hd-place-import h1')).toBeFocused();
   await press(page.getByText('The same places, as a list'));
   await expect(page.locator('hd-import-map li')).toHaveText(/Croix.*Row 2/);
+  await expect(button(page, 'Import 1 place')).toBeEnabled();
   await press(button(page, 'Import 1 place'));
   await expect(page.getByText('The places are saved and on the map.')).toBeVisible();
   await expectFocusKept(page);
@@ -103,32 +125,34 @@ test('an officer certifies a place, plans a tour, moves the pin and merges a dup
   await page.goto(`/places/${place.id}/edit/text`);
 
   await type(field(page, 'History'), 'Relevée après 1120.');
-  await press(button(page, 'Publish'));
+  await openSheet(button(page, 'Publish'));
   await press(button(sheet(page), 'Publish'));
   await expect(page.getByText('Text published')).toBeVisible();
   await expectFocusKept(page);
 
-  await press(link(page, 'Events'));
-  await press(button(page, 'New event'));
+  await follow(page, 'Events');
+  await openSheet(button(page, 'New event'));
   await type(field(page, 'Title'), 'Capitals');
   await type(field(page, 'Start date'), '06062099');
   await press(button(sheet(page), 'Publish the event'));
   await expect(page.getByRole('heading', { name: 'June 2099' })).toBeVisible();
   await expectFocusKept(page);
-  await press(button(page, 'Delete'));
+  await openSheet(button(page, 'Delete'));
   await press(button(sheet(page), 'Delete the event'));
   await expect(page.getByRole('heading', { name: 'June 2099' })).toBeHidden();
   await expectFocusKept(page);
 
-  await press(link(page, 'Edit the record'));
+  await follow(page, 'Edit the record');
   await press(page.getByText('Enter coordinates'));
   await type(field(page, 'Latitude'), '47.4668');
   await press(button(page, 'Save'));
-  await press(link(page, 'Merge a duplicate'));
+  await expect(page.locator('hd-edit-place')).toHaveCount(0);
+  await expect(page.locator('h1:focus')).toBeAttached();
+  await follow(page, 'Merge a duplicate');
   await press(page.getByRole('button', { name: /La Madeleine/ }));
   await expect(page.locator('hd-merge-outcome .lost')).toContainText('Une autre histoire.');
   await expectFocusKept(page);
-  await press(button(page, 'Merge'));
+  await openSheet(button(page, 'Merge'));
   await press(button(sheet(page), 'Merge'));
   await expect
     .poll(() => db.selectFrom('places').select(['id', 'status', 'lat']).execute())
@@ -153,21 +177,22 @@ test('an admin makes territories from coordinates and from a file, and grants on
   await type(field(page, 'Longitude'), '3.75');
   await press(button(page, 'Create the territory'));
   await expect(page.getByText('Colline holds 1 place')).toBeVisible();
+  await arriveAt(page, 'Territories');
 
-  await press(link(page, 'New territory'));
+  await follow(page, 'New territory');
   await type(field(page, 'Name'), 'Avallonnais');
   const boundary = '{"type":"Polygon","coordinates":[[[3,47],[4,47],[4,48],[3,48],[3,47]]]}';
   await giveFile(field(page, 'GeoJSON file'), 'limites.geojson', boundary);
   await expect(page.getByText('limites.geojson')).toBeVisible();
   await press(button(page, 'Create the territory'));
   await expect(page.getByText('Avallonnais holds 1 place')).toBeVisible();
+  await expect(link(page, 'New territory')).toBeFocused();
 
-  await press(link(page, 'Accounts'));
-  await press(page.getByRole('button', { name: /Hélène V/ }));
+  await follow(page, 'Accounts');
+  await openSheet(page.getByRole('button', { name: /Hélène V/ }));
   await press(page.getByRole('radio', { name: /^Member/ }), 'ArrowDown');
   for (const name of [/^Avallonnais/, /^Colline/]) {
-    await press(button(page, 'Add a territory'));
-    await expect(page.locator('ion-modal')).toHaveCount(2);
+    await openSheet(button(page, 'Add a territory'));
     await press(button(sheet(page), name));
     await expect(page.locator('ion-modal')).toHaveCount(1);
   }

@@ -100,7 +100,8 @@ export class EventSheetComponent {
 
   protected readonly weekdays = computed(() => {
     const { startDate = '', weekdays = [] } = this.values() ?? {};
-    const chosen = weekdays.length > 0 ? weekdays : [weekdayOf(startDate)];
+    const chosen =
+      weekdays.length > 0 || !WHOLE_DATE.test(startDate) ? weekdays : [weekdayOf(startDate)];
     const name = (day: number): string =>
       new Date(addDays(A_MONDAY, day - 1)).toLocaleDateString(languageTag(this.locale()), {
         weekday: 'short',

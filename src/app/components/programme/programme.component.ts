@@ -46,6 +46,11 @@ import { EventSheetComponent } from './event-sheet.component';
     .head {
       justify-content: space-between;
     }
+    @media (width < 380px) {
+      .head ion-icon {
+        display: none;
+      }
+    }
     .hd-section {
       margin-top: 24px;
     }

@@ -57,6 +57,11 @@
   .hd-table thead th {
     height: auto;
   }
+  .hd-table thead:not(:has(button)) {
+    position: absolute;
+    height: 1px;
+    clip-path: inset(50%);
+  }
   .hd-table tbody th {
     flex-basis: 100%;
     overflow-wrap: anywhere;

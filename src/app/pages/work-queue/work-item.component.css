@@ -73,6 +73,16 @@ blockquote {
   gap: 4px 8px;
 }
 
+/* Without a border, a choice that wraps lines up by its text. */
+@media (width < 800px) {
+  .choices > .plain {
+    margin-left: -9px;
+  }
+  .choices > :has(+ .plain) {
+    margin-right: 9px;
+  }
+}
+
 @media (width >= 800px) {
   :host {
     grid-template-columns: minmax(0, 1fr) 13rem;
