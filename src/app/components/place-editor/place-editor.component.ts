@@ -32,7 +32,7 @@ import { StateComponent } from '../state/state.component';
     @let shown = place().value();
     <hd-page
       layout="wide"
-      [heading]="heading() | translate"
+      [heading]="heading()"
       [subheading]="shown ? (shown | placeName: locale()) : undefined"
       [back]="shown ? '/places/' + shown.id : '/workspace'"
     >
@@ -69,7 +69,6 @@ export class PlaceEditorComponent {
   private readonly me = inject(SessionService).me;
   protected readonly locale = inject(LanguageService).locale;
 
-  /** A translation key. */
   readonly heading = input.required<string>();
   readonly place = input.required<Omit<Read<PlaceDetail>, 'update'>>();
 

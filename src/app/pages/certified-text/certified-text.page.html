@@ -1,4 +1,4 @@
-<hd-place-editor heading="editors.text" [place]="place">
+<hd-place-editor [heading]="'editors.text' | translate" [place]="place">
   <hd-read-state skeleton="text" [read]="editor.loaded" />
   @if (editor.state(); as state) {
     <div class="head">

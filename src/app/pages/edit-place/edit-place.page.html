@@ -1,6 +1,6 @@
 @let shown = place.value();
 @if (asStaff()) {
-  <hd-place-editor heading="editors.details" [place]="place">
+  <hd-place-editor [heading]="'editors.details' | translate" [place]="place">
     <ng-container [ngTemplateOutlet]="fields" />
     @if (allowed()) {
       <div hdFooter class="hd-stack tight"><ng-container [ngTemplateOutlet]="footer" /></div>

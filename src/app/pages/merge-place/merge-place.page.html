@@ -1,6 +1,6 @@
 @let shown = place.value();
 @let other = twin();
-<hd-place-editor heading="editors.merge" [place]="place">
+<hd-place-editor [heading]="'editors.merge' | translate" [place]="place">
   @if (shown && other) {
     <fieldset>
       <legend class="hd-heading">{{ 'merge.which' | translate }}</legend>

@@ -1,14 +1,15 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { TranslatePipe } from '@ngx-translate/core';
 import { PlaceEditorComponent } from '../../components/place-editor/place-editor.component';
 import { ProgrammeComponent } from '../../components/programme/programme.component';
 import { PlaceEditingService } from '../../services/place-editing.service';
 
 @Component({
   selector: 'hd-place-events',
-  imports: [PlaceEditorComponent, ProgrammeComponent],
+  imports: [PlaceEditorComponent, ProgrammeComponent, TranslatePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <hd-place-editor heading="editors.events" [place]="place">
+    <hd-place-editor [heading]="'editors.events' | translate" [place]="place">
       @if (place.value(); as venue) {
         <hd-programme
           #programme

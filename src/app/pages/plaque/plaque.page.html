@@ -1,4 +1,4 @@
-<hd-place-editor heading="editors.plaque" [place]="place">
+<hd-place-editor [heading]="'editors.plaque' | translate" [place]="place">
   @let shown = place.value();
   @if (shown && link(); as link) {
     <div class="hd-plaque-bench">

@@ -1,4 +1,4 @@
-<hd-place-editor heading="editors.practical" [place]="place">
+<hd-place-editor [heading]="'editors.practical' | translate" [place]="place">
   <form id="practical" class="hd-stack" novalidate [formGroup]="form" (ngSubmit)="save()">
     <hd-field [label]="'visit.hours' | translate" [hint]="'practical.hoursHint' | translate">
       <textarea rows="4" formControlName="openingHours"></textarea>
