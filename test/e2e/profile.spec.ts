@@ -13,7 +13,7 @@ test('the language switches at once, plurals and dates included, and is remember
   await page.getByRole('button', { name: 'Français' }).click();
 
   await expect(page.getByRole('link', { name: '0 découverte', exact: true })).toBeVisible();
-  await expect(page.getByText('Plus que 70 points avant le statut Passionné')).toBeVisible();
+  await expect(page.getByText('Encore 70 points avant le statut Passionné')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
   await expect(page).toHaveTitle('Profil · Heritage Discovery');
   await page.goto('/profile/points');

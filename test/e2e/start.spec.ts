@@ -65,3 +65,12 @@ test('a server that does not answer for the pins keeps nothing else from opening
   await page.getByRole('link', { name: 'Campaigns' }).click();
   await expect(page.getByRole('heading', { level: 1, name: /campaigns/i })).toBeVisible();
 });
+
+test('a phone on its side opens on France too', async ({ page, db }) => {
+  await aPlace(db, SAINT_MALO);
+  await page.setViewportSize({ width: 740, height: 360 });
+  await page.goto('/');
+
+  const map = page.getByRole('group', { name: 'Map of places' });
+  await expect(map.getByRole('button', { name: 'Remparts' })).toBeInViewport();
+});

@@ -44,7 +44,3 @@ export async function writeSheet(path: string, pictures: readonly Buffer[], rowW
     .composite(placed)
     .toFile(path);
 }
-
-export async function screenshot(page: Page, path: string, looks = ['390', '390d', '1280']) {
-  await writeSheet(path, await capture(page, looks));
-}

@@ -186,6 +186,19 @@
   background: var(--hd-surface);
   outline-offset: -1px;
 }
+/* The browser's own arrow touches the border. Forced colours drop gradients, so they keep it. */
+@media (forced-colors: none) {
+  :where(select) {
+    appearance: none;
+    padding-right: 32px;
+    background:
+      linear-gradient(45deg, transparent 50%, currentColor 50%) right 17px center / 5px 5px
+        no-repeat,
+      linear-gradient(135deg, currentColor 50%, transparent 50%) right 12px center / 5px 5px
+        no-repeat,
+      var(--hd-surface);
+  }
+}
 :where(textarea) {
   display: block;
   resize: vertical;

@@ -18,6 +18,7 @@ import { PinLayer } from './pin-layer';
 
 /** Room for a pin that stands on the edge of what is framed. */
 const FRAME = { side: 28, sideForName: 64, controls: 84, top: 36, bottom: 12 } as const;
+const LEAST_FRAMED_PX = 100;
 
 export interface MapHost extends MarkerHost {
   inset(): MapInset;
@@ -115,10 +116,16 @@ export class LeafletMap {
     const { top, bottom } = this.host.inset();
     if ('bounds' in view) {
       const { south, west, north, east } = view.bounds;
-      const side = this.map.getSize().x > 500 ? FRAME.sideForName : FRAME.side;
+      const [left, right] =
+        this.map.getSize().x > 500
+          ? [FRAME.sideForName, FRAME.sideForName + FRAME.controls]
+          : [FRAME.side, FRAME.side];
+      // A phone on its side has less room than what covers it, and Leaflet would zoom all the way in.
+      const [above, below] = [top + FRAME.top, bottom + FRAME.bottom];
+      const share = Math.min(1, (this.map.getSize().y - LEAST_FRAMED_PX) / (above + below));
       this.map.fitBounds(L.latLngBounds([south, west], [north, east < west ? east + 360 : east]), {
-        paddingTopLeft: [side, top + FRAME.top],
-        paddingBottomRight: [side, bottom + FRAME.bottom],
+        paddingTopLeft: [left, above * share],
+        paddingBottomRight: [right, below * share],
         maxZoom: MAP_ZOOM.street + 1,
         animate,
       });

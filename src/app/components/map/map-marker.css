@@ -107,12 +107,13 @@ hd-map-marker {
 
   .name {
     position: absolute;
-    top: 2px;
+    top: -1px;
     left: -56px;
     display: -webkit-box;
     width: 112px;
     overflow: hidden;
-    padding: 1px 2px;
+    /* Room for a capital's accent, which the clamp would cut. */
+    padding: 4px 2px 1px;
     color: var(--hd-ink);
     font: 600 13px / 1.1 var(--hd-serif);
     text-align: center;

@@ -36,7 +36,6 @@ import { nextPaint } from '../../utils/next-paint';
 import type { LeafletMap, MapHost, Shapes } from './leaflet-map';
 import { OPENING_MAP } from './opening-map.providers';
 
-const PINS_HEAD_START_MS = 1000;
 const UNSEEN_VIEW: ShownView = { center: { lat: 46.6, lng: 2.3 }, zoom: 5, bounds: FRANCE };
 
 /** The app's one map. Give it a height. Children are extra controls, shown above the zoom buttons. */
@@ -81,8 +80,6 @@ export class MapComponent {
   private firstView: MapView | undefined;
   private readonly zoom = signal(0);
   private readonly tilesFailed = signal(false);
-  /** Outlines are slow to fetch and to trace, so the first pins go before them. */
-  private readonly pinsHadTheirTurn = signal(false);
   private readonly pinLabel = translate(() => (this.pinMovable() ? 'map.movablePin' : 'map.pin'));
   private readonly markers = computed(() =>
     arrangeMarkers(this.places(), this.clusters(), this.zoom()),
@@ -108,7 +105,7 @@ export class MapComponent {
       map.setLabel(label);
     });
     this.whenOpen(
-      () => this.outlined() && this.pinsHadTheirTurn() && this.base.outlines(),
+      () => this.outlined() && this.base.outlines(),
       (map, outlines) => {
         if (!outlines) return;
         this.base.loadOutlines();
@@ -125,7 +122,6 @@ export class MapComponent {
         this.awaitingPins &&= markers.length === 0;
         if (this.awaitingPins) return;
         map.markers.show(markers, selectedId);
-        void nextPaint().then(() => this.pinsHadTheirTurn.set(true));
       },
     );
     this.whenOpen(
@@ -190,10 +186,6 @@ export class MapComponent {
   }
 
   private open(Engine: typeof LeafletMap): LeafletMap {
-    setTimeout(
-      () => this.pinsHadTheirTurn.set(true),
-      this.base.outlines().length > 0 ? 0 : PINS_HEAD_START_MS,
-    );
     const [frame, host] = [this.frame().nativeElement, this.host()];
     const opened = this.opening?.take()?.moveTo(frame, host);
     if (opened && this.opening?.picked) this.pick(this.opening.picked);

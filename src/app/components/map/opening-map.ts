@@ -36,11 +36,17 @@ export class OpeningMap {
     this.screen.ariaBusy = 'true';
     this.screen.style.setProperty('--covered', `${inset.bottom}px`);
     this.frame.className = 'opening-map';
-    this.map = new LeafletMap(
-      this.frame,
-      { bounds: FRANCE },
-      { ...this.host(), inset: () => inset },
-    );
+    try {
+      this.map = new LeafletMap(
+        this.frame,
+        { bounds: FRANCE },
+        { ...this.host(), inset: () => inset },
+      );
+    } catch (error) {
+      // Left there, it would cover the app.
+      this.screen.remove();
+      throw error;
+    }
     this.shown = Promise.resolve(this.drawing).then(nextPaint);
     this.showGround().catch(ignore);
   }

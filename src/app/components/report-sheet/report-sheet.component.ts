@@ -98,7 +98,9 @@ interface Draft {
     .primary {
       position: sticky;
       bottom: 0;
-      box-shadow: 0 20px 0 28px var(--hd-surface);
+      box-shadow:
+        0 16px 0 28px var(--hd-surface),
+        0 15px 0 28px var(--hd-line);
       margin-top: 8px;
     }
   `,

@@ -59,6 +59,10 @@ hd-sample-photos:not(:empty) {
     top: 16px;
     margin-top: 0;
   }
+  /* The question sits by its answers, which are in the footer. */
+  .sighting[data-step='where'] {
+    align-items: end;
+  }
   .hd-actions {
     width: calc(50% - 24px);
     margin-left: auto;

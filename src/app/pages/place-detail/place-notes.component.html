@@ -20,7 +20,9 @@
         <p>
           @if (review.releaseAt; as at) {
             {{
-              'placeNotes.inReview' | translate: { date: (at | localDate: locale() : 'dateTime') }
+              'placeNotes.inReview'
+                | translate
+                  : { date: (at | localDate: locale()), time: (at | localDate: locale() : 'time') }
             }}
           } @else {
             {{ (review.listed ? 'placeNotes.listed' : 'placeNotes.held') | translate }}

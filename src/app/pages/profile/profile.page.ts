@@ -69,6 +69,7 @@ import { StandingComponent } from './standing.component';
       flex-wrap: wrap;
       row-gap: 8px;
       padding-block: 8px;
+      border-bottom: 1px solid var(--hd-line);
     }
     .language > .grow {
       min-width: min-content;

@@ -7,7 +7,7 @@
   <hd-read-state [read]="place" skeleton="text" />
   @if (shown) {
     <div class="hd-stack">
-      <div class="hd-cluster">
+      <div class="hd-cluster choices">
         <div class="hd-segment" role="group" [attr.aria-label]="'suggest.section' | translate">
           @for (each of sections; track each) {
             <button

@@ -50,6 +50,7 @@ import { settled } from '../../utils/settled';
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './suggest-text.page.html',
+  styles: '.choices { justify-content: space-between; column-gap: 24px; }',
 })
 export class SuggestTextPage {
   private readonly contributions = inject(ContributionService);
