@@ -19,7 +19,7 @@ export interface ProgressBar {
 export function createProgressBar(): ProgressBar {
   const bar = new cliProgress.SingleBar(
     {
-      format: '{bar} {percentage}% {step}, {rows} rows',
+      format: '{bar} {percentage}% {step}, {rows}',
       stream: process.stderr,
       noTTYOutput: true,
       notTTYSchedule: 5000,
@@ -39,7 +39,7 @@ export function createProgressBar(): ProgressBar {
     },
     show({ step, rows }) {
       const percent = PERCENT_AT[step] * (step === 'reading' ? shareRead : 1);
-      const payload = { step, rows: rows.toLocaleString('en') };
+      const payload = { step, rows: `${rows.toLocaleString('en')} ${rows === 1 ? 'row' : 'rows'}` };
       if (bar.isActive) bar.update(percent, payload);
       else bar.start(100, percent, payload);
     },

@@ -76,7 +76,7 @@ export class LeafletMap {
       });
     }
     this.shapes.addTo(map);
-    L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
+    L.control.scale({ imperial: false, maxWidth: 110 }).addTo(map);
     this.markers = new MarkerLayer(map, () => this.host);
     this.pin = new PinLayer(map, (position) => {
       this.host.pinMoved(position);

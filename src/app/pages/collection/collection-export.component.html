@@ -20,23 +20,26 @@
     <p class="hd-soft">{{ 'collection.export.calendarHint' | translate }}</p>
     @if (calendar.feed.value(); as feed) {
       @if (feed.url; as url) {
-        <hd-field
-          [label]="'collection.export.address' | translate"
-          [hint]="'collection.export.addressHint' | translate"
-        >
-          <input #address type="url" readonly [value]="url" (focus)="address.select()" />
-        </hd-field>
-        <div class="hd-actions">
-          <a class="hd-button primary" [href]="subscriptionUrl(url)">{{
-            'collection.export.subscribe' | translate
-          }}</a>
-          <button type="button" class="hd-button" (click)="copy(address)">
-            {{ 'collection.export.copy' | translate }}
+        <!-- One block, so that the focus lands on it and not on Revoke. -->
+        <div class="hd-stack tight">
+          <hd-field
+            [label]="'collection.export.address' | translate"
+            [hint]="'collection.export.addressHint' | translate"
+          >
+            <input #address type="url" readonly [value]="url" (focus)="address.select()" />
+          </hd-field>
+          <div class="hd-actions">
+            <a class="hd-button primary" [href]="subscriptionUrl(url)">{{
+              'collection.export.subscribe' | translate
+            }}</a>
+            <button type="button" class="hd-button" (click)="copy(address)">
+              {{ 'collection.export.copy' | translate }}
+            </button>
+          </div>
+          <button type="button" class="hd-button plain danger" (click)="revokeFeed()">
+            {{ 'collection.export.revoke' | translate }}
           </button>
         </div>
-        <button type="button" class="hd-button plain danger" (click)="revokeFeed()">
-          {{ 'collection.export.revoke' | translate }}
-        </button>
       } @else {
         <button
           type="button"

@@ -14,7 +14,7 @@
               <span class="hd-eyebrow">{{
                 (stays ? 'merge.stays' : 'merge.goes') | translate
               }}</span>
-              <span class="hd-name">{{ each.name }}</span>
+              <span class="hd-name">{{ each | placeName: locale() }}</span>
               <span class="hd-caption">
                 {{ 'category.' + each.category | translate }}
                 @if (each.checkCount; as count) {

@@ -11,6 +11,7 @@ import { PlaceStatusComponent } from '../../components/place-status/place-status
 import { PlaceThumbComponent } from '../../components/place-thumb/place-thumb.component';
 import { ReadStateComponent } from '../../components/read-state/read-state.component';
 import { DistancePipe } from '../../pipes/distance.pipe';
+import { PlaceNamePipe } from '../../pipes/place-name.pipe';
 import { LanguageService } from '../../services/language.service';
 import { PlaceReadService } from '../../services/place-read.service';
 import { read } from '../../services/read';
@@ -24,6 +25,7 @@ import { MergeOutcomeComponent, standing } from './merge-outcome.component';
   selector: 'hd-merge-place',
   imports: [
     DistancePipe,
+    PlaceNamePipe,
     MergeOutcomeComponent,
     PlaceEditorComponent,
     PlaceRowComponent,

@@ -12,6 +12,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { CONDITION_REASONS } from '../../../models/moderation.model';
 import type { ReportWork, WorkItem } from '../../../models/work-queue.model';
 import { photoUrl } from '../../../utils/photo-url';
+import { placeName } from '../../../utils/place-name';
 import { PictureDirective } from '../../components/picture.directive';
 import { PlaceThumbComponent } from '../../components/place-thumb/place-thumb.component';
 import { TextDiffComponent } from '../../components/text-diff/text-diff.component';
@@ -74,7 +75,7 @@ export class WorkItemComponent {
 
   protected readonly choices = computed((): Choice[] => {
     const { kind, id, place, report, proposal } = this.item();
-    const about = place?.name;
+    const about = place ? placeName(place, this.locale()) : undefined;
     if (report) return this.reportChoices(id, report, about);
     if (proposal) {
       const accept = { label: 'review.accept', take: () => this.reviews.accept(id) };
