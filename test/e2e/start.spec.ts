@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser';
 import { aPlace, metersFrom, VEZELAY } from '../support/builders';
 import { firstLoadBytes } from '../support/first-load';
+import { aJpeg } from '../support/images';
 
 const SAINT_MALO = { name: 'Remparts', lat: 48.65, lng: -2.02 };
 
@@ -73,4 +74,35 @@ test('a phone on its side opens on France too', async ({ page, db }) => {
 
   const map = page.getByRole('group', { name: 'Map of places' });
   await expect(map.getByRole('button', { name: 'Remparts' })).toBeInViewport();
+});
+
+test("the provider's tiles show with their credit before the app, which keeps them", async ({
+  page,
+}) => {
+  const tiles = {
+    url: '/tile/{z}/{x}/{y}',
+    maxZoom: 19,
+    credit: '© Tile makers',
+    creditUrl: 'https://tiles.example',
+  };
+  await page.route('/api/config', async (route) => {
+    await route.fulfill({ json: { ...(await (await route.fetch()).json()), tiles } });
+  });
+  const asked: string[] = [];
+  const body = await aJpeg();
+  await page.route(/\/tile\//, (route) => {
+    asked.push(route.request().url());
+    return route.fulfill({ body, contentType: 'image/jpeg' });
+  });
+  const release = await holdApp(page);
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(page.getByText('© Tile makers')).toBeVisible();
+  await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible();
+
+  release();
+  await expect(page.getByRole('link', { name: '© Tile makers' })).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'Map of places' }).locator('img').first(),
+  ).toBeVisible();
+  expect(asked).toEqual([...new Set(asked)]);
 });
