@@ -66,7 +66,7 @@ test('a checked place that was never opened is whole from a cold start, on a sil
   await expect(article.getByText('Tour of the capitals')).toBeVisible();
   await expect(article.locator('img').first()).toHaveJSProperty('naturalWidth', 960);
   await expect(article.getByText(/Adrien N\./).first()).toBeVisible();
-  await expect(article.getByText(/copy saved/)).toBeVisible();
+  await expect(article.getByText(/Copy saved/)).toBeVisible();
   await cold.evaluate(() => localStorage.setItem('CapacitorStorage.language', 'fr'));
   await cold.close();
 

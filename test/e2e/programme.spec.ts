@@ -58,7 +58,7 @@ test('an exhibition keeps its last day when it is edited', async ({ page, db, si
   await page.goto(`/places/${place.id}/edit/events`);
   await page.getByRole('button', { name: 'New event' }).click();
   await sheet.getByLabel('Title').fill('Romanesque light');
-  await sheet.getByLabel('Whole days').check();
+  await sheet.getByLabel('All day').check();
   await sheet.getByLabel('First day').fill('2099-06-01');
   await sheet.getByLabel('Last day').fill('2099-08-31');
   await sheet.getByRole('button', { name: 'Close' }).click();
