@@ -18,14 +18,20 @@ function fileNamed(name) {
   return join(APP, file);
 }
 
+/** Capacitor's web plugins and Ionic's helpers: fetched apart, though the app uses them as it starts. */
+const FETCHED_AT_START = /^(web$|p-)/;
 const closures = new Map();
 
-/** The file of that name, and all that must load before it runs. */
+/** The file of that name, and all that it needs in order to start. */
 function neededBy(name, graph) {
   if (!closures.has(name)) {
     const needed = new Set([fileNamed(name)]);
-    for (const file of needed)
-      graph.getModuleInfo(file).importedIds.forEach((id) => needed.add(id));
+    for (const file of needed) {
+      const { importedIds, dynamicallyImportedIds } = graph.getModuleInfo(file);
+      const soon = ['start-app', 'background.service'].includes(name) ? dynamicallyImportedIds : [];
+      for (const id of importedIds) needed.add(id);
+      for (const id of soon) if (FETCHED_AT_START.test(nameOf(id))) needed.add(id);
+    }
     closures.set(name, needed);
   }
   return closures.get(name);
@@ -34,12 +40,8 @@ function neededBy(name, graph) {
 function groupOf(file, graph) {
   const isFor = (name) => neededBy(name, graph).has(file);
   if (isFor('main') || (BEFORE_THE_APP.some(isFor) && isFor('start-app'))) return 'main';
-  if (isFor('opening-map')) return 'map';
+  if (isFor('opening-map') || isFor('leaflet-map')) return 'map';
   if (isFor('start-app')) return 'app';
-  // Each Capacitor plugin fetches its web half on first use, and the app starts by using them.
-  const isAppsOwn = (importer) => neededBy('start-app', graph).has(importer);
-  if (nameOf(file) === 'web' && graph.getModuleInfo(file).dynamicImporters.some(isAppsOwn))
-    return 'app';
   if (isFor('background.service')) return 'background';
   // Those that share a file get it in one group, so that none loads what it does not use.
   const screens = MAIN_SCREENS.filter(isFor).map((name) => name.replace('.page', ''));

@@ -106,3 +106,18 @@ test("the provider's tiles show with their credit before the app, which keeps th
   ).toBeVisible();
   expect(asked).toEqual([...new Set(asked)]);
 });
+
+test('Explore starts whole on the files that the first pins and the app bring', async ({
+  page,
+  db,
+}) => {
+  await aPlace(db, SAINT_MALO);
+  const scripts: string[] = [];
+  page.on('request', (request) => {
+    if (request.resourceType() === 'script') scripts.push(new URL(request.url()).pathname);
+  });
+  await page.goto('/');
+  await expect(page.getByRole('link', { name: /Remparts/ })).toBeVisible();
+
+  expect(scripts.filter((path) => /^\/(p|web|leaflet-map)-/.test(path))).toEqual([]);
+});
